@@ -1,0 +1,3 @@
+import type { RouteTable } from './route.ts';
+
+export const batteryRoutes = {} as const satisfies RouteTable;

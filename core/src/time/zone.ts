@@ -1,0 +1,119 @@
+import moment from 'moment-timezone';
+import {
+  addDays,
+  type LocalDate,
+  type LocalTime,
+  minutesOf,
+} from './calendar.ts';
+import { DAY, type Instant, type Interval, MINUTE, toIso } from './instant.ts';
+
+/** An IANA name, such as `Europe/Brussels`. */
+export type TimeZone = string;
+
+/**
+ * What a local clock and calendar show, counted like an instant as though they
+ * stood in UTC. Every day on this scale has 24 hours.
+ */
+export type WallClock = number;
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.zone(name) !== null;
+}
+
+/** How many milliseconds local clocks are ahead of UTC. */
+export function offsetAt(instant: Instant, zone: TimeZone): number {
+  const rules = moment.tz.zone(zone);
+  if (!rules) throw new RangeError(`Unknown time zone ${zone}`);
+  // moment counts minutes behind UTC; subtracting from 0 avoids a negative zero.
+  return 0 - rules.utcOffset(instant) * MINUTE;
+}
+
+export function wallClockAt(instant: Instant, zone: TimeZone): WallClock {
+  return instant + offsetAt(instant, zone);
+}
+
+/**
+ * `wallClockAt` for long runs of nearby instants: it looks the offset up once a
+ * day, except on the days when it changes.
+ */
+export function wallClockReader(
+  zone: TimeZone,
+): (instant: Instant) => WallClock {
+  let day = NaN;
+  let steadyOffset: number | null = null;
+  return instant => {
+    if (Math.floor(instant / DAY) !== day) {
+      day = Math.floor(instant / DAY);
+      const offset = offsetAt(day * DAY, zone);
+      steadyOffset = offset === offsetAt((day + 1) * DAY, zone) ? offset : null;
+    }
+    return instant + (steadyOffset ?? offsetAt(instant, zone));
+  };
+}
+
+/**
+ * When local clocks show this, earliest first: never in the hour that a clock
+ * change skips, and twice in the hour that one repeats.
+ */
+export function instantsShowing(
+  wallClock: WallClock,
+  zone: TimeZone,
+): Instant[] {
+  const before = wallClock - offsetAt(wallClock - DAY, zone);
+  const after = wallClock - offsetAt(wallClock + DAY, zone);
+  if (before === after) return [before];
+  return [before, after].filter(
+    instant => wallClockAt(instant, zone) === wallClock,
+  );
+}
+
+/**
+ * The one instant that a local time stands for. A repeated time is its first
+ * showing; a skipped one moves on by the length of the skip.
+ */
+export function instantAt(
+  date: LocalDate,
+  time: LocalTime,
+  zone: TimeZone,
+): Instant {
+  const wallClock = Date.parse(date) + minutesOf(time) * MINUTE;
+  return (
+    instantsShowing(wallClock, zone)[0] ??
+    wallClock - offsetAt(wallClock - DAY, zone)
+  );
+}
+
+export function localDateAt(instant: Instant, zone: TimeZone): LocalDate {
+  return toIso(wallClockAt(instant, zone)).slice(0, 10);
+}
+
+export function localTimeAt(instant: Instant, zone: TimeZone): LocalTime {
+  return toIso(wallClockAt(instant, zone)).slice(11, 16);
+}
+
+export function startOfDay(date: LocalDate, zone: TimeZone): Instant {
+  return instantAt(date, '00:00', zone);
+}
+
+/** The local days from `from` up to, and without, `to`. */
+export function daysInterval(
+  from: LocalDate,
+  to: LocalDate,
+  zone: TimeZone,
+): Interval {
+  return { start: startOfDay(from, zone), end: startOfDay(to, zone) };
+}
+
+export function dayInterval(date: LocalDate, zone: TimeZone): Interval {
+  return daysInterval(date, addDays(date, 1), zone);
+}
+
+/** Reads the API's `from` and `to`, each a local date or an ISO 8601 instant. */
+export function resolveRange(
+  range: { from: string; to: string },
+  zone: TimeZone,
+): Interval {
+  const resolve = (edge: string): Instant =>
+    edge.includes('T') ? Date.parse(edge) : startOfDay(edge, zone);
+  return { start: resolve(range.from), end: resolve(range.to) };
+}
