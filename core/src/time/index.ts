@@ -1,3 +1,4 @@
 export * from './calendar.ts';
 export * from './instant.ts';
+export * from './period.ts';
 export * from './zone.ts';
