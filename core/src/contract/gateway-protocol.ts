@@ -18,6 +18,12 @@ export const chargerStateSchema = z.enum([
 ]);
 export type ChargerState = z.infer<typeof chargerStateSchema>;
 
+export const chargerReportSchema = z.object({
+  state: chargerStateSchema,
+  powerW: powerSchema,
+  sessionWh: z.number().min(0).max(1e9),
+});
+
 /** What a gateway reports every 10 s. It omits whatever the site lacks. */
 export const gatewayMessageSchema = z.object({
   serial: textUpTo(64),
@@ -36,14 +42,12 @@ export const gatewayMessageSchema = z.object({
       z.object({ id: deviceKeySchema, powerW: powerSchema, isOn: z.boolean() }),
     )
     .max(MAX_DEVICES_A_MESSAGE)
+    .refine(
+      devices => new Set(devices.map(({ id }) => id)).size === devices.length,
+      'Report each device once',
+    )
     .default([]),
-  charger: z
-    .object({
-      state: chargerStateSchema,
-      powerW: powerSchema,
-      sessionWh: z.number().min(0).max(1e9),
-    })
-    .optional(),
+  charger: chargerReportSchema.optional(),
 });
 export type GatewayMessage = z.infer<typeof gatewayMessageSchema>;
 

@@ -1,3 +1,36 @@
-import type { RouteTable } from './route.ts';
+import { z } from 'zod';
+import { idSchema } from './fields.ts';
+import { CSV_FILE, type RouteTable } from './route.ts';
 
-export const privacyRoutes = {} as const satisfies RouteTable;
+/** A site that would go with the account, because nobody else owns it. */
+export const soleOwnedSiteSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** The addresses of those who would lose access. */
+  otherMembers: z.array(z.string()),
+});
+export type SoleOwnedSite = z.infer<typeof soleOwnedSiteSchema>;
+
+export const privacyRoutes = {
+  exportMyData: {
+    method: 'GET',
+    path: 'me/export',
+    access: 'user',
+    summary: 'All that is held for the caller and their sites, or one of them',
+    query: z.object({ siteId: idSchema.optional() }),
+    reply: CSV_FILE,
+  },
+  previewAccountDeletion: {
+    method: 'GET',
+    path: 'me/deletion',
+    access: 'user',
+    summary: 'The sites that deleting the account would delete',
+    reply: z.array(soleOwnedSiteSchema),
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: 'me',
+    access: 'user',
+    summary: 'Delete the account, and the sites that it alone owns',
+  },
+} as const satisfies RouteTable;
