@@ -118,13 +118,6 @@ export const chargeSessionSchema = chargeTotalsSchema.extend({
 });
 export type ChargeSession = z.infer<typeof chargeSessionSchema>;
 
-export const chargeMonthSchema = chargeTotalsSchema.extend({
-  /** The month's first day. A session belongs to the month of its plug-in. */
-  month: localDateSchema,
-  sessions: z.int(),
-});
-export type ChargeMonth = z.infer<typeof chargeMonthSchema>;
-
 const sessionRangeSchema = z
   .object({ from: rangeEdgeSchema, to: rangeEdgeSchema })
   .partial();
