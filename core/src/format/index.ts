@@ -1,0 +1,4 @@
+export * from './calendar.ts';
+export { parseDecimal, type PowerUnit, UNKNOWN_FIGURE } from './figures.ts';
+export * from './formats.ts';
+export * from './words.ts';
