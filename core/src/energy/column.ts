@@ -22,3 +22,42 @@ export function valueAt(column: Column, index: number): number {
 export function knownOrNull(value: number): number | null {
   return isKnown(value) ? value : null;
 }
+
+export function knownOr(value: number, fallback: number): number {
+  return isKnown(value) ? value : fallback;
+}
+
+/** Adds what is known; the sum is unknown only when both are. */
+export function addKnown(a: number, b: number): number {
+  if (!isKnown(a)) return b;
+  return isKnown(b) ? a + b : a;
+}
+
+/** Adds what is known from `from` up to `to`; unknown when nothing is. */
+export function sumKnown(column: Column, from = 0, to = column.length): number {
+  let sum = UNKNOWN;
+  for (let index = from; index < to; index++) {
+    sum = addKnown(sum, valueAt(column, index));
+  }
+  return sum;
+}
+
+export function columnOf(
+  length: number,
+  valueOf: (index: number) => number,
+): Column {
+  const column = new Float64Array(length);
+  for (let index = 0; index < length; index++) column[index] = valueOf(index);
+  return column;
+}
+
+/** An object with a value for each of the names. */
+export function byName<Name extends string, Value>(
+  names: readonly Name[],
+  valueOf: (name: Name) => Value,
+): Record<Name, Value> {
+  // The loop below gives every name its value.
+  const values = {} as Record<Name, Value>;
+  for (const name of names) values[name] = valueOf(name);
+  return values;
+}

@@ -1,3 +1,5 @@
+import { HOUR } from '../time/index.ts';
+
 /** What a site's meters measure. Consumption follows from these. */
 export const METERED_FLOWS = [
   'solarWh',
@@ -10,3 +12,25 @@ export type MeteredFlow = (typeof METERED_FLOWS)[number];
 
 export const FLOWS = ['consumptionWh', ...METERED_FLOWS] as const;
 export type Flow = (typeof FLOWS)[number];
+
+/** The metered energy of one interval. */
+export type MeteredEnergy = Record<MeteredFlow, number>;
+
+/** Unknown as soon as one of the flows is. */
+export function consumptionOf(energy: MeteredEnergy): number {
+  return (
+    energy.solarWh +
+    energy.importWh +
+    energy.batteryDischargeWh -
+    energy.exportWh -
+    energy.batteryChargeWh
+  );
+}
+
+export function energyWh(powerW: number, durationMs: number): number {
+  return (powerW * durationMs) / HOUR;
+}
+
+export function meanPowerW(wh: number, durationMs: number): number {
+  return (wh * HOUR) / durationMs;
+}

@@ -1,6 +1,8 @@
-import type { Instant } from '../time/index.ts';
-import type { Column } from './column.ts';
-import type { Flow } from './flows.ts';
+import { type Instant, QUARTER_HOUR, SECOND } from '../time/index.ts';
+import { byName, type Column } from './column.ts';
+import { type Flow, FLOWS } from './flows.ts';
+
+export const QUARTER_SECONDS = QUARTER_HOUR / SECOND;
 
 /**
  * A stretch of a site's record. Index `i` of every column is the quarter-hour
@@ -20,4 +22,19 @@ export interface QuarterSeriesWithLoads extends QuarterSeries {
   chargerWh: Column;
   /** By device id. */
   deviceWh: Map<string, Column>;
+}
+
+const COLUMNS = [...FLOWS, 'measuredSeconds', 'stepSeconds'] as const;
+
+/** The quarter-hours from index `from` up to `to`, sharing the series' memory. */
+export function sliceQuarters(
+  series: QuarterSeries,
+  from: number,
+  to: number,
+): QuarterSeries {
+  return {
+    start: series.start + from * QUARTER_HOUR,
+    length: to - from,
+    ...byName(COLUMNS, name => series[name].subarray(from, to)),
+  };
 }

@@ -1,0 +1,45 @@
+import {
+  addDays,
+  floorTo,
+  type Instant,
+  type Interval,
+  type LocalDate,
+  localDateAt,
+  QUARTER_HOUR,
+  startOfDay,
+  type TimeZone,
+} from '../time/index.ts';
+
+/** A local day, or the part of it that lies inside a range. */
+export interface LocalDay extends Interval {
+  date: LocalDate;
+}
+
+/** A few zones' midnights fell between quarter-hours until the 1970s. */
+export function firstQuarterOf(date: LocalDate, zone: TimeZone): Instant {
+  return floorTo(startOfDay(date, zone), QUARTER_HOUR);
+}
+
+/** Cuts an interval at local midnights. */
+export function localDaysOf(interval: Interval, zone: TimeZone): LocalDay[] {
+  const days: LocalDay[] = [];
+  let date = localDateAt(interval.start, zone);
+  for (let start = interval.start; start < interval.end;) {
+    const nextDate = addDays(date, 1);
+    const end = Math.min(firstQuarterOf(nextDate, zone), interval.end);
+    // A zone that moves across the date line skips a whole day.
+    if (end > start) days.push({ date, start, end });
+    start = Math.max(start, end);
+    date = nextDate;
+  }
+  return days;
+}
+
+/** Widens an interval to the local midnights around it. */
+export function wholeDaysAround(interval: Interval, zone: TimeZone): Interval {
+  const lastDate = localDateAt(interval.end - 1, zone);
+  return {
+    start: firstQuarterOf(localDateAt(interval.start, zone), zone),
+    end: firstQuarterOf(addDays(lastDate, 1), zone),
+  };
+}

@@ -1,0 +1,110 @@
+import { HOUR, SECOND } from '../time/index.ts';
+import {
+  byName,
+  type Column,
+  knownOr,
+  sumKnown,
+  unknownColumn,
+  valueAt,
+} from './column.ts';
+import { consumptionOf, type MeteredEnergy } from './flows.ts';
+import { QUARTER_SECONDS, type QuarterSeries } from './quarter-series.ts';
+
+/** Where solar energy went, and where consumption came from. */
+export const SOURCE_PARTS = [
+  'solarKeptWh',
+  'solarExportWh',
+  'fromSolarWh',
+  'fromBatteryWh',
+  'fromGridWh',
+] as const;
+export type SourcePart = (typeof SOURCE_PARTS)[number];
+export type SourceSplit = Record<SourcePart, number>;
+
+/** Over a longer step, flows cannot be taken to have run at the same time. */
+const LONGEST_SIMULTANEOUS_SECONDS = HOUR / SECOND;
+
+/**
+ * Solar serves consumption, then the battery, then export. So what leaves while
+ * the battery discharges is the battery's, unless the step is so long that the
+ * export was the day's and the discharge the night's.
+ */
+export function splitSources(
+  energy: MeteredEnergy,
+  stepSeconds = QUARTER_SECONDS,
+): SourceSplit {
+  const { solarWh, exportWh, batteryDischargeWh } = energy;
+  const batteryFirstWh =
+    stepSeconds > LONGEST_SIMULTANEOUS_SECONDS
+      ? 0
+      : knownOr(batteryDischargeWh, 0);
+  const solarExportWh = upTo(solarWh, exportWh - batteryFirstWh);
+  const solarKeptWh = solarWh - solarExportWh;
+  const batteryKeptWh = batteryDischargeWh - (exportWh - solarExportWh);
+
+  const usedWh = Math.max(0, consumptionOf(energy));
+  const fromSolarWh = upTo(usedWh, solarKeptWh);
+  const fromBatteryWh = upTo(usedWh - fromSolarWh, batteryKeptWh);
+  const fromGridWh = usedWh - fromSolarWh - fromBatteryWh;
+  return { solarKeptWh, solarExportWh, fromSolarWh, fromBatteryWh, fromGridWh };
+}
+
+/**
+ * `splitSources` for each quarter-hour. Energy that was spread evenly is split
+ * over its whole step, since nothing is known of the timing within it.
+ */
+export function sourceColumns(
+  series: QuarterSeries,
+): Record<SourcePart, Column> {
+  const columns = byName(SOURCE_PARTS, () => unknownColumn(series.length));
+  for (let from = 0, to; from < series.length; from = to) {
+    to = endOfStep(series, from);
+    const split = splitSources(
+      energyBetween(series, from, to),
+      valueAt(series.stepSeconds, from),
+    );
+    const share = 1 / (to - from);
+    for (let index = from; index < to; index++) {
+      columns.solarKeptWh[index] = split.solarKeptWh * share;
+      columns.solarExportWh[index] = split.solarExportWh * share;
+      columns.fromSolarWh[index] = split.fromSolarWh * share;
+      columns.fromBatteryWh[index] = split.fromBatteryWh * share;
+      columns.fromGridWh[index] = split.fromGridWh * share;
+    }
+  }
+  return columns;
+}
+
+/** The share of solar that stayed on the site, 0 to 100; unknown without any. */
+export function selfConsumptionPercent({
+  solarKeptWh,
+  solarExportWh,
+}: Pick<SourceSplit, 'solarKeptWh' | 'solarExportWh'>): number {
+  return (100 * solarKeptWh) / (solarKeptWh + solarExportWh);
+}
+
+function upTo(limit: number, value: number): number {
+  return Math.min(limit, Math.max(0, value));
+}
+
+function endOfStep(series: QuarterSeries, from: number): number {
+  const stepSeconds = valueAt(series.stepSeconds, from);
+  const limit = from + stepSeconds / QUARTER_SECONDS;
+  let to = from + 1;
+  while (to < limit && series.stepSeconds[to] === stepSeconds) to++;
+  return to;
+}
+
+function energyBetween(
+  series: QuarterSeries,
+  from: number,
+  to: number,
+): MeteredEnergy {
+  return {
+    solarWh: sumKnown(series.solarWh, from, to),
+    importWh: sumKnown(series.importWh, from, to),
+    exportWh: sumKnown(series.exportWh, from, to),
+    batteryChargeWh: sumKnown(series.batteryChargeWh, from, to),
+    batteryDischargeWh: sumKnown(series.batteryDischargeWh, from, to),
+  };
+}

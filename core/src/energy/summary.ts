@@ -1,0 +1,132 @@
+import { greatest } from 'd3-array';
+import {
+  type Instant,
+  type Interval,
+  QUARTER_HOUR,
+  SECOND,
+  type TimeZone,
+} from '../time/index.ts';
+import {
+  addKnown,
+  byName,
+  isKnown,
+  sumKnown,
+  UNKNOWN,
+  valueAt,
+} from './column.ts';
+import { FLOWS, meanPowerW } from './flows.ts';
+import { localDaysOf } from './local-days.ts';
+import {
+  QUARTER_SECONDS,
+  type QuarterSeries,
+  sliceQuarters,
+} from './quarter-series.ts';
+import { SOURCE_PARTS, sourceColumns } from './sources.ts';
+
+/** The figures of a summary that add up from days to months and years. */
+export const SUMMED_FIGURES = [
+  ...FLOWS,
+  ...SOURCE_PARTS,
+  'measuredSeconds',
+  'alwaysOnWh',
+  'alwaysOnSeconds',
+] as const;
+export type SummedFigure = (typeof SUMMED_FIGURES)[number];
+
+/** The quarter-hour with the most import, which capacity tariffs bill. */
+export interface Peak {
+  start: Instant;
+  powerW: number;
+}
+
+export interface EnergySummary extends Record<SummedFigure, number> {
+  peak: Peak | null;
+}
+
+/** Not the very lowest quarter-hour, which one meter glitch would decide. */
+const ALWAYS_ON_QUANTILE = 0.05;
+const ALWAYS_ON_LEAST_QUARTERS = 12;
+
+/** Sums up a stretch day by day, as History does. Unknown values are left out. */
+export function summarise(
+  series: QuarterSeries,
+  zone: TimeZone,
+): EnergySummary {
+  const end = series.start + series.length * QUARTER_HOUR;
+  const days = localDaysOf({ start: series.start, end }, zone);
+  return combineSummaries(days.map(day => summariseDay(series, day)));
+}
+
+/** Sums up one local day of a series, or a part of one. */
+export function summariseDay(
+  series: QuarterSeries,
+  { start, end }: Interval,
+): EnergySummary {
+  const day = sliceQuarters(
+    series,
+    (start - series.start) / QUARTER_HOUR,
+    (end - series.start) / QUARTER_HOUR,
+  );
+  const sources = sourceColumns(day);
+  return {
+    ...byName(FLOWS, flow => sumKnown(day[flow])),
+    ...byName(SOURCE_PARTS, part => sumKnown(sources[part])),
+    measuredSeconds: sumKnown(day.measuredSeconds),
+    ...alwaysOnOf(day),
+    peak: peakOf(day),
+  };
+}
+
+/** Of equal peaks, the one that is handed in first stands. */
+export function combineSummaries(summaries: EnergySummary[]): EnergySummary {
+  const peaks = summaries.flatMap(({ peak }) => peak ?? []);
+  return {
+    ...byName(SUMMED_FIGURES, figure =>
+      summaries.reduce((sum, next) => addKnown(sum, next[figure]), UNKNOWN),
+    ),
+    peak: greatest(peaks, peak => peak.powerW) ?? null,
+  };
+}
+
+/** The load that never goes away: the mean of the days' own, in watts. */
+export function alwaysOnW(summary: EnergySummary): number {
+  return meanPowerW(summary.alwaysOnWh, summary.alwaysOnSeconds * SECOND);
+}
+
+/** Energy that was spread evenly has no peak of its own. */
+export function peakOf(series: QuarterSeries): Peak | null {
+  let peak: Peak | null = null;
+  for (let index = 0; index < series.length; index++) {
+    const powerW = meanPowerW(valueAt(series.importWh, index), QUARTER_HOUR);
+    if (!isSpread(series, index) && powerW > (peak?.powerW ?? 0)) {
+      peak = { start: series.start + index * QUARTER_HOUR, powerW };
+    }
+  }
+  return peak;
+}
+
+function alwaysOnOf(
+  day: QuarterSeries,
+): Pick<EnergySummary, 'alwaysOnWh' | 'alwaysOnSeconds'> {
+  const quartersWh = day.consumptionWh
+    .filter(
+      (wh, index) =>
+        isKnown(wh) &&
+        day.measuredSeconds[index] === QUARTER_SECONDS &&
+        !isSpread(day, index),
+    )
+    .sort();
+  const count = quartersWh.length;
+  if (count < ALWAYS_ON_LEAST_QUARTERS) {
+    return { alwaysOnWh: UNKNOWN, alwaysOnSeconds: UNKNOWN };
+  }
+  const lowWh = valueAt(quartersWh, Math.floor(count * ALWAYS_ON_QUANTILE));
+  return {
+    alwaysOnWh: Math.max(0, lowWh) * count,
+    alwaysOnSeconds: count * QUARTER_SECONDS,
+  };
+}
+
+function isSpread(series: QuarterSeries, index: number): boolean {
+  return valueAt(series.stepSeconds, index) > QUARTER_SECONDS;
+}
