@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { SamplePartitions } from './sample-partitions.ts';
 
-@Module({})
+@Module({ providers: [SamplePartitions], exports: [SamplePartitions] })
 export class IngestModule {}

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { Notifier } from './notifier.ts';
 
-@Module({})
+@Module({ providers: [Notifier], exports: [Notifier] })
 export class NotificationsModule {}

@@ -1,7 +1,54 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
 export class Ingest1799280000003 implements MigrationInterface {
-  async up(_runner: QueryRunner): Promise<void> {}
+  async up(runner: QueryRunner): Promise<void> {
+    await runner.query(`
+      CREATE TABLE devices (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
+        slot smallint NOT NULL CHECK (slot >= 1),
+        key text,
+        kind text CHECK (kind IN ('heat_pump', 'socket', 'appliance_meter')),
+        name text,
+        removed_at timestamptz,
+        created_at timestamptz NOT NULL,
+        UNIQUE (site_id, slot),
+        UNIQUE (site_id, key)
+      );
 
-  async down(_runner: QueryRunner): Promise<void> {}
+      -- One partition a UTC day, so that old samples go without a DELETE.
+      CREATE TABLE samples (
+        site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
+        ts timestamptz NOT NULL,
+        grid_w real NOT NULL,
+        solar_w real,
+        battery_w real,
+        soc real,
+        charger_w real,
+        -- By the device's slot; null where one was not reported.
+        device_w real[] NOT NULL DEFAULT '{}',
+        PRIMARY KEY (site_id, ts)
+      ) PARTITION BY RANGE (ts);
+
+      -- The minutes that hold samples not yet rolled up. It has no key on purpose:
+      -- a new mark never waits for, or merges with, one that is being taken.
+      CREATE TABLE changed_minutes (
+        site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
+        minute timestamptz NOT NULL
+      ) WITH (vacuum_truncate = false);
+      CREATE INDEX ON changed_minutes (site_id, minute);
+
+      CREATE TABLE latest_messages (
+        site_id uuid PRIMARY KEY REFERENCES sites ON DELETE CASCADE,
+        ts timestamptz NOT NULL,
+        message jsonb NOT NULL
+      ) WITH (fillfactor = 40);
+    `);
+  }
+
+  async down(runner: QueryRunner): Promise<void> {
+    await runner.query(
+      'DROP TABLE latest_messages, changed_minutes, samples, devices',
+    );
+  }
 }

@@ -1,0 +1,49 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { type Clock, SystemClock } from './clock/clock.ts';
+import { createHttpAdapter } from './http/http-adapter.ts';
+import { serveOpenApi } from './http/openapi.ts';
+import { Jobs } from './jobs/jobs.ts';
+import { JsonLogger } from './logging/json-logger.ts';
+import { ServerModule } from './server.module.ts';
+import type { Settings } from './settings/settings.ts';
+
+/** A fleet that reconnects at once would overflow Node's default of 511. */
+const CONNECTION_BACKLOG = 4096;
+
+export type Server = NestFastifyApplication;
+
+export interface ServerOptions {
+  settings: Settings;
+  clock?: Clock;
+  /** When false, periodic work waits for `Jobs.runNow` or `Jobs.startTimers`. */
+  jobsOnTimers?: boolean;
+}
+
+/** Migrates the database and starts to listen. `close()` stops it all. */
+export async function createServer({
+  settings,
+  clock = new SystemClock(),
+  jobsOnTimers = true,
+}: ServerOptions): Promise<Server> {
+  const server = await NestFactory.create<Server>(
+    ServerModule.forRoot(settings, clock),
+    createHttpAdapter(settings),
+    {
+      logger: new JsonLogger(settings.logLevel),
+      bodyParser: false,
+      abortOnError: false,
+      return503OnClosing: true,
+    },
+  );
+  serveOpenApi(server);
+  try {
+    const { host, port } = settings;
+    await server.listen({ host, port, backlog: CONNECTION_BACKLOG });
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+  if (jobsOnTimers) server.get(Jobs).startTimers();
+  return server;
+}

@@ -1,0 +1,17 @@
+import type { Instant } from '@noonwatt/core/time';
+import { Column, type ColumnOptions, type ValueTransformer } from 'typeorm';
+
+const instants: ValueTransformer = {
+  to: (value: unknown) => (typeof value === 'number' ? new Date(value) : value),
+  from: (value: Date | null): Instant | null => value?.valueOf() ?? null,
+};
+
+/** A `timestamptz` column that code sees as an `Instant`. */
+export function InstantColumn(options: ColumnOptions = {}): PropertyDecorator {
+  return Column({ ...options, type: 'timestamptz', transformer: instants });
+}
+
+/** SQL that reads a `timestamptz` as an `Instant`. */
+export function instantOf(column: string): string {
+  return `round(date_part('epoch', ${column}) * 1000)`;
+}

@@ -1,0 +1,16 @@
+import { Controller, Get } from '@nestjs/common';
+import { Database } from '../database/database.ts';
+import { RequiresAccess } from '../http/index.ts';
+
+@Controller()
+export class HealthController {
+  constructor(private readonly db: Database) {}
+
+  /** Answers 503, as every route does, while the database is away. */
+  @Get('health')
+  @RequiresAccess('public')
+  async check(): Promise<{ status: 'ready' }> {
+    await this.db.query('SELECT 1');
+    return { status: 'ready' };
+  }
+}

@@ -1,0 +1,4 @@
+export * from './callers.ts';
+export * from './csv-reply.ts';
+export * from './errors.ts';
+export * from './handles.ts';

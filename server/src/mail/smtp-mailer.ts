@@ -1,0 +1,42 @@
+import { Injectable } from '@nestjs/common';
+import { SECOND } from '@noonwatt/core/time';
+import { createTransport, type Transporter } from 'nodemailer';
+import { z } from 'zod';
+import { Settings } from '../settings/settings.ts';
+import { type Mail, Mailer } from './mailer.ts';
+
+const TIMEOUT_MS = 10 * SECOND;
+
+/** A refused login or sender is ours to mend, so only this failure is final. */
+const unknownRecipient = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.number().min(550),
+});
+
+@Injectable()
+export class SmtpMailer extends Mailer {
+  private readonly transport: Transporter;
+
+  constructor({ smtpUrl, mailFrom }: Settings) {
+    super();
+    this.transport = createTransport(
+      {
+        url: smtpUrl,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: TIMEOUT_MS,
+      },
+      { from: mailFrom },
+    );
+  }
+
+  async deliver(mail: Mail): Promise<'delivered' | 'rejected'> {
+    try {
+      await this.transport.sendMail(mail);
+      return 'delivered';
+    } catch (error) {
+      if (unknownRecipient.safeParse(error).success) return 'rejected';
+      throw error;
+    }
+  }
+}
