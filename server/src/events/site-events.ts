@@ -21,6 +21,8 @@ export interface FreshMessage {
 export interface SiteEventPayloads {
   /** At most one a site. */
   messages: FreshMessage[];
+  /** Older reports of a charger were stored, the earliest stamped `from`. */
+  backlog: { siteId: string; from: Instant }[];
   siteChanged: { siteId: string; changed: (keyof SiteEntity)[] };
   pricesChanged: { siteId: string } | { zone: string };
 }
@@ -37,6 +39,7 @@ export class SiteEvents implements BeforeApplicationShutdown {
   private readonly underWay = new Set<Promise<unknown>>();
   private readonly listeners: { [Name in EventName]: Listener<Name>[] } = {
     messages: [],
+    backlog: [],
     siteChanged: [],
     pricesChanged: [],
   };

@@ -54,17 +54,20 @@ export class SamplePartitions implements OnModuleInit {
     }
   }
 
-  /** Oldest first. */
-  async days(manager?: EntityManager): Promise<Instant[]> {
-    const tables = await this.db.query<{ name: string }>(LIST, [], manager);
-    return tables.map(({ name }) => dayOf(name));
+  /** Drops the samples of every day that ended by `horizon`. */
+  async dropBefore(horizon: Instant): Promise<void> {
+    const ended = (await this.days()).filter(day => day + DAY <= horizon);
+    for (const day of ended) {
+      this.knownDays.delete(day);
+      await this.db.transaction(manager =>
+        manager.query(`${BEGIN_CHANGE}; DROP TABLE IF EXISTS ${tableOf(day)}`),
+      );
+    }
   }
 
-  async drop(day: Instant): Promise<void> {
-    this.knownDays.delete(day);
-    await this.db.transaction(manager =>
-      manager.query(`${BEGIN_CHANGE}; DROP TABLE IF EXISTS ${tableOf(day)}`),
-    );
+  private async days(manager?: EntityManager): Promise<Instant[]> {
+    const tables = await this.db.query<{ name: string }>(LIST, [], manager);
+    return tables.map(({ name }) => dayOf(name));
   }
 
   /** Attaching, unlike `PARTITION OF`, lets reads and writes go on meanwhile. */

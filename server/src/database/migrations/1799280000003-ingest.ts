@@ -25,6 +25,8 @@ export class Ingest1799280000003 implements MigrationInterface {
         battery_w real,
         soc real,
         charger_w real,
+        charger_state text,
+        session_wh real,
         -- By the device's slot; null where one was not reported.
         device_w real[] NOT NULL DEFAULT '{}',
         PRIMARY KEY (site_id, ts)
