@@ -1,0 +1,62 @@
+import { deviceHeading, EXPORT_COLUMNS } from '../contract/index.ts';
+import { isKnown, UNKNOWN, valueAt } from '../energy/index.ts';
+import {
+  type Instant,
+  type TimeZone,
+  toIso,
+  wallClockReader,
+} from '../time/index.ts';
+import { listOf, toFigure } from './figures.ts';
+import type { RecordedDevice } from './readings.ts';
+import { CHARGER } from './series-names.ts';
+import { type Table, TABLE_COLUMNS } from './table.ts';
+import type { Timeline } from './timeline.ts';
+
+/** An interval's start and end, and then its figures. Null is left blank. */
+export type ExportRow = (string | number | null)[];
+
+export function exportHeader(devices: RecordedDevice[]): string[] {
+  const names = ['start', 'end', ...TABLE_COLUMNS, CHARGER] as const;
+  return [
+    ...names.map(name => EXPORT_COLUMNS[name]),
+    ...devices.map(deviceHeading),
+  ];
+}
+
+/** One row an interval. A gap has its times and no figures. */
+export function exportRows(
+  { edges, zone }: Timeline,
+  table: Table,
+  devices: RecordedDevice[],
+): ExportRow[] {
+  const loads = [CHARGER, ...devices.map(({ id }) => id)].map(
+    name => table.loads.get(name)?.wh,
+  );
+  const columns = [...TABLE_COLUMNS.map(name => table.site[name]), ...loads];
+  const stamps = Array.from(edges, siteTimeWriter(zone));
+  return listOf(edges.length - 1, index => {
+    const hasReading =
+      valueAt(table.site.measuredSeconds, index) > 0 ||
+      loads.some(wh => isKnown(wh?.[index] ?? UNKNOWN));
+    const row: ExportRow = stamps.slice(index, index + 2);
+    for (const column of columns) {
+      row.push(hasReading && column ? toFigure(valueAt(column, index)) : null);
+    }
+    return row;
+  });
+}
+
+export function isGap(row: ExportRow): boolean {
+  return !row.some(cell => typeof cell === 'number');
+}
+
+/** Writes `2026-01-01T00:00:00+01:00`, which tells a repeated hour apart. */
+function siteTimeWriter(zone: TimeZone): (instant: Instant) => string {
+  const wallClockAt = wallClockReader(zone);
+  return instant => {
+    const wallClock = wallClockAt(instant);
+    const sign = wallClock < instant ? '-' : '+';
+    const offset = toIso(Math.abs(wallClock - instant)).slice(11, 16);
+    return `${toIso(wallClock).slice(0, 19)}${sign}${offset}`;
+  };
+}

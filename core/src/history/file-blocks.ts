@@ -1,0 +1,94 @@
+import { bisectLeft, bisectRight } from 'd3-array';
+import {
+  type Column,
+  isKnown,
+  QUARTER_SECONDS,
+  valueAt,
+} from '../energy/index.ts';
+import { type Interval, QUARTER_HOUR } from '../time/index.ts';
+import {
+  type Block,
+  emptyBlock,
+  indexIn,
+  indexRangeIn,
+  writableSeries,
+} from './block.ts';
+import type { SiteFile } from './file-flows.ts';
+import type { ImportedBlock } from './merge.ts';
+import { CHARGER } from './series-names.ts';
+
+export function intervalOfFile({ starts, ends }: SiteFile): Interval {
+  return { start: valueAt(starts, 0), end: valueAt(ends, ends.length - 1) };
+}
+
+/**
+ * A stretch of a file by quarter-hour, its longer rows spread evenly.
+ * `deviceIds` names the series of the file's devices, in their order.
+ */
+export function spreadFile(
+  file: SiteFile,
+  deviceIds: string[],
+  stretch: Interval,
+): ImportedBlock {
+  const block = emptyBlock(stretch, QUARTER_HOUR);
+  const series = energySeriesOf(file, deviceIds).map(([name, rowsWh]) => ({
+    rowsWh,
+    quartersWh: writableSeries(block, name),
+  }));
+  const endRow = bisectLeft(file.starts, stretch.end);
+  for (let row = bisectRight(file.ends, stretch.start); row < endRow; row++) {
+    if (!series.some(({ rowsWh }) => isKnown(valueAt(rowsWh, row)))) continue;
+    const interval = intervalOfRow(file, row);
+    const [from, to] = indexRangeIn(block, interval);
+    for (const { rowsWh, quartersWh } of series) {
+      quartersWh.fill(valueAt(rowsWh, row) / quartersIn(interval), from, to);
+    }
+    noteRow(block, file, row);
+  }
+  return { ...block, absentFlows: file.absentFlows };
+}
+
+function energySeriesOf(
+  file: SiteFile,
+  deviceIds: string[],
+): [string, Column][] {
+  const series = Object.entries(file.flows);
+  if (file.chargerWh) series.push([CHARGER, file.chargerWh]);
+  file.devices.forEach(({ wh }, position) => {
+    const id = deviceIds[position];
+    if (id) series.push([id, wh]);
+  });
+  return series;
+}
+
+function noteRow(block: Block, file: SiteFile, row: number): void {
+  const interval = intervalOfRow(file, row);
+  const [from, to] = indexRangeIn(block, interval);
+  const count = quartersIn(interval);
+  const rowSeconds = count * QUARTER_SECONDS;
+  const measured = Math.min(
+    file.measuredSeconds?.[row] || rowSeconds,
+    rowSeconds,
+  );
+  const step = Math.max(file.stepSeconds?.[row] || rowSeconds, rowSeconds);
+  writableSeries(block, 'measuredSeconds').fill(measured / count, from, to);
+  writableSeries(block, 'stepSeconds').fill(step, from, to);
+
+  if (file.batterySoc && interval.end <= block.end) {
+    writableSeries(block, 'batterySoc')[to - 1] = valueAt(file.batterySoc, row);
+  }
+  // A row that was itself spread from a longer step has no exact total to keep.
+  if (count > 1 && step === rowSeconds) {
+    const offsets = writableSeries(block, 'rowOffset');
+    const first = indexIn(block, interval.start);
+    for (let index = from; index < to; index++) offsets[index] = index - first;
+  }
+}
+
+function intervalOfRow({ starts, ends }: SiteFile, row: number): Interval {
+  return { start: valueAt(starts, row), end: valueAt(ends, row) };
+}
+
+function quartersIn({ start, end }: Interval): number {
+  return (end - start) / QUARTER_HOUR;
+}

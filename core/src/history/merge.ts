@@ -1,0 +1,210 @@
+import { range } from 'd3-array';
+import {
+  byName,
+  type Column,
+  isKnown,
+  METERED_FLOWS,
+  type MeteredFlow,
+  QUARTER_SECONDS,
+  unknownColumn,
+  valueAt,
+} from '../energy/index.ts';
+import { type Interval, QUARTER_HOUR, SECOND } from '../time/index.ts';
+import {
+  type Block,
+  emptyBlock,
+  indexIn,
+  indexRangeIn,
+  lengthOf,
+  seriesOf,
+} from './block.ts';
+import {
+  correct,
+  fillFrom,
+  isMeasured,
+  markAbsent,
+  type SourcedSeries,
+} from './merged-series.ts';
+import { addConsumption } from './record.ts';
+import { isLoad } from './series-names.ts';
+
+export const ALL_SERIES = 'all';
+
+export interface ImportedBlock extends Block {
+  /** The flows that the site did not have: zero, unless a source knows better. */
+  absentFlows: MeteredFlow[];
+}
+
+export interface RecordCorrection extends Interval {
+  /** The name of a series, or `ALL_SERIES`. */
+  series: string;
+  /** Null marks the stretch as unknown. */
+  wh: number | null;
+  absentFlows: MeteredFlow[];
+}
+
+/** All that is kept about a stretch of quarter-hours. */
+export interface RecordSources {
+  /** Spans the whole stretch, also where the gateway measured nothing. */
+  gateway: Block;
+  /** Inside the stretch, newest first. */
+  imports: ImportedBlock[];
+  /** Oldest first. */
+  corrections: RecordCorrection[];
+}
+
+type Flows = Record<MeteredFlow, SourcedSeries>;
+
+/**
+ * The record: for each series and quarter-hour a correction, else the gateway,
+ * else the newest import. A source that measured only a part of a quarter-hour
+ * gives way to one that measured more of it.
+ */
+export function mergeRecord(sources: RecordSources): Block {
+  const record = emptyBlock(sources.gateway, QUARTER_HOUR);
+  const flows = mergeFlows(sources);
+  for (const flow of METERED_FLOWS)
+    record.columns.set(flow, flows[flow].values);
+  addConsumption(record);
+  addCoverage(record, Object.values(flows));
+
+  for (const name of ['batterySoc', ...loadNamesOf(sources)]) {
+    const series = mergeSeries(name, sources);
+    for (const correction of sources.corrections) {
+      applyCorrection(series, name, correction, record);
+    }
+    record.columns.set(name, series.values);
+  }
+  return record;
+}
+
+/** The stretch, widened to take in the whole of each file row that it cuts. */
+export function wholeRowsAround({ gateway, imports }: RecordSources): Interval {
+  let { start, end } = gateway;
+  for (const block of imports) {
+    const offsets = block.columns.get('rowOffset');
+    if (!offsets) continue;
+    const last = lengthOf(block) - 1;
+    const lastRowMs = valueAt(seriesOf(block, 'stepSeconds'), last) * SECOND;
+    const rowsStart = block.start - valueAt(offsets, 0) * QUARTER_HOUR;
+    const rowsEnd =
+      block.end - (valueAt(offsets, last) + 1) * QUARTER_HOUR + lastRowMs;
+    if (rowsStart < start) start = rowsStart;
+    if (rowsEnd > end) end = rowsEnd;
+  }
+  return { start, end };
+}
+
+function mergeFlows(sources: RecordSources): Flows {
+  const { gateway, imports, corrections } = sources;
+  const flows = byName(METERED_FLOWS, flow => mergeSeries(flow, sources));
+  for (const block of imports) {
+    zeroAbsent(flows, block.absentFlows, indexesCoveredBy(block, gateway));
+  }
+  for (const correction of corrections) {
+    for (const flow of METERED_FLOWS) {
+      applyCorrection(flows[flow], flow, correction, gateway);
+    }
+    const indexes = range(...indexRangeIn(gateway, correction));
+    zeroAbsent(flows, correction.absentFlows, indexes);
+  }
+  return flows;
+}
+
+function mergeSeries(
+  name: string,
+  { gateway, imports }: RecordSources,
+): SourcedSeries {
+  const merged = gatewaySeries(name, gateway);
+  for (const block of imports) {
+    const values = block.columns.get(name);
+    if (!values) continue;
+    fillFrom(merged, {
+      at: indexIn(gateway, block.start),
+      values,
+      measuredSeconds: seriesOf(block, 'measuredSeconds'),
+      stepSeconds: seriesOf(block, 'stepSeconds'),
+      // A level is read at a moment, and is no share of its row.
+      rowOffsets:
+        name === 'batterySoc' ? undefined : block.columns.get('rowOffset'),
+    });
+  }
+  return merged;
+}
+
+/** A quarter-hour that the gateway measured in full is closed to every import. */
+function gatewaySeries(name: string, gateway: Block): SourcedSeries {
+  const length = lengthOf(gateway);
+  const values = gateway.columns.get(name)?.slice() ?? unknownColumn(length);
+  const measuredSeconds = new Float64Array(length);
+  const gatewaySeconds = gateway.columns.get('measuredSeconds');
+  for (let index = 0; gatewaySeconds && index < length; index++) {
+    const seconds = valueAt(gatewaySeconds, index);
+    if (seconds === QUARTER_SECONDS || isKnown(valueAt(values, index))) {
+      measuredSeconds[index] = seconds;
+    }
+  }
+  return { values, measuredSeconds, stepSeconds: new Float64Array(length) };
+}
+
+function applyCorrection(
+  series: SourcedSeries,
+  name: string,
+  correction: RecordCorrection,
+  stretch: Block,
+): void {
+  if (correction.series !== name && correction.series !== ALL_SERIES) return;
+  const stepSeconds = (correction.end - correction.start) / SECOND;
+  correct(
+    series,
+    indexRangeIn(stretch, correction),
+    correction.wh,
+    stepSeconds,
+  );
+}
+
+/** A gap stays a gap: only a quarter-hour with some reading gets the zeros. */
+function zeroAbsent(
+  flows: Flows,
+  absentFlows: MeteredFlow[],
+  indexes: number[],
+): void {
+  const all = Object.values(flows);
+  const absent = absentFlows.map(flow => flows[flow]);
+  for (const index of indexes) {
+    if (!all.some(flow => isMeasured(flow, index))) continue;
+    for (const flow of absent) markAbsent(flow, index);
+  }
+}
+
+function indexesCoveredBy(block: Block, stretch: Block): number[] {
+  const [from, to] = indexRangeIn(stretch, block);
+  const seconds = seriesOf(block, 'measuredSeconds');
+  return range(from, to).filter(index => valueAt(seconds, index - from) > 0);
+}
+
+/** A quarter-hour is as well measured, and as fine, as the worst of its flows. */
+function addCoverage(record: Block, flows: SourcedSeries[]): void {
+  const length = lengthOf(record);
+  const measured: Column = new Float64Array(length);
+  const steps: Column = new Float64Array(length).fill(QUARTER_SECONDS);
+  for (const flow of flows) {
+    for (let index = 0; index < length; index++) {
+      if (!isMeasured(flow, index)) continue;
+      const seconds = valueAt(flow.measuredSeconds, index);
+      measured[index] = Math.min(seconds, valueAt(measured, index) || seconds);
+      steps[index] = Math.max(
+        valueAt(flow.stepSeconds, index),
+        valueAt(steps, index),
+      );
+    }
+  }
+  record.columns.set('measuredSeconds', measured).set('stepSeconds', steps);
+}
+
+function loadNamesOf({ gateway, imports }: RecordSources): Set<string> {
+  const names = [gateway, ...imports].flatMap(block => [
+    ...block.columns.keys(),
+  ]);
+  return new Set(names.filter(isLoad));
+}

@@ -1,0 +1,89 @@
+import { range } from 'd3-array';
+import {
+  columnOf,
+  isKnown,
+  knownOr,
+  METERED_FLOWS,
+  UNKNOWN,
+  valueAt,
+} from '../energy/index.ts';
+import { MINUTE, SECOND } from '../time/index.ts';
+import { type Block, emptyBlock, lengthOf, seriesOf } from './block.ts';
+import { addConsumption } from './record.ts';
+import { MINUTES_A_QUARTER, quartersFrom } from './samples.ts';
+
+interface MinuteFacts {
+  /** The gateway's value for the minute. */
+  measured: number;
+  /** The record's value for the minute's quarter-hour. */
+  recorded: number;
+  /** Whether that is the gateway's own. */
+  isOwn: boolean;
+  /** Whether some flow of the quarter-hour comes from a file or a correction. */
+  isMended: boolean;
+}
+
+type MinuteRule = (facts: MinuteFacts) => number;
+
+const energyOfMinute: MinuteRule = ({
+  measured,
+  recorded,
+  isOwn,
+  isMended,
+}) => {
+  if (!isOwn) return recorded / MINUTES_A_QUARTER;
+  // Beside a spread flow, a hole here would drop that flow from consumption.
+  return isMended ? knownOr(measured, 0) : measured;
+};
+
+const NOTE_RULES: Record<string, MinuteRule> = {
+  batterySoc: ({ measured, recorded }) =>
+    isKnown(recorded) ? measured : UNKNOWN,
+  stepSeconds: ({ recorded, isMended }) =>
+    isMended ? recorded : MINUTE / SECOND,
+  measuredSeconds: ({ measured, recorded, isOwn, isMended }) =>
+    isOwn && !isMended ? knownOr(measured, 0) : recorded / MINUTES_A_QUARTER,
+};
+
+/**
+ * The record by minute: the gateway's minutes where the record stands on them,
+ * and its own quarter-hours, spread evenly, where it does not.
+ */
+export function recordByMinute(record: Block, minutes: Block): Block {
+  const gateway = quartersFrom(minutes);
+  const mended = mendedQuarters(record, gateway);
+  const result = emptyBlock(minutes, MINUTE);
+  for (const [name, recordedValues] of record.columns) {
+    if (name === 'consumptionWh') continue;
+    const rule = NOTE_RULES[name] ?? energyOfMinute;
+    const measuredValues = seriesOf(minutes, name);
+    const gatewayValues = seriesOf(gateway, name);
+    const column = columnOf(lengthOf(minutes), minute => {
+      const quarter = Math.floor(minute / MINUTES_A_QUARTER);
+      const recorded = valueAt(recordedValues, quarter);
+      return rule({
+        measured: valueAt(measuredValues, minute),
+        recorded,
+        isOwn: recorded === gatewayValues[quarter],
+        isMended: mended[quarter] === true,
+      });
+    });
+    result.columns.set(name, column);
+  }
+  addConsumption(result);
+  return result;
+}
+
+function mendedQuarters(record: Block, gateway: Block): boolean[] {
+  const flows = METERED_FLOWS.map(flow => ({
+    recorded: seriesOf(record, flow),
+    measured: seriesOf(gateway, flow),
+  }));
+  return range(lengthOf(record)).map(quarter =>
+    flows.some(
+      ({ recorded, measured }) =>
+        isKnown(valueAt(recorded, quarter)) &&
+        recorded[quarter] !== measured[quarter],
+    ),
+  );
+}
