@@ -1,11 +1,11 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { join } = require('node:path');
+const { readBuildSettings } = require('./build-settings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: ['../node_modules', '../core'].map(to => join(__dirname, to)),
+  // Settings are compiled in, so new ones must not meet cached code.
+  cacheVersion: JSON.stringify(
+    ['development', 'production'].map(readBuildSettings),
+  ),
+});
