@@ -1,13 +1,8 @@
 import { z } from 'zod';
-import { idSchema } from './fields.ts';
 import type { RouteTable } from './route.ts';
 
 /** Null where nothing was measured or nothing had a price. */
 const figureSchema = z.number().nullable();
-
-const monthSchema = z
-  .string()
-  .regex(/^(19[7-9]\d|2[01]\d\d)-(0[1-9]|1[0-2])$/, 'Use a month like 2026-03');
 
 const USE_A_YEAR = 'Use a year from 1970 to 2199';
 const yearSchema = z.coerce
@@ -43,25 +38,11 @@ const yearSavingsSchema = z.object({
   firstYear: z.int().nullable(),
   currency: z.string(),
   hasTariff: z.boolean(),
-  months: z.array(savingsFiguresSchema.extend({ month: monthSchema })),
+  /** All twelve, each named like `2026-03`. */
+  months: z.array(savingsFiguresSchema.extend({ month: z.string() })),
   total: savingsFiguresSchema,
 });
 export type YearSavings = z.infer<typeof yearSavingsSchema>;
-
-const monthEnergySchema = savingsFiguresSchema.pick({
-  consumptionWh: true,
-  solarWh: true,
-  importWh: true,
-  exportWh: true,
-});
-export type MonthEnergy = z.infer<typeof monthEnergySchema>;
-
-const monthTotalsSchema = z.object({
-  month: monthSchema,
-  sites: z.array(monthEnergySchema.extend({ siteId: idSchema })),
-  total: monthEnergySchema,
-});
-export type MonthTotals = z.infer<typeof monthTotalsSchema>;
 
 export const savingsRoutes = {
   getSavings: {
@@ -71,13 +52,5 @@ export const savingsRoutes = {
     summary: 'Costs and savings for each month of a year, and their total',
     query: z.object({ year: yearSchema }),
     reply: yearSavingsSchema,
-  },
-  getMonthTotals: {
-    method: 'GET',
-    path: 'month-totals',
-    access: 'user',
-    summary: "A month's energy at each of the user's sites, and its sum",
-    query: z.object({ month: monthSchema }),
-    reply: monthTotalsSchema,
   },
 } as const satisfies RouteTable;

@@ -1,6 +1,13 @@
 import { mean } from 'd3-array';
 import type { TariffTerms } from '../contract/tariffs.ts';
-import { type Column, isKnown, UNKNOWN, valueAt } from '../energy/index.ts';
+import {
+  type Column,
+  isKnown,
+  localDaysOf,
+  UNKNOWN,
+  valueAt,
+  wholeDaysAround,
+} from '../energy/index.ts';
 import {
   HOUR,
   type Instant,
@@ -8,7 +15,6 @@ import {
   QUARTER_HOUR,
   type TimeZone,
 } from '../time/index.ts';
-import { daysTouching, wholeDaysAround } from './local-days.ts';
 import { pricesBetween, type PriceSeries } from './price-series.ts';
 import { type Pricing, tariffAt } from './pricing.ts';
 
@@ -61,7 +67,8 @@ export function cheapQuarters(
 ): boolean[] {
   const { start, length, importPrice } = prices;
   const end = start + length * QUARTER_HOUR;
-  return daysTouching({ start, end }, timezone).flatMap(day => {
+  const days = wholeDaysAround({ start, end }, timezone);
+  return localDaysOf(days, timezone).flatMap(day => {
     const dayPrices = importPrice.subarray(
       Math.max(0, (day.start - start) / QUARTER_HOUR),
       (day.end - start) / QUARTER_HOUR,

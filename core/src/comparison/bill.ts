@@ -1,0 +1,154 @@
+import type { Bill } from '../contract/index.ts';
+import {
+  type Column,
+  knownOr,
+  knownOrNull,
+  localDaysOf,
+  sumKnown,
+  valueAt,
+} from '../energy/index.ts';
+import {
+  costColumn,
+  costOf,
+  pricesBetween,
+  type Pricing,
+  standingChargeOn,
+  tariffSpans,
+} from '../tariffs/index.ts';
+import { type Interval, QUARTER_HOUR } from '../time/index.ts';
+import {
+  countKnown,
+  type Figure,
+  judge,
+  keepWhere,
+  type Stretches,
+  totalsOf,
+  within,
+} from './fairness.ts';
+import { type Both, differenceOf, forBoth } from './sides.ts';
+import { HOUR_SECONDS, resolvedTo } from './timing.ts';
+
+/** With less of the time known by the hour, no effect of timing is claimed. */
+const LEAST_TIMED_SHARE = 0.9;
+
+/** The net cost of both periods, and the steps from one to the other. */
+export function billOf(
+  stretches: Stretches,
+  pricing: Both<Pricing>,
+): { cost: Figure; bill: Bill | null } {
+  const { records } = stretches;
+  const intervals = forBoth(side => {
+    const { start, length } = records[side];
+    return { start, end: start + length * QUARTER_HOUR };
+  });
+  const prices = forBoth(side => pricesBetween(pricing[side], intervals[side]));
+  const importPrice = forBoth(side => prices[side].importPrice);
+  const purchases = judge(
+    stretches,
+    forBoth(side => costColumn(records[side].importWh, importPrice[side])),
+  );
+  const revenue = forBoth(side =>
+    costColumn(records[side].exportWh, prices[side].exportPrice),
+  );
+  const standing = forBoth(side =>
+    standingChargeColumn(pricing[side], intervals[side]),
+  );
+  const countedRevenue = within(stretches, purchases, revenue);
+  const cost = {
+    measured: netCost(purchases.measured, revenue, standing),
+    counted: netCost(purchases.counted, countedRevenue, standing),
+    countedPairs: purchases.countedPairs,
+  };
+  if (cost.countedPairs === 0) return { cost, bill: null };
+
+  const earned = totalsOf(countedRevenue);
+  const standingCharges = totalsOf(keepWhere(standing, purchases.counted));
+  const { steps, ...facts } = explainPurchases(
+    stretches,
+    purchases,
+    importPrice,
+  );
+  const bill = {
+    steps: {
+      ...steps,
+      exportRevenue: knownOr(earned.base, 0) - knownOr(earned.period, 0),
+      standingCharges: differenceOf(standingCharges),
+    },
+    ...facts,
+    exportRevenue: forBoth(side => knownOrNull(earned[side])),
+    standingCharges,
+  };
+  return { cost, bill };
+}
+
+/** Each day's charge, spread over its quarter-hours so that it pairs with them. */
+function standingChargeColumn(pricing: Pricing, interval: Interval): Column {
+  const indexAt = (at: number): number => (at - interval.start) / QUARTER_HOUR;
+  const spans = tariffSpans(pricing, interval);
+  const charges = new Float64Array(indexAt(interval.end));
+  for (const day of localDaysOf(interval, pricing.timezone)) {
+    const from = indexAt(day.start);
+    const to = indexAt(day.end);
+    charges.fill(standingChargeOn(day, spans) / (to - from), from, to);
+  }
+  return charges;
+}
+
+/** A meter's file without export still gives a cost, with no revenue in it. */
+function netCost(
+  purchases: Both<Column>,
+  revenue: Both<Column>,
+  standing: Both<Column>,
+): Both<Column> {
+  return forBoth(side => {
+    const earned = revenue[side];
+    const charged = standing[side];
+    return purchases[side].map(
+      (cost, index) =>
+        cost - knownOr(valueAt(earned, index), 0) + valueAt(charged, index),
+    );
+  });
+}
+
+interface Purchases extends Pick<
+  Bill,
+  'importWh' | 'averagePrice' | 'paidPrice'
+> {
+  steps: Pick<Bill['steps'], 'amount' | 'prices' | 'timing'>;
+}
+
+function explainPurchases(
+  stretches: Stretches,
+  purchases: Figure,
+  importPrice: Both<Column>,
+): Purchases {
+  const { counted } = purchases;
+  const imported = forBoth(side => stretches.records[side].importWh);
+  const importWh = totalsOf(keepWhere(imported, counted));
+  const prices = keepWhere(importPrice, counted);
+  const averagePrice = forBoth(
+    side => sumKnown(prices[side]) / countKnown(prices[side]),
+  );
+  const paid = totalsOf(counted);
+  // What was paid beyond buying the same energy evenly round the clock.
+  const premium = forBoth(
+    side => paid[side] - costOf(importWh[side], averagePrice[side]),
+  );
+  const byPrices = costOf(importWh.period, differenceOf(averagePrice));
+  const byTiming = differenceOf(premium);
+  const timed = resolvedTo(HOUR_SECONDS, stretches, purchases);
+  const isTimed =
+    countKnown(timed.period) >= LEAST_TIMED_SHARE * countKnown(counted.period);
+  return {
+    steps: {
+      amount: costOf(differenceOf(importWh), averagePrice.base),
+      prices: isTimed ? byPrices : byPrices + byTiming,
+      timing: isTimed ? byTiming : null,
+    },
+    importWh,
+    averagePrice,
+    paidPrice: forBoth(side =>
+      importWh[side] > 0 ? paid[side] / costOf(importWh[side], 1) : null,
+    ),
+  };
+}

@@ -1,0 +1,123 @@
+import {
+  COMPARED_FLOWS,
+  type Comparison,
+  MEASURES,
+} from '../contract/index.ts';
+import {
+  byName,
+  FLOWS,
+  knownOrNull,
+  type QuarterSeriesWithLoads,
+  selfConsumptionPercent,
+  SOURCE_PARTS,
+  sourceColumns,
+  type SourcePart,
+  sumKnown,
+} from '../energy/index.ts';
+import type { Pricing } from '../tariffs/index.ts';
+import { type Instant, startOfDay, type TimeZone } from '../time/index.ts';
+import { align } from './alignment.ts';
+import { basisOf } from './basis.ts';
+import { billOf } from './bill.ts';
+import {
+  changeOf,
+  energyChangeOf,
+  type Figure,
+  judge,
+  type Stretches,
+} from './fairness.ts';
+import { gridOf, overlaySeriesOf, positionsOf } from './overlay.ts';
+import { partsOf } from './parts.ts';
+import type { Matchup } from './periods.ts';
+import { type Both, differenceOf, forBoth } from './sides.ts';
+import { timingOf } from './timing.ts';
+
+/** What the answer speaks of. A meter's or inverter's file lacks the first. */
+const LEADS = ['consumption', 'import', 'solar', 'export'] as const;
+
+export interface ComparisonInput {
+  site: { timezone: TimeZone; currency: string };
+  matchup: Matchup;
+  /** Each over exactly its period's days. */
+  records: Both<QuarterSeriesWithLoads>;
+  pricing: Both<Pricing>;
+  /** By device id. */
+  deviceNames: Map<string, string>;
+  now: Instant;
+}
+
+export function compare(input: ComparisonInput): Comparison {
+  const { site, matchup, records, pricing, now } = input;
+  const hasEnded = forBoth(
+    side => startOfDay(matchup[side].to, site.timezone) <= now,
+  );
+  const stretches = {
+    ...align(matchup, records, site.timezone),
+    records,
+    haveEnded: hasEnded.period && hasEnded.base,
+    zone: site.timezone,
+  };
+  const flows = byName(COMPARED_FLOWS, flow => {
+    const columns = forBoth(side => records[side][`${flow}Wh`]);
+    return judge(stretches, columns);
+  });
+  const leadFlow = LEADS.find(flow => flows[flow].countedPairs) ?? LEADS[0];
+  const lead = flows[leadFlow];
+  const sources = sourcesOf(stretches);
+  const { cost, bill } = billOf(stretches, pricing);
+  const costChange = changeOf(stretches, cost);
+  const measures = { ...flows, cost };
+  const grid = gridOf(stretches, matchup.step);
+
+  return {
+    ...forBoth(side => ({
+      ...matchup[side],
+      hasEnded: hasEnded[side],
+      ...byName(FLOWS, flow => knownOrNull(sumKnown(records[side][flow]))),
+      cost: knownOrNull(sumKnown(cost.measured[side])),
+    })),
+    currency: site.currency,
+    hasTariff: pricing.period.tariffs.length > 0,
+    basis: basisOf(stretches, leadFlow, lead),
+    change: {
+      ...byName(COMPARED_FLOWS, flow => energyChangeOf(stretches, flows[flow])),
+      cost: { amount: differenceOf(costChange), ...costChange },
+      selfConsumption: selfConsumptionChange(sources),
+    },
+    overlay: {
+      step: matchup.step,
+      positions: positionsOf(stretches, grid, lead, now),
+      series: byName(MEASURES, name => overlaySeriesOf(grid, measures[name])),
+    },
+    ...partsOf(stretches, grid, flows.consumption, input.deviceNames),
+    sources: {
+      solar: energyChangeOf(stretches, sources.fromSolarWh),
+      battery: energyChangeOf(stretches, sources.fromBatteryWh),
+      grid: energyChangeOf(stretches, sources.fromGridWh),
+    },
+    timing: timingOf(stretches, flows, lead),
+    bill,
+  };
+}
+
+function sourcesOf(stretches: Stretches): Record<SourcePart, Figure> {
+  const split = forBoth(side => sourceColumns(stretches.records[side]));
+  return byName(SOURCE_PARTS, part => {
+    const columns = forBoth(side => split[side][part]);
+    return judge(stretches, columns);
+  });
+}
+
+function selfConsumptionChange(
+  sources: Record<SourcePart, Figure>,
+): Comparison['change']['selfConsumption'] {
+  const percent = forBoth(side =>
+    knownOrNull(
+      selfConsumptionPercent({
+        solarKeptWh: sumKnown(sources.solarKeptWh.counted[side]),
+        solarExportWh: sumKnown(sources.solarExportWh.counted[side]),
+      }),
+    ),
+  );
+  return { ...percent, points: differenceOf(percent) };
+}

@@ -1,0 +1,10 @@
+export * from './answer.ts';
+export * from './basis-words.ts';
+export * from './bill-steps.ts';
+export * from './choices.ts';
+export * from './compare.ts';
+export { CAR, EVERYTHING_ELSE } from './parts.ts';
+export * from './periods.ts';
+export * from './running-total.ts';
+export * from './sides.ts';
+export * from './table.ts';

@@ -1,0 +1,140 @@
+import { sort, union } from 'd3-array';
+import type {
+  ChangePart,
+  Comparison,
+  SetAsideLoad,
+} from '../contract/index.ts';
+import {
+  type Column,
+  isKnown,
+  remainderOf,
+  unknownColumn,
+  valueAt,
+} from '../energy/index.ts';
+import {
+  countKnown,
+  type Figure,
+  keepWhere,
+  type Stretches,
+  totalsOf,
+  within,
+} from './fairness.ts';
+import { type Grid, overlaySeriesOf } from './overlay.ts';
+import {
+  type Both,
+  differenceOf,
+  forBoth,
+  OTHER_SIDE,
+  SIDES,
+} from './sides.ts';
+
+export const CAR = { key: 'car', name: 'Car' };
+export const EVERYTHING_ELSE = { key: 'other', name: 'Everything else' };
+
+const MOST_MISSED_SHARE = 0.1;
+
+interface Load {
+  key: string;
+  name: string;
+  measured: Both<Column>;
+}
+
+interface CountedLoad extends Load {
+  counted: Both<Column>;
+}
+
+/** Splits the change in consumption over the loads that were metered well. */
+export function partsOf(
+  stretches: Stretches,
+  grid: Grid,
+  consumption: Figure,
+  deviceNames: Map<string, string>,
+): Pick<Comparison, 'parts' | 'setAside'> {
+  if (consumption.countedPairs === 0) return { parts: [], setAside: [] };
+  const metered: CountedLoad[] = [];
+  const setAside: SetAsideLoad[] = [];
+  for (const load of loadsOf(stretches, deviceNames)) {
+    const { key, name, measured } = load;
+    const counted = within(stretches, consumption, measured);
+    if (missedTooMuch(load, consumption)) {
+      const overlay = overlaySeriesOf(grid, { measured, counted });
+      setAside.push({ key, name, overlay, reason: reasonFor(stretches, load) });
+    } else {
+      metered.push({ ...load, counted });
+    }
+  }
+  const parts = [...metered, everythingElse(consumption, metered)].map(load =>
+    partOf(grid, load),
+  );
+  return { parts: sort(parts, part => -Math.abs(part.wh)), setAside };
+}
+
+/** The car and the devices that used anything in either period. */
+function loadsOf(
+  { records }: Stretches,
+  deviceNames: Map<string, string>,
+): Load[] {
+  const ids = union(...SIDES.map(side => records[side].deviceWh.keys()));
+  const devices = Array.from(ids, id => ({
+    key: id,
+    name: deviceNames.get(id) ?? 'Unnamed device',
+    measured: forBoth(
+      side =>
+        records[side].deviceWh.get(id) ?? unknownColumn(records[side].length),
+    ),
+  }));
+  const car = { ...CAR, measured: forBoth(side => records[side].chargerWh) };
+  return [car, ...devices].filter(({ measured }) =>
+    SIDES.some(side => measured[side].some(wh => wh > 0)),
+  );
+}
+
+function missedTooMuch({ measured }: Load, { counted }: Figure): boolean {
+  const metered = keepWhere(measured, counted);
+  return SIDES.some(side => {
+    const compared = countKnown(counted[side]);
+    return compared - countKnown(metered[side]) > MOST_MISSED_SHARE * compared;
+  });
+}
+
+function reasonFor(
+  { records }: Stretches,
+  { measured }: Load,
+): SetAsideLoad['reason'] {
+  const absentFrom = SIDES.find(side => !measured[side].some(isKnown));
+  if (!absentFrom) return 'partly_metered';
+  const presentIn = OTHER_SIDE[absentFrom];
+  const cameLater = records[presentIn].start > records[absentFrom].start;
+  return cameLater ? 'new' : 'removed';
+}
+
+/** It keeps any meter mismatch, or the parts would not add up. */
+function everythingElse(
+  consumption: Figure,
+  metered: CountedLoad[],
+): CountedLoad {
+  const leftOf = (view: 'measured' | 'counted'): Both<Column> =>
+    forBoth(side => {
+      const { otherWh, mismatchWh } = remainderOf(
+        consumption[view][side],
+        metered.map(load => load[view][side]),
+      );
+      return otherWh.map((wh, index) => wh + valueAt(mismatchWh, index));
+    });
+  return {
+    ...EVERYTHING_ELSE,
+    measured: leftOf('measured'),
+    counted: leftOf('counted'),
+  };
+}
+
+function partOf(grid: Grid, load: CountedLoad): ChangePart {
+  const totals = totalsOf(load.counted);
+  return {
+    key: load.key,
+    name: load.name,
+    ...totals,
+    wh: differenceOf(totals),
+    overlay: overlaySeriesOf(grid, load),
+  };
+}

@@ -1,0 +1,106 @@
+import { sort } from 'd3-array';
+import type { ComparedFlow, Timing } from '../contract/index.ts';
+import {
+  alwaysOnW,
+  type Column,
+  knownOrNull,
+  meanPowerW,
+  QUARTER_SECONDS,
+  summarise,
+  valueAt,
+} from '../energy/index.ts';
+import { DAY, HOUR, QUARTER_HOUR, SECOND, toIso } from '../time/index.ts';
+import { SLOTS_PER_DAY } from './alignment.ts';
+import { type Figure, judge, keepWhere, type Stretches } from './fairness.ts';
+import {
+  countInto,
+  gridOf,
+  SLOTS_PER_HOUR,
+  sumInto,
+  toValues,
+} from './overlay.ts';
+import { type Both, differenceOf, forBoth } from './sides.ts';
+
+export const HOUR_SECONDS = HOUR / SECOND;
+const DAYS_LISTED = 4;
+/** Less than this shows as no difference at all. */
+const LEAST_DIFFERENCE_WH = 5;
+
+export function timingOf(
+  stretches: Stretches,
+  flows: Record<ComparedFlow, Figure>,
+  lead: Figure,
+): Timing {
+  return {
+    averageDayW: averageDayOf(stretches, lead),
+    ...extremesOf(stretches, flows),
+    days: daysThatDiffer(stretches, lead),
+  };
+}
+
+/** The counted time in which neither period was spread over a longer step. */
+export function resolvedTo(
+  stepSeconds: number,
+  stretches: Stretches,
+  { counted }: Figure,
+): Both<Column> {
+  const steps = forBoth(side => stretches.records[side].stepSeconds);
+  const resolved = keepWhere(counted, steps, { atMost: stepSeconds });
+  return judge(stretches, resolved).counted;
+}
+
+function averageDayOf(
+  stretches: Stretches,
+  figure: Figure,
+): Timing['averageDayW'] {
+  const hours = {
+    length: DAY / HOUR,
+    binOf: forBoth(side =>
+      stretches.slots[side].map(slot =>
+        Math.floor((slot % SLOTS_PER_DAY) / SLOTS_PER_HOUR),
+      ),
+    ),
+  };
+  const energy = resolvedTo(HOUR_SECONDS, stretches, figure);
+  const sums = sumInto(hours, energy);
+  const quarters = countInto(hours, energy);
+  return toValues(
+    forBoth(side =>
+      sums[side].map((wh, hour) =>
+        meanPowerW(wh, valueAt(quarters[side], hour) * QUARTER_HOUR),
+      ),
+    ),
+  );
+}
+
+function extremesOf(
+  stretches: Stretches,
+  flows: Record<ComparedFlow, Figure>,
+): Pick<Timing, 'alwaysOnW' | 'peak'> {
+  const used = resolvedTo(QUARTER_SECONDS, stretches, flows.consumption);
+  const imported = resolvedTo(QUARTER_SECONDS, stretches, flows.import);
+  const summaries = forBoth(side => {
+    const counted = { consumptionWh: used[side], importWh: imported[side] };
+    const record = { ...stretches.records[side], ...counted };
+    return summarise(record, stretches.zone);
+  });
+  return {
+    alwaysOnW: forBoth(side => knownOrNull(alwaysOnW(summaries[side]))),
+    peak: forBoth(side => {
+      const { peak } = summaries[side];
+      return peak && { ts: toIso(peak.start), powerW: peak.powerW };
+    }),
+  };
+}
+
+function daysThatDiffer(stretches: Stretches, figure: Figure): Timing['days'] {
+  if (stretches.days.length === 1) return [];
+  const sums = sumInto(gridOf(stretches, 'day'), figure.counted);
+  const days = stretches.days.flatMap(({ period, base }, row) => {
+    const totals = forBoth(side => valueAt(sums[side], row));
+    const wh = differenceOf(totals);
+    const differs = period && base && Math.abs(wh) >= LEAST_DIFFERENCE_WH;
+    return differs ? [{ dates: { period, base }, ...totals, wh }] : [];
+  });
+  return sort(days, day => -Math.abs(day.wh)).slice(0, DAYS_LISTED);
+}
