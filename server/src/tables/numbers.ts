@@ -1,0 +1,26 @@
+import type { Meanings } from './convention.ts';
+
+const NO_VALUE = /^(?:|[-–—]|n\/[ae]|nan?|null)$/i;
+const WHOLE = /^-?\d{1,15}$/;
+const WITH_POINT =
+  /^[-+]?(?:\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+(?!e))(?:\.\d+)?(?:e[-+]?\d+)?$/i;
+const WITH_COMMA =
+  /^[-+]?(?:\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+(?!e))(?:,\d+)?(?:e[-+]?\d+)?$/i;
+
+export function holdsNoValue(text: string): boolean {
+  return NO_VALUE.test(text);
+}
+
+/** The number with a decimal point, and with a decimal comma. */
+export function meaningsOfNumber(text: string): Meanings {
+  if (WHOLE.test(text)) return [Number(text), Number(text)];
+  const plain = /^[\d.,]+$/.test(text)
+    ? text
+    : text.normalize('NFKC').replace('−', '-');
+  return [
+    WITH_POINT.test(plain) ? Number(plain.replace(/[, '’]/g, '')) : NaN,
+    WITH_COMMA.test(plain)
+      ? Number(plain.replace(/[. '’]/g, '').replace(',', '.'))
+      : NaN,
+  ];
+}
