@@ -115,3 +115,10 @@ export function parseDecimal(text: string): number {
   const plain = text.trim().replace(',', '.').replace(MINUS, '-');
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
+
+/** A number as the user would type it, which `parseDecimal` reads back. */
+export function typedDecimal(value: number, locale: string): string {
+  const plain = String(Number(value.toFixed(6)));
+  const usesComma = numberFormat(locale).format(0.5).includes(',');
+  return usesComma ? plain.replace('.', ',') : plain;
+}

@@ -1,4 +1,9 @@
 export * from './calendar.ts';
-export { parseDecimal, type PowerUnit, UNKNOWN_FIGURE } from './figures.ts';
+export {
+  parseDecimal,
+  type PowerUnit,
+  typedDecimal,
+  UNKNOWN_FIGURE,
+} from './figures.ts';
 export * from './formats.ts';
 export * from './words.ts';

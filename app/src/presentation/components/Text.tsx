@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
+import { type Theme, type Tone, TYPE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+export type TextTone = Tone | 'text' | 'muted' | 'inverse' | 'inverseMuted';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: TextTone;
+  align?: TextStyle['textAlign'];
+}
+
+export function colorOf({ colors, tones }: Theme, tone: TextTone): string {
+  switch (tone) {
+    case 'text':
+    case 'muted':
+    case 'inverse':
+    case 'inverseMuted':
+      return colors[tone];
+    default:
+      return tones[tone].text;
+  }
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  style,
+  ...props
+}: Props): ReactNode {
+  const color = colorOf(useTheme(), tone);
+  return (
+    <NativeText
+      style={[TYPE[variant], { color, textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

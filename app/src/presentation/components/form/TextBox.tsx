@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { GUTTER } from '../../constants/theme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { FieldFrame } from './FieldFrame';
+import { inputBox, inputText } from './input-look';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  isActive: boolean;
+  /** Inside the box, at its end. */
+  trailing?: ReactNode;
+}
+
+export function TextBox({
+  label,
+  hint,
+  error,
+  isActive,
+  trailing,
+  ...input
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View
+        style={[
+          styles.box,
+          isActive && styles.active,
+          error !== undefined && styles.wrong,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.outline}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          style={[styles.input, input.multiline && styles.tall]}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = themedStyles(theme => {
+  const ring = (color: string): object => ({
+    borderColor: color,
+    boxShadow: `0 0 0 1px ${color}`,
+  });
+  return {
+    box: { ...inputBox(theme), flexDirection: 'row', alignItems: 'center' },
+    active: ring(theme.tones.primary.solid),
+    wrong: ring(theme.tones.bad.solid),
+    input: {
+      ...inputText(theme),
+      flex: 1,
+      minWidth: 0,
+      alignSelf: 'stretch',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    tall: { minHeight: 160, paddingVertical: GUTTER, textAlignVertical: 'top' },
+  };
+});

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { ToggleRow } from '../Toggle';
+import { type FieldProps, useFormField } from './useFormField';
+
+export function ToggleField({ name, label, hint }: FieldProps): ReactNode {
+  const { value = false, onChange } = useFormField<boolean>(name);
+  return (
+    <ToggleRow title={label} detail={hint} isOn={value} onChange={onChange} />
+  );
+}

@@ -1,0 +1,83 @@
+import type {
+  JsonRouteName,
+  ReplyOf,
+  RequestOf,
+} from '@noonwatt/core/contract';
+import { type Instant, SECOND } from '@noonwatt/core/time';
+import { useCallback, useEffect, useMemo } from 'react';
+import { NetworkError } from '../../domain';
+import { useConnection } from '../store/connection.store';
+import type { RemoteStore } from '../store/remote/remote-store';
+import { useReplies } from '../store/remote/replies';
+import { useIsVisible } from './useIsVisible';
+
+export interface Remote<Data> {
+  /** The last reply to this very request, possibly from the file cache. */
+  data: Data | undefined;
+  /** Why the latest try failed, if it did. */
+  error: unknown;
+  updatedAt: Instant | undefined;
+  refresh: () => Promise<void>;
+}
+
+const OFFLINE_RETRY_MS = 10 * SECOND;
+
+const visibleLoaders = new Set<() => Promise<void>>();
+
+/** Asks again for everything on screen. */
+export async function refreshVisible(): Promise<void> {
+  await Promise.all([...visibleLoaders].map(load => load()));
+}
+
+/**
+ * Shows what was seen before at once, and asks again whenever the screen comes
+ * into view. A null request asks for nothing.
+ */
+export function useRemote<Name extends JsonRouteName>(
+  store: RemoteStore<Name>,
+  request: NoInfer<RequestOf<Name>> | null,
+  { pollMs }: { pollMs?: number } = store.options,
+): Remote<ReplyOf<Name>> {
+  const key = request === null ? '' : store.keyOf(request);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the key spells out the request
+  const wanted = useMemo(() => request, [key]);
+  const entry = useReplies(entries => entries.get(key));
+  const isVisible = useIsVisible();
+  const isReachable = useConnection(state => state.isReachable);
+
+  const refresh = useCallback(async () => {
+    if (wanted !== null) await store.load(wanted);
+  }, [store, wanted]);
+
+  useEffect(
+    () => (wanted === null ? undefined : store.hold(wanted)),
+    [store, wanted],
+  );
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    void refresh();
+    visibleLoaders.add(refresh);
+    return () => void visibleLoaders.delete(refresh);
+  }, [isVisible, refresh]);
+
+  const isCutOff = !isReachable || entry?.error instanceof NetworkError;
+  const waitMs = isCutOff ? OFFLINE_RETRY_MS : pollMs;
+  // Each outcome is a new entry, which starts the wait for the next try.
+  useEffect(() => {
+    if (!isVisible || !waitMs) return undefined;
+    const timer = setTimeout(refresh, waitMs);
+    return () => clearTimeout(timer);
+  }, [isVisible, waitMs, refresh, entry]);
+
+  return useMemo(
+    () => ({
+      // Only this route's store writes under this key.
+      data: entry?.data as ReplyOf<Name> | undefined,
+      error: entry?.error,
+      updatedAt: entry?.updatedAt,
+      refresh,
+    }),
+    [entry, refresh],
+  );
+}

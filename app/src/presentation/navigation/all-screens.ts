@@ -1,0 +1,39 @@
+import { accountScreens } from '../screens/account/screens';
+import { batteryScreens } from '../screens/battery/screens';
+import { chargerScreens } from '../screens/charger/screens';
+import { comparisonScreens } from '../screens/comparison/screens';
+import { correctionScreens } from '../screens/corrections/screens';
+import { dashboardScreens } from '../screens/dashboard/screens';
+import { deviceScreens } from '../screens/devices/screens';
+import { gatewayScreens } from '../screens/gateway/screens';
+import { historyScreens } from '../screens/history/screens';
+import { importScreens } from '../screens/imports/screens';
+import { memberScreens } from '../screens/members/screens';
+import { notificationScreens } from '../screens/notifications/screens';
+import { optimisationScreens } from '../screens/optimisation/screens';
+import { savingsScreens } from '../screens/savings/screens';
+import { settingsScreens } from '../screens/settings/screens';
+import { siteScreens } from '../screens/sites/screens';
+import { supportScreens } from '../screens/support/screens';
+import { tariffScreens } from '../screens/tariffs/screens';
+
+export const ALL_SCREENS = {
+  ...accountScreens,
+  ...batteryScreens,
+  ...chargerScreens,
+  ...comparisonScreens,
+  ...correctionScreens,
+  ...dashboardScreens,
+  ...deviceScreens,
+  ...gatewayScreens,
+  ...historyScreens,
+  ...importScreens,
+  ...memberScreens,
+  ...notificationScreens,
+  ...optimisationScreens,
+  ...savingsScreens,
+  ...settingsScreens,
+  ...siteScreens,
+  ...supportScreens,
+  ...tariffScreens,
+};

@@ -1,0 +1,7 @@
+export type AccountParams = {
+  Account: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+};
+
+export const accountScreens = {};

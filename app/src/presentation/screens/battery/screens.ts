@@ -1,0 +1,5 @@
+export type BatteryParams = {
+  Battery: undefined;
+};
+
+export const batteryScreens = {};

@@ -1,0 +1,6 @@
+export type ChargerParams = {
+  Charger: undefined;
+  ChargerSettings: undefined;
+};
+
+export const chargerScreens = {};

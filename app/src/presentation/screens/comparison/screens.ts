@@ -1,0 +1,5 @@
+export type ComparisonParams = {
+  Compare: undefined;
+};
+
+export const comparisonScreens = {};

@@ -1,0 +1,5 @@
+export type CorrectionParams = {
+  Corrections: undefined;
+};
+
+export const correctionScreens = {};

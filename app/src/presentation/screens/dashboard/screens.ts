@@ -1,0 +1,5 @@
+export type DashboardParams = {
+  Dashboard: undefined;
+};
+
+export const dashboardScreens = {};

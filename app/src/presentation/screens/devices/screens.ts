@@ -1,0 +1,5 @@
+export type DeviceParams = {
+  Devices: undefined;
+};
+
+export const deviceScreens = {};

@@ -1,0 +1,5 @@
+export type GatewayParams = {
+  ReplaceGateway: undefined;
+};
+
+export const gatewayScreens = {};

@@ -1,0 +1,5 @@
+export type HistoryParams = {
+  History: undefined;
+};
+
+export const historyScreens = {};

@@ -1,0 +1,5 @@
+export type ImportParams = {
+  Imports: undefined;
+};
+
+export const importScreens = {};

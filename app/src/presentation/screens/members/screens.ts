@@ -1,0 +1,6 @@
+export type MemberParams = {
+  Members: undefined;
+  InviteMember: undefined;
+};
+
+export const memberScreens = {};

@@ -1,0 +1,6 @@
+export type NotificationParams = {
+  Notifications: undefined;
+  MailSettings: undefined;
+};
+
+export const notificationScreens = {};

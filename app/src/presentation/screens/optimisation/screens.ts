@@ -1,0 +1,5 @@
+export type OptimisationParams = {
+  Optimisation: undefined;
+};
+
+export const optimisationScreens = {};

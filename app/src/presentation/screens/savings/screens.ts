@@ -1,0 +1,5 @@
+export type SavingsParams = {
+  Savings: undefined;
+};
+
+export const savingsScreens = {};

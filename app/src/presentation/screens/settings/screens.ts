@@ -1,0 +1,5 @@
+export type SettingsParams = {
+  Settings: undefined;
+};
+
+export const settingsScreens = {};

@@ -1,0 +1,6 @@
+export type SiteParams = {
+  Pair: undefined;
+  SiteDetails: undefined;
+};
+
+export const siteScreens = {};

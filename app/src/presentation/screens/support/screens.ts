@@ -1,0 +1,6 @@
+export type SupportParams = {
+  Support: undefined;
+  NewTicket: undefined;
+};
+
+export const supportScreens = {};

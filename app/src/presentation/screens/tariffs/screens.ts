@@ -1,0 +1,6 @@
+export type TariffParams = {
+  Tariffs: undefined;
+  TariffForm: undefined;
+};
+
+export const tariffScreens = {};

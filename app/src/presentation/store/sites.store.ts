@@ -1,0 +1,31 @@
+import type { RequestOf, Site } from '@noonwatt/core/contract';
+import { MINUTE } from '@noonwatt/core/time';
+import { api } from './api';
+import { LIVE_POLL_MS } from './live.store';
+import { setPreferences } from './preferences.store';
+import { RemoteStore } from './remote/remote-store';
+import { forgetSites, useSession } from './session.store';
+
+export const siteListStore = new RemoteStore('listSites', {
+  pollMs: LIVE_POLL_MS,
+  onReply: sites => forgetSites(id => !sites.some(site => site.id === id)),
+});
+
+export const siteStore = new RemoteStore('getSite', { pollMs: MINUTE });
+
+export function openSite(site: Site): void {
+  siteStore.set({ siteId: site.id }, site);
+  useSession.setState({ siteId: site.id });
+  setPreferences({ siteId: site.id });
+}
+
+/** Goes back to the Site list. */
+export function closeSite(): void {
+  useSession.setState({ siteId: null });
+}
+
+export async function updateSite(
+  request: RequestOf<'updateSite'>,
+): Promise<void> {
+  siteStore.set({ siteId: request.siteId }, await api.updateSite(request));
+}
