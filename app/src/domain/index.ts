@@ -1,4 +1,5 @@
 export * from './backend';
+export * from './calls';
 export type * from './device';
 export type * from './files';
 export type * from './push-channel';

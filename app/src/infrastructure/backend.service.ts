@@ -1,11 +1,6 @@
-import {
-  type Calls,
-  type ReplyOf,
-  type RouteName,
-  routes,
-} from '@noonwatt/core/contract';
+import { type ReplyOf, type RouteName, routes } from '@noonwatt/core/contract';
 import { HttpClient } from '../data/http-client';
-import type { Backend, FileTransfer } from '../domain';
+import { type Backend, callsFrom, type FileTransfer } from '../domain';
 
 /** Any route's request: the ids of its path by name, a query and a body. */
 interface AnyRequest {
@@ -34,15 +29,10 @@ export function createHttpBackend(
   transfer: FileTransfer,
 ): Backend {
   const client = new HttpClient(apiUrl, transfer);
-  const names = Object.keys(routes) as RouteName[];
-  const calls = names.map(name => [
-    name,
-    (request: AnyRequest = {}) =>
-      client.send(routes[name].method, pathOf(name, request), request.body),
-  ]);
-
   return {
-    calls: Object.fromEntries(calls) as Calls,
+    calls: callsFrom((name, request: AnyRequest = {}) =>
+      client.send(routes[name].method, pathOf(name, request), request.body),
+    ),
     setToken: token => {
       client.token = token;
     },

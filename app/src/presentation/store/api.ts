@@ -1,17 +1,16 @@
 import {
   accountErrors,
   ApiError,
-  type Calls,
   type DownloadRouteName,
-  type JsonRouteName,
   type ReplyOf,
   type RequestOf,
-  routes,
   siteErrors,
   type UploadRouteName,
 } from '@noonwatt/core/contract';
 import { z } from 'zod';
 import {
+  callByName,
+  callsFrom,
   type LocalFile,
   NetworkError,
   type ProgressListener,
@@ -59,25 +58,10 @@ async function observe<Reply>(
   }
 }
 
-export function callRoute<Name extends JsonRouteName>(
-  name: Name,
-  request: RequestOf<Name>,
-): Promise<ReplyOf<Name>> {
-  // TypeScript cannot follow a generic name through the mapped type.
-  const call = services().backend.calls[name] as (
-    request: unknown,
-  ) => Promise<ReplyOf<Name>>;
-  return observe(call(request), request);
-}
-
 /** One function a route, as in `api.createRule({ siteId, body })`. */
-export const api = Object.fromEntries(
-  // `Object.keys` and `Object.fromEntries` forget the names that `Calls` has.
-  (Object.keys(routes) as JsonRouteName[]).map(name => [
-    name,
-    (request: RequestOf<typeof name>) => callRoute(name, request),
-  ]),
-) as Calls;
+export const api = callsFrom((name, request) =>
+  observe(callByName(services().backend.calls, name, request), request),
+);
 
 export function uploadCsv<Name extends UploadRouteName>(
   name: Name,

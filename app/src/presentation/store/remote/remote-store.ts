@@ -5,7 +5,8 @@ import {
   type Route,
   routes,
 } from '@noonwatt/core/contract';
-import { callRoute, siteIdOf } from '../api';
+import { callByName } from '../../../domain';
+import { api, siteIdOf } from '../api';
 import { serverNow } from '../connection.store';
 import {
   abandonLoads,
@@ -83,7 +84,7 @@ export class RemoteStore<Name extends JsonRouteName> {
     if (running) return running.done;
 
     const isCurrent = (): boolean => currentLoads.get(key)?.done === done;
-    const done: Promise<void> = callRoute(this.route, request).then(
+    const done: Promise<void> = callByName(api, this.route, request).then(
       reply => {
         if (isCurrent()) this.set(request, reply);
       },
