@@ -60,17 +60,17 @@ export class Attempts implements OnModuleInit {
     }
   }
 
-  /** Checks a guess at a secret. Only a wrong one, which gives null, counts. */
+  /** Checks a guess at a secret. Only a wrong one, which finds nothing, counts. */
   async guess<Found>(
     subjects: Subjects,
-    check: () => Promise<Found | null>,
-  ): Promise<Found | null> {
+    check: () => Promise<Found>,
+  ): Promise<Found> {
     await this.requireTriesLeft(subjects);
     const found = await check();
     // Guesses sent all at once pass the first check together, so a right one
     // must also come before the wrong ones have used the limit up.
-    if (found === null) await this.spend(subjects);
-    else await this.requireTriesLeft(subjects);
+    if (found) await this.requireTriesLeft(subjects);
+    else await this.spend(subjects);
     return found;
   }
 

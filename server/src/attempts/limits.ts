@@ -3,7 +3,6 @@ import { DAY, HOUR, QUARTER_HOUR } from '@noonwatt/core/time';
 /** A network is one IP address, which a whole office may share. */
 export const LIMITS = {
   wrongPasswordsByAddress: { max: 10, windowMs: QUARTER_HOUR },
-  wrongCodesByChallenge: { max: 5, windowMs: QUARTER_HOUR },
   wrongCodesByAddress: { max: 30, windowMs: DAY },
   wrongPairingCodesByUser: { max: 10, windowMs: QUARTER_HOUR },
   wrongGuessesByNetwork: { max: 200, windowMs: QUARTER_HOUR },

@@ -2,8 +2,8 @@ import { isDatabaseAway } from '../database/failures.ts';
 import { serverBusy } from '../http/errors.ts';
 
 export interface BatcherOptions<Item, Result> {
-  /** Does the work for many items, and gives a way to read each one's result. */
-  run: (items: Item[]) => Promise<(item: Item) => Result>;
+  /** Does the work for many items, whose callers all get its result. */
+  run: (items: Item[]) => Promise<Result>;
   /** How long an item waits for company. */
   gatherMs: number;
   maxBatchSize: number;
@@ -57,8 +57,8 @@ export class Batcher<Item, Result> {
   /** A batch that fails is tried again in halves, so a bad item fails alone. */
   private async settle(batch: Request<Item, Result>[]): Promise<void> {
     try {
-      const resultOf = await this.options.run(batch.map(({ item }) => item));
-      for (const { item, resolve } of batch) resolve(resultOf(item));
+      const result = await this.options.run(batch.map(({ item }) => item));
+      for (const { resolve } of batch) resolve(result);
     } catch (error) {
       if (batch.length === 1 || isDatabaseAway(error)) {
         for (const { reject } of batch) reject(error);

@@ -1,4 +1,4 @@
-import type { Instant } from '@noonwatt/core/time';
+import { type Instant, toIso } from '@noonwatt/core/time';
 import { Column, type ColumnOptions, type ValueTransformer } from 'typeorm';
 
 const instants: ValueTransformer = {
@@ -14,4 +14,9 @@ export function InstantColumn(options: ColumnOptions = {}): PropertyDecorator {
 /** SQL that reads a `timestamptz` as an `Instant`. */
 export function instantOf(column: string): string {
   return `round(date_part('epoch', ${column}) * 1000)`;
+}
+
+/** A nullable instant column, as the API carries it. */
+export function isoOrNull(instant: Instant | null): string | null {
+  return instant === null ? null : toIso(instant);
 }

@@ -13,6 +13,7 @@ const AWAY_MESSAGE =
 /** SQLSTATE: a serialisation failure, a deadlock, a lock not had in time. */
 const CONTENTION_STATE = /^(40001|40P01|55P03)$/;
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 
 function codeOf(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
@@ -36,4 +37,8 @@ export function isContention(error: unknown): boolean {
 /** The row that a write refers to was deleted meanwhile. */
 export function isMissingReference(error: unknown): boolean {
   return codeOf(error) === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDuplicate(error: unknown): boolean {
+  return codeOf(error) === UNIQUE_VIOLATION;
 }

@@ -30,15 +30,14 @@ type GuardedRequest = IdentifiedRequest & { params: Record<string, string> };
 @Injectable()
 export class AccessGuard implements CanActivate {
   /** Shares queries instead of caching, so a revoked secret stops at once. */
-  private readonly gateways = new Batcher<string, CallingGateway | undefined>({
+  private readonly gateways = new Batcher<string, Map<string, CallingGateway>>({
     gatherMs: 1,
     maxBatchSize: 500,
     maxBatchesAtOnce: 1,
     maxWaiting: 20_000,
     run: async hashes => {
       const rows = await this.db.query<GatewayRow>(FIND_GATEWAYS, [hashes]);
-      const byHash = new Map(rows.map(row => [row.secretHash, row]));
-      return hash => byHash.get(hash);
+      return new Map(rows.map(row => [row.secretHash, row]));
     },
   });
 
@@ -66,7 +65,7 @@ export class AccessGuard implements CanActivate {
     if (access === 'public') return {};
     const bearer = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (access === 'gateway') {
-      const gateway = bearer && (await this.gateways.add(fingerprint(bearer)));
+      const gateway = bearer && (await this.findGateway(bearer));
       if (!gateway) throw gatewayErrors.wrongSecret();
       return { gateway };
     }
@@ -78,6 +77,13 @@ export class AccessGuard implements CanActivate {
       throw siteErrors.ownersOnly();
     }
     return identity;
+  }
+
+  private async findGateway(
+    secret: string,
+  ): Promise<CallingGateway | undefined> {
+    const secretHash = fingerprint(secret);
+    return (await this.gateways.add(secretHash)).get(secretHash);
   }
 
   private async findUser(

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
 import { ApiError, CSV_FILE, type Route } from '@noonwatt/core/contract';
 import type { z } from 'zod';
-import { invalidRequest } from './errors.ts';
+import { describeFault } from './errors.ts';
 
 /** Checks a handler's `@Query()` and `@Body()` against its route. */
 export class ContractPipe implements PipeTransform {
@@ -18,8 +18,8 @@ export class ContractPipe implements PipeTransform {
 
 function check(schema: z.ZodType, value: unknown): unknown {
   const result = schema.safeParse(value);
-  if (!result.success) throw invalidRequest(result.error);
-  return result.data;
+  if (result.success) return result.data;
+  throw new ApiError(400, 'invalid_request', describeFault(result.error));
 }
 
 function fileOf(body: unknown): Readable {

@@ -28,9 +28,7 @@ export function notFound(): ApiError {
   return new ApiError(404, 'not_found', 'This does not exist, or no longer.');
 }
 
-/** Names the first field at fault. */
-export function invalidRequest({ issues: [issue] }: z.ZodError): ApiError {
-  const field = issue?.path.join('.');
-  const message = [field, issue?.message].filter(Boolean).join(': ');
-  return new ApiError(400, 'invalid_request', message);
+/** Names the first field at fault, and what is wrong with it. */
+export function describeFault({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }

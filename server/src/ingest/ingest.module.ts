@@ -1,5 +1,15 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { DeviceEntity } from '../devices/device.entity.ts';
+import { IngestController } from './ingest.controller.ts';
+import { IngestService } from './ingest.service.ts';
+import { MessageStore } from './message-store.ts';
 import { SamplePartitions } from './sample-partitions.ts';
 
-@Module({ providers: [SamplePartitions], exports: [SamplePartitions] })
+@Module({
+  imports: [TypeOrmModule.forFeature([DeviceEntity])],
+  controllers: [IngestController],
+  providers: [IngestService, MessageStore, SamplePartitions],
+  exports: [SamplePartitions],
+})
 export class IngestModule {}

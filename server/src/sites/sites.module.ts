@@ -1,4 +1,20 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { GatewaysModule } from '../gateways/gateways.module.ts';
+import { MembershipEntity } from '../members/membership.entity.ts';
+import { SiteDirectory } from './site-directory.ts';
+import { SiteEraser } from './site-eraser.ts';
+import { SiteEntity } from './site.entity.ts';
+import { SitesController } from './sites.controller.ts';
+import { SitesService } from './sites.service.ts';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([SiteEntity, MembershipEntity]),
+    GatewaysModule,
+  ],
+  controllers: [SitesController],
+  providers: [SitesService, SiteDirectory, SiteEraser],
+  exports: [SiteDirectory, SiteEraser],
+})
 export class SitesModule {}

@@ -27,6 +27,7 @@ export class Accounts1799280000001 implements MigrationInterface {
         locale text NOT NULL,
         code_hash text NOT NULL,
         link_hash text NOT NULL,
+        tries_left smallint NOT NULL,
         expires_at timestamptz NOT NULL
       );
 

@@ -22,6 +22,11 @@ export class Sites1799280000002 implements MigrationInterface {
         created_at timestamptz NOT NULL
       );
 
+      -- Sites that were deleted, and whose rows are still to be erased.
+      CREATE TABLE closed_sites (
+        site_id uuid PRIMARY KEY REFERENCES sites ON DELETE CASCADE
+      );
+
       CREATE TABLE memberships (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
@@ -67,6 +72,8 @@ export class Sites1799280000002 implements MigrationInterface {
   }
 
   async down(runner: QueryRunner): Promise<void> {
-    await runner.query('DROP TABLE postcodes, gateways, memberships, sites');
+    await runner.query(
+      'DROP TABLE postcodes, gateways, memberships, closed_sites, sites',
+    );
   }
 }

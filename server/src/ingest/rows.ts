@@ -1,0 +1,62 @@
+import type { GatewayMessage } from '@noonwatt/core/contract';
+import { toIso } from '@noonwatt/core/time';
+import type { Delivery } from './delivery.ts';
+import type { TimedMessage } from './screen-messages.ts';
+
+type Parts = [solar: boolean, battery: boolean, charger: boolean];
+
+export function partsIn(message: GatewayMessage | undefined): Parts {
+  return [
+    (message?.solarW ?? 0) > 0,
+    (message?.batteryW ?? message?.soc) !== undefined,
+    message?.charger !== undefined,
+  ];
+}
+
+/** PostgreSQL's `real` refuses a number too near zero, instead of rounding it. */
+function real(value: number | undefined): number | undefined {
+  return value && Math.fround(value) && value;
+}
+
+/** A row of `samples`. Holes in `device_w` become nulls in JSON. */
+export function sampleRow(
+  siteId: string,
+  slots: Map<string, number>,
+  { at, message }: TimedMessage,
+): object {
+  const deviceW: (number | undefined)[] = [];
+  for (const { id, powerW } of message.devices) {
+    const slot = slots.get(id);
+    if (slot) deviceW[slot - 1] = real(powerW);
+  }
+  return {
+    site_id: siteId,
+    ts: toIso(at),
+    grid_w: real(message.gridW),
+    solar_w: real(message.solarW),
+    battery_w: real(message.batteryW),
+    soc: real(message.soc),
+    charger_w: real(message.charger?.powerW),
+    charger_state: message.charger?.state,
+    session_wh: real(message.charger?.sessionWh),
+    device_w: deviceW,
+  };
+}
+
+/** That a gateway was heard and, if a site keeps it, its newest message. */
+export function contactRow(
+  { gatewayId, receivedAt, messages: [newest] }: Delivery,
+  siteId: string | undefined,
+): object {
+  const [solar, battery, charger] = partsIn(newest?.message);
+  return {
+    gateway_id: gatewayId,
+    site_id: siteId,
+    received_at: toIso(receivedAt),
+    has_solar: solar,
+    has_battery: battery,
+    has_charger: charger,
+    ts: newest && toIso(newest.at),
+    message: siteId && newest?.message,
+  };
+}

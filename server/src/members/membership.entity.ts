@@ -1,0 +1,18 @@
+import type { Role } from '@noonwatt/core/contract';
+import type { Instant } from '@noonwatt/core/time';
+import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { InstantColumn } from '../database/columns.ts';
+
+@Entity('memberships')
+export class MembershipEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @Column('uuid') siteId!: string;
+
+  /** Null while this is an open invitation, which gives no access. */
+  @Column('uuid', { nullable: true }) userId!: string | null;
+
+  @Column('text') email!: string;
+  @Column('text') role!: Role;
+  @Column('uuid', { nullable: true }) invitedBy!: string | null;
+  @InstantColumn() createdAt!: Instant;
+}
