@@ -53,22 +53,21 @@ export type GatewayMessage = z.infer<typeof gatewayMessageSchema>;
 
 // Each payload states a wanted result, so obeying it twice does no harm.
 
+/** Without it, the charger's full power. */
+const chargePowerSchema = z.number().positive().optional();
+
+/** From when, and how hard, a gateway that has lost the server charges. */
+const chargerFallbackSchema = z
+  .object({ startAt: instantSchema, powerW: chargePowerSchema })
+  .optional();
+
 export const chargerPayloadSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('start'),
-    /** Without it, the charger's full power. */
-    powerW: z.number().positive().optional(),
+    powerW: chargePowerSchema,
+    fallback: chargerFallbackSchema,
   }),
-  z.object({
-    action: z.literal('stop'),
-    /** When, and how hard, a gateway that has lost the server starts by itself. */
-    fallback: z
-      .object({
-        startAt: instantSchema,
-        powerW: z.number().positive().optional(),
-      })
-      .optional(),
-  }),
+  z.object({ action: z.literal('stop'), fallback: chargerFallbackSchema }),
 ]);
 export type ChargerPayload = z.infer<typeof chargerPayloadSchema>;
 
