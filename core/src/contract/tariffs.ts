@@ -106,6 +106,8 @@ export type Tariff = z.infer<typeof tariffSchema>;
 
 const zoneTodaySchema = z.object({
   zone: z.string(),
+  /** The market's, where its files name one. */
+  currency: z.string().nullable(),
   /** The start of the site's present day. */
   start: instantSchema,
   /** One market price a quarter-hour of that day. */

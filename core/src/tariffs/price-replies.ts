@@ -1,5 +1,11 @@
 import { groups, mean, range } from 'd3-array';
-import type { CurrentPrice, PricePoint } from '../contract/index.ts';
+import {
+  type CurrentPrice,
+  MAX_PRICE_POINT_DAYS,
+  type PricePoint,
+  tariffErrors,
+  type ZoneToday,
+} from '../contract/index.ts';
 import {
   isKnown,
   knownOrNull,
@@ -13,6 +19,7 @@ import {
   type Instant,
   type Interval,
   QUARTER_HOUR,
+  resolveRange,
   type TimeZone,
   toIso,
   wallClockReader,
@@ -22,7 +29,7 @@ import {
   pricesWithCheapTime,
   type PricesWithCheapTime,
 } from './cheap-time.ts';
-import { type Pricing, tariffAt } from './pricing.ts';
+import { type MarketPrices, type Pricing, tariffAt } from './pricing.ts';
 
 /**
  * The days that `currentPriceOf` reads: from yesterday, when a running window
@@ -50,6 +57,18 @@ export function currentPriceOf(pricing: Pricing, now: Instant): CurrentPrice {
   };
 }
 
+/** Reads the range of a request for price points, or refuses it. */
+export function priceRangeOf(
+  query: { from: string; to: string },
+  zone: TimeZone,
+): Interval {
+  const { start, end } = resolveRange(query, zone);
+  if (end <= start || Math.round((end - start) / DAY) > MAX_PRICE_POINT_DAYS) {
+    throw tariffErrors.badPriceRange();
+  }
+  return { start, end };
+}
+
 /** Groups priced quarter-hours by the hours of the site's clock. */
 export function pricePointsOf(
   site: { id: string; timezone: TimeZone; currency: string },
@@ -75,4 +94,12 @@ export function pricePointsOf(
     currency: site.currency,
     quarters: inHour.map(each => ({ ...each, start: toIso(each.start) })),
   }));
+}
+
+export function zoneTodayOf(
+  { zone, currency }: Pick<ZoneToday, 'zone' | 'currency'>,
+  today: MarketPrices,
+): ZoneToday {
+  const pricePerMwh = Array.from(today.pricePerMwh, knownOrNull);
+  return { zone, currency, start: toIso(today.start), pricePerMwh };
 }

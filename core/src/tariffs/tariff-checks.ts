@@ -1,5 +1,10 @@
 import { extent, mean } from 'd3-array';
-import type { TariffTerms, ZoneToday } from '../contract/index.ts';
+import {
+  MAX_TARIFFS_PER_SITE,
+  tariffErrors,
+  type TariffTerms,
+  type ZoneToday,
+} from '../contract/index.ts';
 import { type Column, UNKNOWN } from '../energy/index.ts';
 import { dayInterval, type LocalDate, type TimeZone } from '../time/index.ts';
 import { pricesBetween, type PriceSeries } from './price-series.ts';
@@ -11,6 +16,17 @@ const HIGHEST_USUAL_PRICE = 2;
 const CROWNS = ['DKK', 'NOK', 'SEK'];
 const HIGHEST_USUAL_PRICE_IN_CROWNS = 15;
 const CENTS_PER_UNIT = 100;
+
+/** Refuses a tariff that cannot stand beside the site's others. */
+export function checkTariffFits(
+  terms: TariffTerms,
+  others: TariffTerms[],
+): void {
+  if (others.length >= MAX_TARIFFS_PER_SITE) throw tariffErrors.tooMany();
+  if (others.some(other => other.validFrom === terms.validFrom)) {
+    throw tariffErrors.startTaken();
+  }
+}
 
 /** What a price would be had it been typed in cents, when that looks likely. */
 export function priceIfTypedInCents(
@@ -24,7 +40,7 @@ export function priceIfTypedInCents(
   return isSuspect ? pricePerKwh / CENTS_PER_UNIT : null;
 }
 
-export interface PriceRange {
+export interface PriceSpread {
   lowest: number;
   mean: number;
   highest: number;
@@ -32,11 +48,11 @@ export interface PriceRange {
 
 export interface TariffPreview {
   prices: PriceSeries;
-  buying: PriceRange;
-  selling: PriceRange;
+  buying: PriceSpread;
+  selling: PriceSpread;
 }
 
-function rangeOf(prices: Column): PriceRange | null {
+function spreadOf(prices: Column): PriceSpread | null {
   const [lowest, highest] = extent(prices);
   if (lowest === undefined) return null;
   return { lowest, highest, mean: mean(prices) ?? lowest };
@@ -62,7 +78,7 @@ export function previewTariff(
     { timezone, markets, tariffs: [{ ...terms, validFrom: null }] },
     dayInterval(today, timezone),
   );
-  const buying = rangeOf(prices.importPrice);
-  const selling = rangeOf(prices.exportPrice);
+  const buying = spreadOf(prices.importPrice);
+  const selling = spreadOf(prices.exportPrice);
   return buying && selling && { prices, buying, selling };
 }

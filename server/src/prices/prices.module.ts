@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { DayAheadPrices } from './day-ahead-prices.ts';
+import { PriceAnnouncer } from './price-announcer.ts';
 
-@Module({})
+@Module({
+  providers: [DayAheadPrices, PriceAnnouncer],
+  exports: [DayAheadPrices],
+})
 export class PricesModule {}
