@@ -1,5 +1,13 @@
+import type { Period } from '@noonwatt/core/time';
+
 export type ComparisonParams = {
-  Compare: undefined;
+  Compare: {
+    period: Period;
+    /** Without one, the nearest usual period that has data. */
+    base?: Period;
+    /** What the overlay opens on: a measure, or a load's key. */
+    subject?: string;
+  };
 };
 
 export const comparisonScreens = {};

@@ -1,6 +1,6 @@
 export type TariffParams = {
   Tariffs: undefined;
-  TariffForm: undefined;
+  TariffForm: { tariffId: string } | undefined;
 };
 
 export const tariffScreens = {};
