@@ -66,3 +66,23 @@ export function stepPeriod(period: Period, count: number): Period {
   const days = count * dayCountOf(period);
   return { unit, from: addDays(from, days), to: addDays(to, days) };
 }
+
+export function overlapsPeriod(
+  a: Omit<Period, 'unit'>,
+  b: Omit<Period, 'unit'>,
+): boolean {
+  return a.from < b.to && b.from < a.to;
+}
+
+/** Each day, week, month or year that has a day in a period. */
+export function periodsCovering(unit: CalendarUnit, period: Period): Period[] {
+  const parts: Period[] = [];
+  for (
+    let part = periodAround(unit, period.from);
+    part.from < period.to;
+    part = stepPeriod(part, 1)
+  ) {
+    parts.push(part);
+  }
+  return parts;
+}

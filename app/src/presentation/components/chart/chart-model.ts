@@ -54,3 +54,10 @@ export interface ChartData {
   /** Labelled upright lines, such as "Now". */
   markers?: readonly ChartTick[];
 }
+
+/** A few lost messages do not make an interval incomplete. */
+const AS_GOOD_AS_WHOLE = 0.99;
+
+export function isPartlyMeasured(share: number | null): boolean {
+  return share !== null && share > 0 && share < AS_GOOD_AS_WHOLE;
+}
