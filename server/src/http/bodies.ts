@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import {
   ApiError,
   CSV_FILE,
+  MAX_IMPORT_BYTES,
   type Route,
   routes,
 } from '@noonwatt/core/contract';
@@ -12,7 +13,6 @@ export const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
 export const MAX_JSON_BYTES = 64 * KILOBYTE;
 const MAX_MESSAGE_BATCH_BYTES = 4 * MEGABYTE;
-const MAX_FILE_BYTES = 100 * MEGABYTE;
 
 const UPLOAD_URLS = new Set(
   Object.values<Route>(routes)
@@ -38,7 +38,7 @@ async function* withinFileLimit(upload: Readable): AsyncGenerator<Buffer> {
   try {
     for await (const chunk of upload.iterator({ destroyOnReturn: false })) {
       bytes += chunk.length;
-      if (bytes > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
+      if (bytes > MAX_IMPORT_BYTES) throw tooLarge(MAX_IMPORT_BYTES);
       yield chunk;
     }
   } finally {
@@ -53,7 +53,7 @@ async function openUpload(
 ): Promise<Readable | undefined> {
   const statedBytes = Number(request.headers['content-length']);
   if (UPLOAD_URLS.has(request.routeOptions.url ?? '')) {
-    if (statedBytes > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
+    if (statedBytes > MAX_IMPORT_BYTES) throw tooLarge(MAX_IMPORT_BYTES);
     return Readable.from(withinFileLimit(upload), { objectMode: false });
   }
   if (statedBytes === 0 || request.is404) return undefined;

@@ -1,4 +1,4 @@
-import type { Role } from '@noonwatt/core/contract';
+import type { Member, Role } from '@noonwatt/core/contract';
 import type { Instant } from '@noonwatt/core/time';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
@@ -15,4 +15,10 @@ export class MembershipEntity {
   @Column('text') role!: Role;
   @Column('uuid', { nullable: true }) invitedBy!: string | null;
   @InstantColumn() createdAt!: Instant;
+}
+
+export function toMember(membership: MembershipEntity): Member {
+  const { id, siteId, userId, email, role } = membership;
+  const status = userId ? 'active' : 'pending';
+  return { id, siteId, userId, email, role, status };
 }

@@ -1,5 +1,12 @@
 import { Module } from '@nestjs/common';
+import { NotificationsController } from './notifications.controller.ts';
+import { NotificationsService } from './notifications.service.ts';
 import { Notifier } from './notifier.ts';
+import { OutageWatch } from './outage-watch.ts';
 
-@Module({ providers: [Notifier], exports: [Notifier] })
+@Module({
+  controllers: [NotificationsController],
+  providers: [NotificationsService, Notifier, OutageWatch],
+  exports: [Notifier],
+})
 export class NotificationsModule {}

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { SitesModule } from '../sites/sites.module.ts';
+import { AccountEraser } from './account-eraser.ts';
+import { PrivacyController } from './privacy.controller.ts';
 
-@Module({})
+@Module({
+  imports: [SitesModule],
+  controllers: [PrivacyController],
+  providers: [AccountEraser],
+})
 export class PrivacyModule {}
