@@ -7,7 +7,7 @@ import { type FileDevice, type Flow, FLOWS } from '@noonwatt/core/energy';
 import { capitalise } from '@noonwatt/core/format';
 import type { EnergyLayout, EnergyUnit } from './energy-layouts.ts';
 import { FileError, quoted } from './file-error.ts';
-import { findColumn, type Header, keyOf } from './header.ts';
+import { findColumn, type Header, keyOf, missingColumn } from './header.ts';
 import type { ValueColumn } from './layout.ts';
 
 /** The largest value of each column of our export that does not hold energy. */
@@ -30,6 +30,7 @@ export interface EnergyColumn extends ValueColumn {
 const MAX_ROW_WH = 1e10;
 const MAX_DEVICE_NAME_LENGTH = 40;
 const NAME_AND_UNIT = /^(.{1,200}?)[\s_([]{1,3}(k?)wh[)\]]?$/i;
+const SPEAKS_OF_ENERGY = /wh(?![a-z])/i;
 
 export function energyColumnsIn(
   header: Header,
@@ -68,12 +69,7 @@ function declaredColumns(
   const places = parts.map(part => findColumn(header, part.split('|')));
   if (places.every(place => place < 0)) return [];
   const missing = parts[places.indexOf(-1)];
-  if (missing) {
-    throw new FileError(
-      `the column ${quoted(missing)} is missing.`,
-      header.line,
-    );
-  }
+  if (missing) throw missingColumn(missing, header);
   return places.map(place => energyColumn(place, flow, unit));
 }
 
@@ -83,14 +79,22 @@ function selfDescribedColumn(
   place: number,
 ): EnergyColumn | undefined {
   const heading = header.headings[place] ?? '';
-  const exported = parseDeviceHeading(heading);
+  const exported = parseDeviceHeading(
+    heading.replace(/^[^:]*/, kind => kind.replaceAll(' ', '_')),
+  );
   if (exported) {
     const name = deviceName(exported.name, header);
     return energyColumn(place, { ...exported, name }, 'Wh');
   }
 
   const [, words, kilo] = NAME_AND_UNIT.exec(heading.normalize('NFKC')) ?? [];
-  if (!words) return undefined;
+  if (!words) {
+    if (!SPEAKS_OF_ENERGY.test(heading)) return undefined;
+    throw new FileError(
+      `the column ${quoted(heading)} is not understood. Name it like import_wh or import_kwh, or remove it.`,
+      header.line,
+    );
+  }
   const unit = kilo ? 'kWh' : 'Wh';
   const series = [...FLOWS, 'chargerWh' as const].find(
     name => keyOf(EXPORT_COLUMNS[name]) === keyOf(`${words} Wh`),

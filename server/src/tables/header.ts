@@ -43,6 +43,10 @@ export function findColumn(header: Header, names: string[] = []): number {
   return header.keys.findIndex(key => keys.includes(key));
 }
 
+export function missingColumn(name: string, header: Header): FileError {
+  return new FileError(`the column “${name}” is missing.`, header.line);
+}
+
 /** Finds the first line that, cut at one of the usual separators, is a header. */
 export function findTable<Match>(
   text: OpenText,

@@ -4,7 +4,7 @@ import { FileError, quoted } from './file-error.ts';
 import { findColumn, type Header, keyOf } from './header.ts';
 import type { Layout, ValueColumn } from './layout.ts';
 import { checkSpan, MAX_VALUES } from './limits.ts';
-import { holdsNoValue, meaningsOfNumber } from './numbers.ts';
+import { holdsNoValue, meaningsOfNumber, withoutUnit } from './numbers.ts';
 import type { Row } from './rows.ts';
 import { parseStamp } from './stamps.ts';
 
@@ -167,7 +167,7 @@ export class RawTableBuilder {
       throw new FileError(
         cell.text
           ? `${quoted(cell.text)} is not a date and time like 2026-01-31 18:45.`
-          : 'this row has no date.',
+          : 'this row has no date. Remove it if it holds units or a note.',
         cell.line,
       );
     }
@@ -185,10 +185,14 @@ export class RawTableBuilder {
       values.push(UNKNOWN);
       return;
     }
-    const meanings = meaningsOfNumber(text);
+    const heading = this.header.headings[place] ?? '';
+    let meanings = meaningsOfNumber(text);
+    if (!meanings.some(isKnown)) {
+      meanings = meaningsOfNumber(withoutUnit(text, heading));
+    }
     if (!meanings.some(isKnown)) {
       throw new FileError(
-        `${quoted(text)} under ${quoted(this.header.headings[place] ?? '')} is not a number. Leave the cell empty if the value is unknown.`,
+        `${quoted(text)} under ${quoted(heading)} is not a number. Leave the cell empty if the value is unknown.`,
         row.line,
       );
     }

@@ -1,7 +1,7 @@
 import { isKnown } from '@noonwatt/core/energy';
 import type { TimeZone } from '@noonwatt/core/time';
 import { FileError, quoted } from './file-error.ts';
-import { findColumn, findTable, type Header } from './header.ts';
+import { findColumn, findTable, type Header, missingColumn } from './header.ts';
 import type { Layout, ValueColumn } from './layout.ts';
 import { type RawTable, RawTableBuilder } from './raw-table.ts';
 import { forEachRow, type OpenText } from './rows.ts';
@@ -52,12 +52,13 @@ export async function readTable<
 }
 
 function fits(header: Header, layout: Layout): boolean {
-  const { stamp, stampTime, register } = layout;
-  const needed = [stamp, stampTime, register?.column, register?.value];
-  return (
-    needed.every(names => !names || findColumn(header, names) >= 0) &&
-    (layout.preamble?.test(header.preamble) ?? true)
-  );
+  const { stamp, stampTime, register, preamble } = layout;
+  const lacks = (names?: string[]): boolean =>
+    names !== undefined && findColumn(header, names) < 0;
+  if (lacks(stamp) || lacks(stampTime)) return false;
+  const missing = [register?.column, register?.value].find(lacks);
+  if (missing) throw missingColumn(missing.join(' or '), header);
+  return preamble?.test(header.preamble) ?? true;
 }
 
 function checkRanges(

@@ -1,5 +1,7 @@
 export type CorrectionParams = {
   Corrections: undefined;
+  /** The stretch to start from, as instants. */
+  CorrectionForm: { start?: string; end?: string } | undefined;
 };
 
 export const correctionScreens = {};
