@@ -1,2 +1,3 @@
-export * from './state.ts';
+export * from './decide.ts';
+export { type ControlState, INITIAL_CONTROL_STATE } from './state.ts';
 export * from './types.ts';

@@ -1,1 +1,6 @@
+export * from './forecast.ts';
+export * from './hours.ts';
+export { netLoadW } from './house.ts';
+export { quarterIndex, quarterStart } from './quarters.ts';
 export * from './types.ts';
+export { weekdayAt } from './week.ts';

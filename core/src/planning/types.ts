@@ -14,6 +14,7 @@ import type {
 import type { DeviceKind } from '../energy/index.ts';
 import type { Forecast, Report } from '../forecast/index.ts';
 import type { Instant, Interval, TimeZone } from '../time/index.ts';
+import type { Runtime } from './devices/rule-times.ts';
 
 export type Schedule = ScheduleTiming &
   Pick<ChargeSchedule, 'id' | 'targetKwh' | 'mode'> & {
@@ -91,6 +92,8 @@ export interface Observations {
   charger: { rateW: number | null };
   /** By device id: what each draws when it is switched on. */
   devices: Record<string, { drawW: number | null }>;
+  /** By rule id. */
+  runtimes: Record<string, Runtime>;
 }
 
 export interface PlanInput extends Situation {

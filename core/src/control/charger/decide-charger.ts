@@ -1,0 +1,157 @@
+import type { ChargerPayload, ChargerReason } from '../../contract/index.ts';
+import { isUncapped, overridesOf, runningAt } from '../../planning/index.ts';
+import { floorTo, MINUTE, toIso } from '../../time/index.ts';
+import { steadyPowerW } from '../setpoint.ts';
+import type { ChargerMemory } from '../state.ts';
+import type { ChargerVerdict, DecideInput } from '../types.ts';
+import {
+  type ChargerContext,
+  chargerContext,
+  type ChargerReport,
+  pause,
+  type Wish,
+} from './context.ts';
+import { roomForCarW, squeeze } from './grid-limit.ts';
+import { wishFor } from './precedence.ts';
+import { isNotDrawing, watchCar } from './watch-car.ts';
+
+// A fallback moves in coarse steps, since each change of it is a new command.
+const FALLBACK_STEP_MS = 5 * MINUTE;
+const FALLBACK_STEP_W = 250;
+
+export interface ChargerOutcome {
+  verdict: ChargerVerdict;
+  memory: ChargerMemory;
+  /** What the car takes or is about to, which nothing else can have. */
+  claimW: number;
+  /** It takes power whether or not the sun gives any. */
+  isBuying: boolean;
+}
+
+/** What the charger should do for a car that arrives before the server hears of it. */
+function wishWhileAway({ input: { setup } }: ChargerContext): Wish {
+  const { priority, gridLimitW, minPowerW } = setup.charger;
+  const powerW = gridLimitW === null ? Infinity : minPowerW;
+  return {
+    charge: priority === 'fastest' ? { powerW, drive: 'setting' } : null,
+    reason: { kind: 'unplugged' },
+  };
+}
+
+function unlimitedWish(context: ChargerContext): Wish {
+  if (context.charger.state === 'fault') return pause({ kind: 'fault' });
+  return context.charger.state === 'idle'
+    ? wishWhileAway(context)
+    : wishFor(context);
+}
+
+function offerFor(
+  context: ChargerContext,
+  { powerW: wantedW, drive }: NonNullable<Wish['charge']>,
+): ChargerMemory['offer'] {
+  const { now, setup, state } = context.input;
+  const { minPowerW, maxPowerW } = setup.charger;
+  const last = state.charger.offer;
+  const roomW = roomForCarW(context);
+  const powerW =
+    Math.min(wantedW, roomW) >= maxPowerW
+      ? maxPowerW
+      : Math.max(
+          minPowerW,
+          steadyPowerW(
+            wantedW,
+            last?.powerW ?? null,
+            Math.min(roomW, maxPowerW),
+          ),
+        );
+  const isAnswered =
+    powerW === last?.powerW && state.charger.idleSince === null;
+  const isSame =
+    isAnswered ||
+    (powerW === last?.powerW && context.charger.state !== 'charging');
+  return { drive, powerW, since: isSame ? last.since : now };
+}
+
+/** How a gateway that has lost the server still gets the car ready. */
+function fallbackOf({
+  input,
+  duty,
+  charger,
+}: ChargerContext): ChargerPayload['fallback'] {
+  const { now, setup, holds } = input;
+  if (!duty || (holds.charger === 'stop' && charger.state !== 'idle'))
+    return undefined;
+  const { minPowerW, maxPowerW, gridLimitW } = setup.charger;
+  const overriddenUntil =
+    runningAt(overridesOf(setup, 'charger'), now)?.end ?? 0;
+  const startAt = toIso(
+    Math.max(floorTo(duty.latestStartAt, FALLBACK_STEP_MS), overriddenUntil),
+  );
+  if (isUncapped(setup.charger)) return { startAt };
+  if (gridLimitW === null) return { startAt, powerW: maxPowerW };
+  const safeW = floorTo(
+    Math.round(duty.agenda?.lastChanceW ?? 0),
+    FALLBACK_STEP_W,
+  );
+  return { startAt, powerW: Math.max(minPowerW, safeW) };
+}
+
+function payloadFor(
+  context: ChargerContext,
+  offer: ChargerMemory['offer'],
+): ChargerPayload {
+  const { charger } = context.input.setup;
+  if (offer?.powerW === charger.maxPowerW) {
+    const isOwnPace = isUncapped(charger) && offer.drive !== 'surplus';
+    return isOwnPace
+      ? { action: 'start' }
+      : { action: 'start', powerW: offer.powerW };
+  }
+  const fallback =
+    offer?.drive === 'deadline' ? undefined : fallbackOf(context);
+  return {
+    ...(offer ? { action: 'start', powerW: offer.powerW } : { action: 'stop' }),
+    ...(fallback && { fallback }),
+  };
+}
+
+export function decideCharger(
+  input: DecideInput,
+  charger: ChargerReport,
+): ChargerOutcome {
+  const { gridLimitW, maxPowerW } = input.setup.charger;
+  const context = chargerContext(input, charger);
+  const habits = watchCar(context);
+  const wish = unlimitedWish(context);
+  const isAway = charger.state === 'idle';
+  const squeezed = wish.charge && !isAway ? squeeze(context) : null;
+  const offer =
+    wish.charge && !squeezed ? offerFor(context, wish.charge) : null;
+  const isRefusing = offer !== null && isNotDrawing(habits, input.now);
+  const isTaking = offer !== null && !isAway && !isRefusing;
+
+  let reason: ChargerReason = wish.reason;
+  if (squeezed) reason = { kind: 'grid_limit', limitW: gridLimitW ?? 0 };
+  if (isRefusing) reason = { kind: 'car_not_drawing' };
+  const awaitedW =
+    reason.kind === 'surplus_starting' ? Math.min(context.sunW, maxPowerW) : 0;
+  const payload = payloadFor(context, offer);
+  return {
+    verdict: {
+      instruction:
+        charger.state === 'fault' ? null : { target: 'charger', payload },
+      reason,
+      isLimited:
+        isTaking &&
+        roomForCarW(context) < Math.min(wish.charge?.powerW ?? 0, maxPowerW),
+    },
+    memory: {
+      offer,
+      turningSince: wish.turningSince ?? null,
+      squeezed,
+      ...habits,
+    },
+    claimW: isTaking ? offer.powerW : awaitedW,
+    isBuying: isTaking && offer.drive !== 'surplus',
+  };
+}

@@ -1,0 +1,52 @@
+import { MINUTE } from '../../time/index.ts';
+import type { ChargerMemory } from '../state.ts';
+import type { ChargerContext } from './context.ts';
+
+/** A car that is awake but not charging takes less than this. */
+const LEAST_DRAW_W = 200;
+/** By then a car has answered a new setpoint. */
+const SETTLED_AFTER_MS = MINUTE;
+const NOT_DRAWING_AFTER_MS = 3 * MINUTE;
+/** A car that takes less than this share of its offer is at its own limit. */
+const HELD_BACK_SHARE = 0.8;
+/** A smaller change in the rate is the meter's noise. */
+const NOTABLE_CHANGE = 0.02;
+
+type Habits = Pick<ChargerMemory, 'idleSince' | 'rateW' | 'bestRateW'>;
+
+/** The most that the car takes, if the present offer shows that. */
+function shownRateW({ input, charger }: ChargerContext): number | null {
+  const { offer, bestRateW } = input.state.charger;
+  if (!offer || input.now - offer.since < SETTLED_AFTER_MS) return null;
+  if (charger.powerW < LEAST_DRAW_W) return null;
+  if (offer.powerW >= input.setup.charger.maxPowerW) return charger.powerW;
+  const isHeldBack = charger.powerW < HELD_BACK_SHARE * offer.powerW;
+  return isHeldBack ? Math.max(charger.powerW, bestRateW ?? 0) : null;
+}
+
+export function watchCar(context: ChargerContext): Habits {
+  const { input, charger } = context;
+  const { offer, idleSince, rateW, bestRateW } = input.state.charger;
+  if (charger.state === 'idle') {
+    // A car slows down as it fills, and comes back as fast as it was at its best.
+    return { idleSince: null, rateW: bestRateW ?? rateW, bestRateW: null };
+  }
+  const isIdle = offer !== null && charger.powerW < LEAST_DRAW_W;
+  const habits = {
+    idleSince: isIdle ? (idleSince ?? input.now) : null,
+    rateW,
+    bestRateW,
+  };
+  const shownW = shownRateW(context);
+  if (shownW === null) return habits;
+  const isNews =
+    bestRateW === null ||
+    Math.abs(shownW - (rateW ?? 0)) > NOTABLE_CHANGE * shownW;
+  return isNews
+    ? { ...habits, rateW: shownW, bestRateW: Math.max(shownW, bestRateW ?? 0) }
+    : habits;
+}
+
+export function isNotDrawing({ idleSince }: Habits, now: number): boolean {
+  return idleSince !== null && now - idleSince >= NOT_DRAWING_AFTER_MS;
+}

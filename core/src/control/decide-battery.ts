@@ -1,0 +1,139 @@
+import type { BatteryMode, BatteryReason } from '../contract/index.ts';
+import { netLoadW } from '../forecast/index.ts';
+import { overridesOf, runningAt } from '../planning/index.ts';
+import { toIso } from '../time/index.ts';
+import { steadyPowerW } from './setpoint.ts';
+import type { BatteryMemory } from './state.ts';
+import type { BatteryVerdict, DecideInput } from './types.ts';
+
+/** Many batteries never report the last percent. */
+const FULL_SOC = 99;
+/** How far above the reserve a battery must rise before it gives again. */
+const RESERVE_RELEASE_SOC = 1;
+const LEAST_GRID_CHARGE_W = 200;
+
+interface BatteryContext {
+  input: DecideInput;
+  soc: number;
+  car: { claimW: number; isBuying: boolean };
+}
+
+interface Wish {
+  action: BatteryMode;
+  reason: BatteryReason;
+  targetSoc?: number;
+  powerW?: number;
+}
+
+type Claim = (context: BatteryContext) => Wish | null;
+
+const hasReached = (soc: number, targetSoc = 100): boolean =>
+  soc >= Math.min(targetSoc, FULL_SOC);
+
+/** Charging from the grid goes back to automatic once it is at its level. */
+export function hasBatteryHoldEnded({ holds, report }: DecideInput): boolean {
+  return (
+    holds.battery?.action === 'grid_charge' &&
+    hasReached(report.soc ?? 0, holds.battery.targetSoc)
+  );
+}
+
+const usersCommand: Claim = ({ input }) => {
+  const hold = input.holds.battery;
+  if (hold?.action === 'hold')
+    return { action: 'hold', reason: { kind: 'user_hold' } };
+  if (hold?.action !== 'grid_charge' || hasBatteryHoldEnded(input)) return null;
+  const { targetSoc = 100 } = hold;
+  return {
+    action: 'grid_charge',
+    targetSoc,
+    reason: { kind: 'user_charge', targetSoc },
+  };
+};
+
+const overriddenBlock: Claim = ({ input: { setup, now } }) => {
+  const override = runningAt(overridesOf(setup, 'battery'), now);
+  if (!override) return null;
+  return {
+    action: override.action,
+    reason: { kind: 'override', until: toIso(override.end) },
+    ...(override.action === 'grid_charge' && { targetSoc: 100 }),
+  };
+};
+
+const plannedBlock: Claim = ({ input: { setup, agenda, now }, soc }) => {
+  const slot = runningAt(agenda?.battery, now);
+  if (!slot || setup.optimisationMode === 'manual') return null;
+  const { action, targetSoc, end } = slot;
+  return action === 'grid_charge' && !hasReached(soc, targetSoc)
+    ? { action, targetSoc, reason: { kind: 'cheap_charge', targetSoc } }
+    : {
+        action: 'hold',
+        reason: { kind: 'saving_for_later', until: toIso(end) },
+      };
+};
+
+const carCharging: Claim = ({ car }) =>
+  car.isBuying ? { action: 'hold', reason: { kind: 'car_charging' } } : null;
+
+/** The first that has a wish gets its way, within the grid limit and the reserve. */
+const PRECEDENCE: Claim[] = [
+  usersCommand,
+  overriddenBlock,
+  plannedBlock,
+  carCharging,
+];
+
+function wishFor(context: BatteryContext): Wish {
+  for (const claim of PRECEDENCE) {
+    const wish = claim(context);
+    if (wish) return wish;
+  }
+  return { action: 'auto', reason: { kind: 'self_use' } };
+}
+
+function withinGridLimit(wish: Wish, { input, car }: BatteryContext): Wish {
+  const { setup, report, state } = input;
+  const { gridLimitW } = setup.charger;
+  if (gridLimitW === null || wish.action === 'auto') return wish;
+  const besideHouseW = gridLimitW - netLoadW(report);
+  if (besideHouseW < 0)
+    return { action: 'auto', reason: { kind: 'grid_limit' } };
+  if (wish.action === 'hold') return wish;
+  const roomW =
+    besideHouseW - Math.max(car.claimW, report.charger?.powerW ?? 0);
+  if (roomW < LEAST_GRID_CHARGE_W)
+    return { action: 'hold', reason: { kind: 'grid_limit' } };
+  const mostW = setup.battery.maxPowerW ?? Infinity;
+  return {
+    ...wish,
+    powerW: steadyPowerW(mostW, state.battery?.powerW ?? null, roomW),
+  };
+}
+
+function aboveReserve(wish: Wish, { input, soc }: BatteryContext): Wish {
+  const { reserveSoc } = input.setup.battery;
+  const wasAtReserve = input.state.battery?.reason === 'at_reserve';
+  const floorSoc = reserveSoc + (wasAtReserve ? RESERVE_RELEASE_SOC : 0);
+  return wish.action === 'auto' && soc <= floorSoc
+    ? { action: 'hold', reason: { kind: 'at_reserve', reserveSoc } }
+    : wish;
+}
+
+export function decideBattery(context: BatteryContext): {
+  verdict: BatteryVerdict;
+  memory: BatteryMemory;
+} {
+  const { reason, ...order } = aboveReserve(
+    withinGridLimit(wishFor(context), context),
+    context,
+  );
+  const { reserveSoc } = context.input.setup.battery;
+  return {
+    verdict: {
+      instruction: { target: 'battery', payload: { ...order, reserveSoc } },
+      reason,
+    },
+    memory: { reason: reason.kind, powerW: order.powerW ?? null },
+  };
+}

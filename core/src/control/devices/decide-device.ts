@@ -1,0 +1,194 @@
+import type { DeviceAction, DeviceReason } from '../../contract/index.ts';
+import type { DeviceKind } from '../../energy/index.ts';
+import { netLoadW, type Report } from '../../forecast/index.ts';
+import {
+  type DeviceSetup,
+  drawsPower,
+  latestEditedFirst,
+  overridesOf,
+  runningAt,
+  type SavedRule,
+} from '../../planning/index.ts';
+import { MINUTE, toIso } from '../../time/index.ts';
+import type { DeviceMemory } from '../state.ts';
+import type { DeviceVerdict } from '../types.ts';
+import { isTriggered, type RuleContext, rulingRule } from './triggers.ts';
+
+/** How long a rule leaves a device as it was switched. Compressors need longer. */
+const REST_MS: Record<DeviceKind, number> = {
+  heat_pump: 15 * MINUTE,
+  socket: 5 * MINUTE,
+  appliance_meter: 0,
+};
+/** A smaller draw is standby, and a smaller change of it is noise. */
+const NOTABLE_DRAW_W = 100;
+
+interface DeviceContext extends RuleContext {
+  device: DeviceSetup;
+  reported: Report['devices'][number];
+  memory: DeviceMemory;
+}
+
+interface Wish extends Pick<DeviceMemory, 'action' | 'undo'> {
+  reason: DeviceReason;
+}
+
+export interface DeviceOutcome {
+  verdict: DeviceVerdict;
+  memory: DeviceMemory;
+  /** The rule whose action the device is told to do. */
+  followed: SavedRule | undefined;
+  hasHoldEnded: boolean;
+}
+
+const UNTOUCHED: DeviceMemory = {
+  action: null,
+  undo: null,
+  switchedAt: null,
+  ruling: { action: null, since: 0 },
+  drawW: null,
+};
+
+function presentAction({ memory, reported }: DeviceContext): DeviceAction {
+  return memory.action ?? (reported.isOn ? 'on' : 'off');
+}
+
+/** "On" always ends in "off". Nothing else ends in a device going on that was off. */
+function undoOf(context: DeviceContext, action: DeviceAction): DeviceAction {
+  const before = context.memory.undo ?? presentAction(context);
+  if (action === 'on' || before === 'off') return 'off';
+  return action === 'boost' ? 'normal' : before;
+}
+
+/** Undoes what was done until a report shows it, and then leaves the device alone. */
+function letGo(context: DeviceContext): Wish {
+  const { input, device, memory, reported } = context;
+  const spent = latestEditedFirst(device.rules).find(rule =>
+    isTriggered(context, rule),
+  );
+  const reason: DeviceReason = spent
+    ? { kind: 'runtime_used', ruleId: spent.id }
+    : { kind: 'no_rule' };
+  const isUndone =
+    reported.isOn === (memory.action !== 'off') &&
+    input.now - (memory.switchedAt ?? 0) >= REST_MS[device.kind];
+  return {
+    action: memory.undo ?? (isUndone ? null : memory.action),
+    undo: null,
+    reason,
+  };
+}
+
+function wouldPassGridLimit(
+  context: DeviceContext,
+  action: DeviceAction,
+): boolean {
+  const { input, memory, reported } = context;
+  if (!drawsPower(action) || presentAction(context) === action) return false;
+  const extraW = (memory.drawW ?? 0) - reported.powerW;
+  return (
+    netLoadW(input.report) + extraW >
+    (input.setup.charger.gridLimitW ?? Infinity)
+  );
+}
+
+function wishOfRules(
+  context: DeviceContext,
+  rule: SavedRule | undefined,
+): Wish {
+  const { input, device, memory } = context;
+  const unchanged = { action: memory.action, undo: memory.undo };
+  if (rule && wouldPassGridLimit(context, rule.action)) {
+    return { ...unchanged, reason: { kind: 'grid_limit' } };
+  }
+  const wish: Wish = rule
+    ? {
+        action: rule.action,
+        undo: undoOf(context, rule.action),
+        reason: { kind: 'rule', ruleId: rule.id },
+      }
+    : letGo(context);
+  const restsUntil = (memory.switchedAt ?? 0) + REST_MS[device.kind];
+  const mustRest =
+    input.now < restsUntil && wish.reason.kind !== 'runtime_used';
+  return mustRest && wish.action && wish.action !== presentAction(context)
+    ? {
+        ...unchanged,
+        reason: {
+          kind: 'resting',
+          next: wish.action,
+          until: toIso(restsUntil),
+        },
+      }
+    : wish;
+}
+
+function wishOfOverride(context: DeviceContext): Wish | null {
+  const { input, device } = context;
+  const override = runningAt(
+    overridesOf(input.setup, 'device', device.id),
+    input.now,
+  );
+  if (!override) return null;
+  const { action, end } = override;
+  return {
+    action,
+    undo: undoOf(context, action),
+    reason: { kind: 'override', until: toIso(end) },
+  };
+}
+
+function drawOf({ memory, reported }: DeviceContext): number | null {
+  const isNews =
+    drawsPower(memory.action) &&
+    reported.powerW >= NOTABLE_DRAW_W &&
+    Math.abs(reported.powerW - (memory.drawW ?? 0)) >= NOTABLE_DRAW_W;
+  return isNews ? reported.powerW : memory.drawW;
+}
+
+/** The user's own switch comes first, then an overridden block, then the rules. */
+export function decideDevice(
+  rules: RuleContext,
+  device: DeviceSetup,
+  reported: DeviceContext['reported'],
+): DeviceOutcome {
+  const { now, holds, state } = rules.input;
+  const memory = state.devices[device.id] ?? UNTOUCHED;
+  const context = { ...rules, device, reported, memory };
+
+  const rule = rulingRule(rules, device);
+  const ruled = rule?.action ?? null;
+  const ruling =
+    ruled === memory.ruling.action
+      ? memory.ruling
+      : { action: ruled, since: now };
+  const hold = holds.devices[device.id];
+  const isHeld = hold !== undefined && hold.at >= ruling.since;
+  const { action, undo, reason }: Wish = isHeld
+    ? {
+        action: hold.action,
+        undo: hold.action === ruled ? undoOf(context, ruled) : null,
+        reason: { kind: 'user_switch' },
+      }
+    : (wishOfOverride(context) ?? wishOfRules(context, rule));
+
+  const switches = action !== null && action !== presentAction(context);
+  const payload = action && {
+    action,
+    deviceId: device.id,
+    deviceKey: device.key,
+    ...(undo && { fallback: undo }),
+  };
+  return {
+    verdict: { instruction: payload && { target: 'device', payload }, reason },
+    memory: {
+      action,
+      undo,
+      switchedAt: switches ? now : memory.switchedAt,
+      ruling,
+      drawW: drawOf(context),
+    },
+    followed: action === ruled ? rule : undefined,
+    hasHoldEnded: hold !== undefined && !isHeld,
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  ruleDayAt,
+  type Runtime,
+  type SavedRule,
+  usedMsOn,
+} from '../../planning/index.ts';
+import { wallClockAt } from '../../time/index.ts';
+import type { ControlState } from '../state.ts';
+import type { DecideInput, Decision } from '../types.ts';
+import { decideDevice } from './decide-device.ts';
+import { type RuleContext, shareSurplus } from './triggers.ts';
+
+interface DevicesOutcome {
+  verdicts: Decision['devices'];
+  endedHolds: string[];
+  state: Pick<ControlState, 'devices' | 'runtimes' | 'surplusRules'>;
+}
+
+function runtimeOf(
+  { input, clock }: RuleContext,
+  rule: SavedRule,
+  isFollowed: boolean,
+): Runtime | undefined {
+  const { now, state } = input;
+  const before = state.runtimes[rule.id];
+  const day = ruleDayAt(rule, clock);
+  if (day === null) return undefined;
+  if (before?.day === day && (before.since !== null) === isFollowed)
+    return before;
+  return {
+    day,
+    usedMs: usedMsOn(day, before, now),
+    since: isFollowed ? now : null,
+  };
+}
+
+/** `surplusW` is what the car leaves. */
+export function decideDevices(
+  input: DecideInput,
+  surplusW: number,
+): DevicesOutcome {
+  const { now, setup, report } = input;
+  const reports = new Map(
+    report.devices.map(reported => [reported.id, reported]),
+  );
+  const context = shareSurplus(
+    { input, clock: wallClockAt(now, setup.timezone) },
+    setup.devices.filter(({ key }) => reports.has(key)),
+    surplusW,
+  );
+  const { verdicts, endedHolds, state }: DevicesOutcome = {
+    verdicts: {},
+    endedHolds: [],
+    state: { devices: {}, runtimes: {}, surplusRules: context.surplusRules },
+  };
+  for (const device of setup.devices) {
+    if (device.kind === 'appliance_meter') continue;
+    const reported = reports.get(device.key);
+    const outcome = reported && decideDevice(context, device, reported);
+    const memory = outcome?.memory ?? input.state.devices[device.id];
+    if (memory) state.devices[device.id] = memory;
+    if (outcome) verdicts[device.id] = outcome.verdict;
+    if (outcome?.hasHoldEnded) endedHolds.push(device.id);
+    for (const rule of device.rules) {
+      const runtime = runtimeOf(context, rule, outcome?.followed === rule);
+      if (runtime) state.runtimes[rule.id] = runtime;
+    }
+  }
+  return { verdicts, endedHolds, state };
+}

@@ -1,0 +1,15 @@
+const STEP_W = 10;
+/** About one ampere. A smaller change is not worth a command. */
+const DEAD_BAND_W = 200;
+
+/** The power to command: the last one while that is near enough, and never above `capW`. */
+export function steadyPowerW(
+  wantedW: number,
+  lastW: number | null,
+  capW: number,
+): number {
+  const powerW = Math.min(wantedW, Math.floor(capW / STEP_W) * STEP_W);
+  const lastWillDo =
+    lastW !== null && lastW <= capW && Math.abs(powerW - lastW) < DEAD_BAND_W;
+  return lastWillDo ? lastW : Math.round(powerW);
+}

@@ -1,0 +1,74 @@
+import { mean, range } from 'd3-array';
+import {
+  type Column,
+  columnOf,
+  knownOr,
+  meanPowerW,
+  valueAt,
+} from '../energy/index.ts';
+import {
+  HOUR,
+  type Instant,
+  QUARTER_HOUR,
+  wallClockReader,
+} from '../time/index.ts';
+import {
+  groupAlike,
+  quarterOfDay,
+  type Quarters,
+  QUARTERS_A_DAY,
+  quarterStart,
+} from './quarters.ts';
+import { replayRecentDays } from './replay.ts';
+import type { ForecastInput, RecentRecord, Report } from './types.ts';
+import { isWeekend } from './week.ts';
+
+/** For a site of which nothing at all is known yet. */
+const TYPICAL_HOUSE_W = 400;
+/** The part of an unusual load that is not just a kettle. */
+const LASTING_SHARE = 0.5;
+const LOAD_LASTS_MS = HOUR;
+
+/** What the site would import with the car and the battery at rest. */
+export function netLoadW({ gridW, batteryW = 0, charger }: Report): number {
+  return gridW + batteryW - (charger?.powerW ?? 0);
+}
+
+/** The site's own use in each quarter-hour, without the car. */
+export function houseWhOf({ consumptionWh, chargerWh }: RecentRecord): Column {
+  return consumptionWh.map((wh, index) =>
+    Math.max(0, wh - knownOr(valueAt(chargerWh, index), 0)),
+  );
+}
+
+/** How the site's own use may go: one course for each recent day. */
+export function houseCourses(
+  { site, record, report }: ForecastInput,
+  ahead: Quarters,
+): Column[] {
+  const wallClockAt = wallClockReader(site.timezone);
+  const likenessOf = (at: Instant): number => {
+    const clock = wallClockAt(at);
+    return quarterOfDay(clock) + (isWeekend(clock) ? QUARTERS_A_DAY : 0);
+  };
+  const pastW = houseWhOf(record).map(wh => meanPowerW(wh, QUARTER_HOUR));
+  const recentW = groupAlike(
+    { start: record.start, values: pastW },
+    likenessOf,
+  );
+  const present = report && {
+    powerW: Math.max(0, netLoadW(report) + Math.max(0, report.solarW ?? 0)),
+    carryOver: columnOf(
+      ahead.length,
+      index =>
+        LASTING_SHARE * Math.exp((-index * QUARTER_HOUR) / LOAD_LASTS_MS),
+    ),
+  };
+  const usualW = [mean(pastW) ?? present?.powerW ?? TYPICAL_HOUSE_W];
+  const alike = range(ahead.length).map(index => {
+    const likeness = likenessOf(quarterStart(ahead, index));
+    const onOtherDays = (likeness + QUARTERS_A_DAY) % (2 * QUARTERS_A_DAY);
+    return recentW[likeness] ?? recentW[onOtherDays] ?? usualW;
+  });
+  return replayRecentDays(alike, present);
+}

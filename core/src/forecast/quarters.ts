@@ -1,0 +1,51 @@
+import { type Column, columnOf, isKnown, valueAt } from '../energy/index.ts';
+import { DAY, type Instant, QUARTER_HOUR } from '../time/index.ts';
+
+export const QUARTERS_A_DAY = DAY / QUARTER_HOUR;
+
+/** A run of quarter-hours. */
+export interface Quarters {
+  start: Instant;
+  length: number;
+}
+
+export function quarterStart(
+  { start }: { start: Instant },
+  index: number,
+): Instant {
+  return start + index * QUARTER_HOUR;
+}
+
+export function quarterIndex(
+  { start }: { start: Instant },
+  at: Instant,
+): number {
+  return Math.floor((at - start) / QUARTER_HOUR);
+}
+
+/** From 0 to 95, of an instant in UTC or of a wall clock. */
+export function quarterOfDay(time: number): number {
+  return Math.floor(time / QUARTER_HOUR) % QUARTERS_A_DAY;
+}
+
+/** The known values of quarter-hours that are alike, newest first. */
+export function groupAlike(
+  past: { start: Instant; values: Column },
+  likenessOf: (at: Instant) => number,
+): number[][] {
+  const groups: number[][] = [];
+  for (let index = past.values.length - 1; index >= 0; index--) {
+    const value = valueAt(past.values, index);
+    if (!isKnown(value)) continue;
+    (groups[likenessOf(quarterStart(past, index))] ??= []).push(value);
+  }
+  return groups;
+}
+
+export function meanColumn(columns: Column[], length: number): Column {
+  return columnOf(length, index => {
+    let sum = 0;
+    for (const column of columns) sum += valueAt(column, index);
+    return sum / columns.length;
+  });
+}

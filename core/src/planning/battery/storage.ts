@@ -1,0 +1,126 @@
+import { group, sum } from 'd3-array';
+import type { BatteryMode } from '../../contract/index.ts';
+import { HORIZON_MS } from '../../forecast/index.ts';
+import { overlapOf } from '../../time/index.ts';
+import type { BlockDraft } from '../blocks.ts';
+import { buysPower, type Run } from '../car/runs.ts';
+import { runningAt } from '../intervals.ts';
+import { overridesOf } from '../overrides.ts';
+import { edgesOf, type Stretch, stretchesOf } from '../stretches.ts';
+import type { PlanInput } from '../types.ts';
+
+/** What is left of a kWh on its way in, and again on its way out. */
+export const ONE_WAY_EFFICIENCY = 0.95;
+
+/** A battery, with its energy counted from the reserve up. */
+export interface Storage {
+  capacityWh: number;
+  usableWh: number;
+  /** Below zero while the battery is under its reserve. */
+  storedWh: number;
+  maxPowerW: number;
+}
+
+export interface Choice extends Pick<BlockDraft, 'reason' | 'overrideId'> {
+  action: BatteryMode;
+}
+
+/** A stretch of time, as the battery meets it. */
+export interface Shift {
+  stretch: Stretch;
+  carW: number;
+  /** The most that it can take in, within its own power and the grid limit. */
+  intakeW: number;
+  isCheap: boolean;
+  /** What it must do here, whatever that costs. */
+  imposed: Choice | null;
+}
+
+/** Null until the battery's size and level are known. */
+export function storageOf({ setup, report }: PlanInput): Storage | null {
+  const { capacityKwh, maxPowerW, reserveSoc } = setup.battery;
+  if (capacityKwh === null || maxPowerW === null || report?.soc === undefined)
+    return null;
+  const capacityWh = capacityKwh * 1000;
+  return {
+    capacityWh,
+    usableWh: (capacityWh * (100 - reserveSoc)) / 100,
+    storedWh: (capacityWh * (report.soc - reserveSoc)) / 100,
+    maxPowerW,
+  };
+}
+
+export function socAt(
+  { capacityWh, usableWh }: Storage,
+  storedWh: number,
+): number {
+  return 100 - (100 * (usableWh - storedWh)) / capacityWh;
+}
+
+export function storedWhAt(
+  { capacityWh, usableWh }: Storage,
+  soc: number,
+): number {
+  return usableWh - (capacityWh * (100 - soc)) / 100;
+}
+
+export function shiftsOf(
+  input: PlanInput,
+  storage: Storage,
+  carRuns: Run[],
+): Shift[] {
+  const { now, setup, holds, forecast } = input;
+  const overrides = overridesOf(setup, 'battery');
+  const runsByQuarter = group(carRuns, ({ opening }) => opening.index);
+
+  const imposedOn = (stretch: Stretch, runs: Run[]): Choice | null => {
+    if (holds.battery?.action === 'hold')
+      return { action: 'hold', reason: 'user_command' };
+    const override = runningAt(overrides, stretch.start);
+    if (override)
+      return {
+        action: override.action,
+        reason: 'override',
+        overrideId: override.id,
+      };
+    return runs.some(buysPower)
+      ? { action: 'hold', reason: 'car_charging' }
+      : null;
+  };
+
+  const span = { start: now, end: now + HORIZON_MS };
+  return stretchesOf(forecast, span, edgesOf(overrides)).map(stretch => {
+    const runs = runsByQuarter.get(stretch.index) ?? [];
+    const carW =
+      sum(runs, run => run.powerW * overlapOf(run, stretch)) /
+      (stretch.end - stretch.start);
+    const roomW =
+      (setup.charger.gridLimitW ?? Infinity) + stretch.surplusW - carW;
+    return {
+      stretch,
+      carW,
+      intakeW: Math.max(0, Math.min(storage.maxPowerW, roomW)),
+      isCheap: forecast.isCheap[stretch.index] ?? false,
+      imposed: imposedOn(stretch, runs),
+    };
+  });
+}
+
+/** What the store gains by itself from a surplus, or loses to a lack. */
+export function selfUseWh(
+  { maxPowerW }: Storage,
+  shift: Shift,
+  surplusW: number,
+): number {
+  const powerW = Math.max(
+    -maxPowerW,
+    Math.min(maxPowerW, surplusW - shift.carW),
+  );
+  const wh = powerW * shift.stretch.hours;
+  return wh > 0 ? wh * ONE_WAY_EFFICIENCY : wh / ONE_WAY_EFFICIENCY;
+}
+
+/** The most that the store can gain, from the sun and the grid together. */
+export function mostGainWh({ intakeW, stretch }: Shift): number {
+  return intakeW * stretch.hours * ONE_WAY_EFFICIENCY;
+}

@@ -1,0 +1,119 @@
+import { least } from 'd3-array';
+import { cheapestOffers, meritOrder, thriftiestW } from './merit-order.ts';
+import { capacityWh, gentlestW, type Opening, priceAt } from './openings.ts';
+import { TRACE_WH } from './targets.ts';
+
+/** What a further start must save: a cent. */
+export const START_COST = 0.01;
+/** Of paths that have about as much left to charge, only the best goes on. */
+const PROGRESS_STEPS = 48;
+const NO_DIFFERENCE = 1e-9;
+
+export interface Need {
+  wh: number;
+  /** A car that is charging can go on without a new start. */
+  isCharging: boolean;
+}
+
+/** A way through the openings so far, as a list that leads back to the first. */
+interface Path {
+  before: Path | null;
+  /** What it takes in its last opening. */
+  wh: number;
+  leftWh: number;
+  isCharging: boolean;
+  /** Its starts, and what it pays beyond the merit order. */
+  loss: number;
+}
+
+/** An opening beside what the merit order takes there. */
+interface Step {
+  opening: Opening;
+  cheapestWh: number;
+  /** The price of the dearest kWh that the merit order takes anywhere. */
+  marginalPrice: number;
+}
+
+/** What energy costs here, over having it elsewhere at the marginal price. */
+function premium({ opening, marginalPrice }: Step, wh: number): number {
+  const price = priceAt(opening, gentlestW(opening, wh));
+  return ((price - marginalPrice) * wh) / 1000;
+}
+
+function extend(path: Path, step: Step, offeredWh: number): Path {
+  const { minW, hours } = step.opening;
+  const wh = Math.min(offeredWh, path.leftWh);
+  const starts = wh > 0 && !path.isCharging;
+  // Too little to fill the opening can end one block or begin one, not join two.
+  const isBrief = wh < minW * hours - TRACE_WH;
+  const regret = premium(step, wh) - premium(step, step.cheapestWh);
+  return {
+    before: path,
+    wh,
+    leftWh: path.leftWh - wh > TRACE_WH ? path.leftWh - wh : 0,
+    isCharging: wh > 0 && (starts || !isBrief),
+    loss: path.loss + regret + (starts ? START_COST : 0),
+  };
+}
+
+function choicesAt({ opening, cheapestWh }: Step): Set<number> {
+  const { maxW, hours } = opening;
+  return new Set([maxW * hours, thriftiestW(opening) * hours, cheapestWh, 0]);
+}
+
+/** The path that loses least, if any loses less than `lossToBeat`. */
+function bestPath(
+  origin: Path,
+  steps: Step[],
+  lossToBeat: number,
+): Path | undefined {
+  let paths = [origin];
+  let laterWh = capacityWh(steps.map(({ opening }) => opening));
+  for (const step of steps) {
+    laterWh -= capacityWh([step.opening]);
+    const best = new Map<number, Path>();
+    const consider = (path: Path): void => {
+      if (path.leftWh > laterWh + TRACE_WH) return;
+      const toGo = Math.ceil((path.leftWh / origin.leftWh) * PROGRESS_STEPS);
+      const key = 2 * toGo + Number(path.isCharging);
+      const rivalLoss = best.get(key)?.loss ?? lossToBeat;
+      if (path.loss < rivalLoss - NO_DIFFERENCE) best.set(key, path);
+    };
+    const choices = choicesAt(step);
+    for (const path of paths) {
+      for (const wh of choices) consider(extend(path, step, wh));
+    }
+    paths = [...best.values()];
+  }
+  return least(paths, ({ loss }) => loss);
+}
+
+/**
+ * The energy to take in each opening: the cheapest, in few blocks. The merit
+ * order is the cheapest of all, so a search for fewer starts can drop every path
+ * that has already lost more than those starts cost.
+ */
+export function book(openings: Opening[], need: Need): number[] {
+  const taken = cheapestOffers(meritOrder(openings), need.wh);
+  const marginalPrice = taken.at(-1)?.price ?? 0;
+  const steps = openings.map(opening => ({
+    opening,
+    cheapestWh: 0,
+    marginalPrice,
+  }));
+  for (const { place, wh } of taken) {
+    const step = steps[place];
+    if (step) step.cheapestWh += wh;
+  }
+
+  const { wh: leftWh, isCharging } = need;
+  const origin: Path = { before: null, wh: 0, leftWh, isCharging, loss: 0 };
+  const cheapest = steps.reduce(
+    (path, step) => extend(path, step, step.cheapestWh),
+    origin,
+  );
+  const amounts: number[] = [];
+  let path = bestPath(origin, steps, cheapest.loss) ?? cheapest;
+  for (; path.before; path = path.before) amounts.push(path.wh);
+  return amounts.reverse();
+}

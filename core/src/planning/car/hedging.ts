@@ -1,0 +1,47 @@
+import { cumsum, least, mean, sum } from 'd3-array';
+import { type Column, valueAt } from '../../energy/index.ts';
+import { book, type Need, START_COST } from './booking.ts';
+import { cheapestOffers, leastCost, meritOrder } from './merit-order.ts';
+import type { Opening } from './openings.ts';
+
+/** Less than this is no reason to leave the booking for the expected sun. */
+const LEAST_GAIN = 0.001;
+
+/**
+ * Books for the least cost over all the ways the sun may go, and not just for
+ * its mean. What is sure is the present and, at night, all until dawn. How much
+ * to take there is chosen by what the rest would cost on each of the recent days.
+ */
+export function bookHedged(
+  openings: Opening[],
+  need: Need,
+  scenarios: Column[],
+): number[] {
+  const forMeanSun = book(openings, need);
+  const dawn = openings.findIndex(
+    ({ index }) => index > 0 && scenarios.some(day => valueAt(day, index) > 0),
+  );
+  if (dawn <= 0) return forMeanSun;
+
+  const sure = openings.slice(0, dawn);
+  const unsure = openings.slice(dawn);
+  const sureOffers = cheapestOffers(meritOrder(sure), need.wh);
+  const outcomes = scenarios.map(day =>
+    meritOrder(unsure, ({ index }) => Math.max(0, valueAt(day, index))),
+  );
+  const expectedCost = (sureWh: number): number =>
+    leastCost(sureOffers, sureWh) +
+    (mean(outcomes, offers => leastCost(offers, need.wh - sureWh)) ?? 0);
+  const costOfChanging = (sureWh: number): number =>
+    expectedCost(sureWh) +
+    (sureWh > 0 === need.isCharging ? LEAST_GAIN : START_COST);
+
+  const sureWh =
+    least([0, ...cumsum(sureOffers, ({ wh }) => wh)], costOfChanging) ?? 0;
+  if (costOfChanging(sureWh) >= expectedCost(sum(forMeanSun.slice(0, dawn)))) {
+    return forMeanSun;
+  }
+  const early = book(sure, { ...need, wh: sureWh });
+  const isCharging = (early.at(-1) ?? 0) > 0;
+  return [...early, ...book(unsure, { wh: need.wh - sureWh, isCharging })];
+}

@@ -1,0 +1,64 @@
+import { pairs, range } from 'd3-array';
+import { knownOr, valueAt } from '../energy/index.ts';
+import {
+  expectedSurplusW,
+  type Forecast,
+  quarterIndex,
+} from '../forecast/index.ts';
+import {
+  ceilTo,
+  contains,
+  HOUR,
+  type Instant,
+  type Interval,
+  QUARTER_HOUR,
+} from '../time/index.ts';
+
+/** With no tariff every hour costs the same, and own solar costs nothing. */
+const NOMINAL_IMPORT_PRICE = 0.3;
+
+/** A quarter-hour of the forecast, or the part of one in which nothing changes. */
+export interface Stretch extends Interval {
+  /** Its place in the forecast's columns. */
+  index: number;
+  hours: number;
+  /** Expected solar minus the site's own use. Below zero, the site lacks power. */
+  surplusW: number;
+  importPrice: number;
+  exportPrice: number;
+}
+
+/** Cuts a span at every quarter-hour and at each of `edges`. */
+export function stretchesOf(
+  forecast: Forecast,
+  span: Interval,
+  edges: Instant[],
+): Stretch[] {
+  const quarters = range(
+    ceilTo(span.start, QUARTER_HOUR),
+    span.end,
+    QUARTER_HOUR,
+  );
+  const starts = [...new Set([span.start, ...quarters, ...edges])]
+    .filter(edge => contains(span, edge))
+    .sort((a, b) => a - b);
+  return pairs([...starts, span.end], (start, end) => {
+    const index = quarterIndex(forecast, start);
+    return {
+      start,
+      end,
+      index,
+      hours: (end - start) / HOUR,
+      surplusW: expectedSurplusW(forecast, index),
+      importPrice: knownOr(
+        valueAt(forecast.importPrice, index),
+        NOMINAL_IMPORT_PRICE,
+      ),
+      exportPrice: knownOr(valueAt(forecast.exportPrice, index), 0),
+    };
+  });
+}
+
+export function edgesOf(intervals: Interval[]): Instant[] {
+  return intervals.flatMap(({ start, end }) => [start, end]);
+}
