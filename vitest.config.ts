@@ -1,32 +1,20 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  ssr: { resolve: { conditions: ['source', 'node', 'import'] } },
+  ssr: { resolve: { conditions: ['source', 'node'] } },
   test: {
     setupFiles: ['dev/src/checks/seed-properties.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    projects: [
-      {
-        extends: true,
-        test: { name: 'core', include: ['core/**/*.test.ts'], isolate: false },
+    // Loading the server anew for each file would take longer than its tests.
+    isolate: false,
+    projects: ['core', 'server', 'dev', 'e2e'].map(name => ({
+      extends: true,
+      test: {
+        name,
+        include: [`${name}/**/*.test.ts`],
+        globalSetup: name === 'e2e' ? 'dev/src/chromium/global-setup.ts' : [],
       },
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['server/**/*.test.ts'],
-          isolate: false,
-        },
-      },
-      {
-        extends: true,
-        test: { name: 'dev', include: ['dev/**/*.test.ts'], isolate: false },
-      },
-      {
-        extends: true,
-        test: { name: 'e2e', include: ['e2e/**/*.test.ts'], isolate: false },
-      },
-    ],
+    })),
   },
 });

@@ -37,7 +37,7 @@ export class Charger {
   }
 
   fallBack(at: Instant): void {
-    const fallback = this.setting.action === 'stop' && this.setting.fallback;
+    const { fallback } = this.setting;
     if (fallback && at >= Date.parse(fallback.startAt)) {
       this.setting = { action: 'start', powerW: fallback.powerW };
     }

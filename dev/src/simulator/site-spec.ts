@@ -1,3 +1,4 @@
+import type { BodyOf } from '@noonwatt/core/contract';
 import type { TimeZone } from '@noonwatt/core/time';
 
 /** From one local hour up to another, as in `[13, 14.5]`. */
@@ -61,4 +62,12 @@ export interface SiteSpec {
   battery?: BatterySpec;
   charger?: ChargerSpec;
   devices: readonly DeviceSpec[];
+}
+
+/** What its owner would enter when pairing, but for the name. */
+export function detailsOf(
+  spec: SiteSpec,
+): Omit<BodyOf<'pairSite'>, 'name' | 'pairingCode'> {
+  const { type, lat, lon, timezone, pvKwp, tilt, azimuth } = spec;
+  return { type, lat, lon, timezone, pvKwp, tilt, azimuth };
 }
