@@ -9,6 +9,7 @@ export * from './corrections.ts';
 export * from './devices.ts';
 export * from './fields.ts';
 export * from './gateway-protocol.ts';
+export * from './gateway-replacement.ts';
 export * from './gateways.ts';
 export * from './history.ts';
 export * from './imports.ts';

@@ -5,6 +5,7 @@ import { commandRoutes } from './commands.ts';
 import { comparisonRoutes } from './comparison.ts';
 import { correctionRoutes } from './corrections.ts';
 import { deviceRoutes } from './devices.ts';
+import { gatewayReplacementRoutes } from './gateway-replacement.ts';
 import { gatewayRoutes } from './gateways.ts';
 import { historyRoutes } from './history.ts';
 import { importRoutes } from './imports.ts';
@@ -28,6 +29,7 @@ export const routes = {
   ...comparisonRoutes,
   ...correctionRoutes,
   ...deviceRoutes,
+  ...gatewayReplacementRoutes,
   ...gatewayRoutes,
   ...historyRoutes,
   ...importRoutes,
