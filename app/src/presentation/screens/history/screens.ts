@@ -1,5 +1,8 @@
+import type { HistoryView, Lens } from './history-view';
+import { HistoryScreen } from './HistoryScreen';
+
 export type HistoryParams = {
-  History: undefined;
+  History: { view: HistoryView; lens: Lens } | undefined;
 };
 
-export const historyScreens = {};
+export const historyScreens = { History: HistoryScreen };
