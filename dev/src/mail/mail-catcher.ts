@@ -2,22 +2,10 @@ import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { CaughtMail } from './caught-mail.ts';
 
 const HOST = '127.0.0.1';
 const WAIT_TIMEOUT_MS = 20_000;
-
-export interface CaughtMail {
-  /** The envelope's recipients, in lower case. */
-  to: string[];
-  from: string;
-  subject: string;
-  text: string;
-  html: string;
-  /** The six-digit code in the text, if it holds one. */
-  code: string | undefined;
-  /** The first web address in the text, if it holds one. */
-  link: string | undefined;
-}
 
 /** A real SMTP server on loopback that keeps what it receives. */
 export class MailCatcher {

@@ -1,5 +1,5 @@
 import type { BatteryPayload } from '@noonwatt/core/contract';
-import { HOUR } from '@noonwatt/core/time';
+import { energyWh, meanPowerW } from '@noonwatt/core/energy';
 import type { BatterySpec } from './site-spec.ts';
 
 const ONE_WAY_EFFICIENCY = 0.95;
@@ -32,7 +32,7 @@ export class Battery {
     const { action, reserveSoc, targetSoc = 100, powerW } = this.setting;
     const { capacityWh, maxPowerW } = this.spec;
     const wattsFor = (percent: number): number =>
-      (Math.max(0, percent) / 100) * capacityWh * (HOUR / durationMs);
+      meanPowerW((Math.max(0, percent) / 100) * capacityWh, durationMs);
     const intakeUpTo = (soc: number): number =>
       Math.min(maxPowerW, wattsFor(soc - this.soc) / ONE_WAY_EFFICIENCY);
 
@@ -51,6 +51,6 @@ export class Battery {
   run(powerW: number, durationMs: number): void {
     const drainW =
       powerW > 0 ? powerW / ONE_WAY_EFFICIENCY : powerW * ONE_WAY_EFFICIENCY;
-    this.soc -= (100 * drainW * (durationMs / HOUR)) / this.spec.capacityWh;
+    this.soc -= (100 * energyWh(drainW, durationMs)) / this.spec.capacityWh;
   }
 }

@@ -1,5 +1,6 @@
 import type { ChargerPayload, ChargerState } from '@noonwatt/core/contract';
-import { HOUR, type Instant } from '@noonwatt/core/time';
+import { energyWh, meanPowerW } from '@noonwatt/core/energy';
+import type { Instant } from '@noonwatt/core/time';
 import type { ChargerSpec } from './site-spec.ts';
 
 const NEARLY_EMPTY_CAR_WH = 60_000;
@@ -50,12 +51,12 @@ export class Charger {
   /** The power that the car can keep up for so long. */
   powerW(at: Instant, durationMs: number): number {
     if (!this.isPluggedIn || this.hasFault) return 0;
-    const fillingW = (this.roomWh - this.sessionWh) * (HOUR / durationMs);
+    const fillingW = meanPowerW(this.roomWh - this.sessionWh, durationMs);
     return Math.min(this.offerW(at) * this.spec.drawRatio, fillingW);
   }
 
   run(powerW: number, durationMs: number): void {
-    this.sessionWh += powerW * (durationMs / HOUR);
+    this.sessionWh += energyWh(powerW, durationMs);
   }
 
   stateAt(powerW: number): ChargerState {

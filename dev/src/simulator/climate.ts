@@ -8,7 +8,7 @@ import {
 import { Noise } from './noise.ts';
 import type { SiteSpec } from './site-spec.ts';
 
-const YEAR = 365.25 * DAY;
+export const YEAR = 365.25 * DAY;
 const COLDEST_DAY_OF_YEAR = 20;
 
 /** The hour and the weather at a site. */

@@ -111,7 +111,7 @@ export class SimulatedGateway<Site extends Installation = House> {
 
   private dropCommands(): void {
     this.waiting = [];
-    this.house.dropCommands();
+    this.house.dropCommands?.();
   }
 
   private measureDue(): void {
@@ -130,10 +130,10 @@ export class SimulatedGateway<Site extends Installation = House> {
     // The server takes a second message with the same stamp for a repeat.
     const at = Math.max(dueAt, this.lastMeasuredAt + 1);
     this.lastMeasuredAt = at;
-    if (at - this.lastContactAt > FALL_BACK_AFTER_MS) this.house.fallBack(at);
+    if (at - this.lastContactAt > FALL_BACK_AFTER_MS) this.house.fallBack?.(at);
     const { serial, bootId } = this;
-    const ts = toIso(at);
-    this.backlog.push({ serial, ts, bootId, ...this.house.measure(at) });
+    const flows = this.house.measure(at);
+    if (flows) this.backlog.push({ serial, ts: toIso(at), bootId, ...flows });
   }
 
   private obeyDue(): void {

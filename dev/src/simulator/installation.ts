@@ -11,9 +11,10 @@ export type Outcome =
 
 /** What a gateway is wired to. Its time only moves forward. */
 export interface Installation {
-  measure(at: Instant): Measurement;
+  /** Undefined while the meters give nothing. */
+  measure(at: Instant): Measurement | undefined;
   obey(instruction: Instruction, at: Instant): Outcome;
   /** Called for as long as the server is out of reach. */
-  fallBack(at: Instant): void;
-  dropCommands(): void;
+  fallBack?(at: Instant): void;
+  dropCommands?(): void;
 }

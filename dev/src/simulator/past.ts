@@ -1,6 +1,9 @@
-import type { Column, QuarterSeriesWithLoads } from '@noonwatt/core/energy';
 import {
-  HOUR,
+  type Column,
+  energyWh,
+  type QuarterSeriesWithLoads,
+} from '@noonwatt/core/energy';
+import {
   type Instant,
   type Interval,
   QUARTER_HOUR,
@@ -10,8 +13,6 @@ import { House } from './house.ts';
 import { type Measurement, REPORT_INTERVAL_MS } from './installation.ts';
 import { routineOf } from './routine.ts';
 import type { SiteSpec } from './site-spec.ts';
-
-const WH_A_WATT = QUARTER_HOUR / HOUR;
 
 export interface SimulatedQuarters extends QuarterSeriesWithLoads {
   /** The battery's level at the start of each quarter-hour. */
@@ -72,7 +73,8 @@ function writeQuarter(
   index: number,
   { gridW, solarW, loadW, batteryW = 0, soc = 0, ...loads }: Measurement,
 ): void {
-  const energyOf = (watts = 0): number => Math.max(0, watts) * WH_A_WATT;
+  const energyOf = (watts = 0): number =>
+    energyWh(Math.max(0, watts), QUARTER_HOUR);
   series.consumptionWh[index] = energyOf(loadW);
   series.solarWh[index] = energyOf(solarW);
   series.importWh[index] = energyOf(gridW);

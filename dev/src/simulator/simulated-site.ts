@@ -6,6 +6,8 @@ import { House } from './house.ts';
 import type { Installation } from './installation.ts';
 import { detailsOf, type SiteSpec } from './site-spec.ts';
 
+export type GatewayLogin = Pick<GatewayCredentials, 'serial' | 'secret'>;
+
 export interface SiteChoices {
   /** Without one, a new user. */
   owner?: TestUser;
@@ -23,7 +25,7 @@ export interface SimulatedSite {
 
 export function connectGateway<Site extends Installation>(
   { url, clock }: { url: string; clock: { now(): number } },
-  { serial, secret }: Pick<GatewayCredentials, 'serial' | 'secret'>,
+  { serial, secret }: GatewayLogin,
   house: Site,
 ): SimulatedGateway<Site> {
   const link = httpLink(url, secret);

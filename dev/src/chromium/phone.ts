@@ -1,0 +1,144 @@
+import type { User } from '@noonwatt/core/contract';
+import { type Instant, SECOND } from '@noonwatt/core/time';
+import type {
+  Browser,
+  BrowserContextOptions,
+  Locator,
+  Page,
+  Request,
+} from 'playwright-core';
+import type { PhoneEvents } from '../browser/phone-events.ts';
+import { PREFERENCES_KEY, SESSION_KEY } from '../browser/storage-keys.ts';
+
+export const PHONE_SIZE = { width: 390, height: 844 };
+const PATIENCE_MS = 20 * SECOND;
+const API_REQUESTS = '**/v1/**';
+/** Chromium's own note of a refusal or a dead network, which the app handles. */
+const EXPECTED_NOISE = /^Failed to load resource: (net::|.* status of 4)/;
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** Who is signed in at the first launch. */
+  user?: User & { token: string };
+  /** The site that opens at the first launch. */
+  siteId?: string;
+  /** Where the page's clock starts. Without it, the clock is left alone. */
+  now?: Instant;
+}
+
+/** The app in a phone-sized page with storage of its own. */
+export class Phone {
+  /** Warnings, errors and uncaught exceptions. There should be none. */
+  readonly consoleFaults: string[] = [];
+  private readonly requestsUnderWay = new Set<Request>();
+
+  private constructor(readonly page: Page) {
+    page.setDefaultTimeout(PATIENCE_MS);
+    page.on('pageerror', error => this.consoleFaults.push(String(error.stack)));
+    page.on('console', message => {
+      const isFault = ['warning', 'error'].includes(message.type());
+      if (isFault && !EXPECTED_NOISE.test(message.text())) {
+        this.consoleFaults.push(message.text());
+      }
+    });
+    page.on('request', request => {
+      if (request.isNavigationRequest()) this.requestsUnderWay.clear();
+      if (request.url().includes('/v1/')) this.requestsUnderWay.add(request);
+    });
+    page.on('requestfinished', each => this.requestsUnderWay.delete(each));
+    page.on('requestfailed', each => this.requestsUnderWay.delete(each));
+  }
+
+  static async open(
+    browser: Browser,
+    url: string,
+    { user, siteId, now, ...contextOptions }: PhoneOptions,
+  ): Promise<Phone> {
+    const stored = {
+      [PREFERENCES_KEY]: { siteId },
+      ...(user && { [SESSION_KEY]: { token: user.token, user } }),
+    };
+    const localStorage = Object.entries(stored).map(([name, value]) => ({
+      name,
+      value: JSON.stringify(value),
+    }));
+    const page = await browser.newPage({
+      viewport: PHONE_SIZE,
+      locale: 'en-GB',
+      // Far from every test site, so that a slip into the phone's zone shows.
+      timezoneId: 'America/New_York',
+      storageState: {
+        cookies: [],
+        origins: [{ origin: new URL(url).origin, localStorage }],
+      },
+      ...contextOptions,
+    });
+    const phone = new Phone(page);
+    if (now !== undefined) await page.clock.install({ time: now });
+    await page.goto(url);
+    await phone.launched();
+    return phone;
+  }
+
+  /** Text on the screen in front, not on those that lie beneath it. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  /** Taps the topmost control with exactly this label or text. */
+  async tap(name: string | RegExp): Promise<void> {
+    const { page } = this;
+    await page
+      .getByLabel(name, { exact: true })
+      .or(page.getByText(name, { exact: true }))
+      .filter({ visible: true })
+      .last()
+      .click();
+    await this.settled();
+  }
+
+  async setAirplaneMode(isOn: boolean): Promise<void> {
+    await this.page.unroute(API_REQUESTS);
+    if (isOn) await this.page.route(API_REQUESTS, route => route.abort());
+  }
+
+  /** A cold start, with whatever the app has stored. */
+  async relaunch(): Promise<void> {
+    await this.settled();
+    await this.page.reload();
+    await this.launched();
+  }
+
+  /** Opens a link, shows the camera a code, or delivers a push message. */
+  async receive<Name extends keyof PhoneEvents>(
+    name: Name,
+    detail: PhoneEvents[Name],
+  ): Promise<void> {
+    const event: { name: string; detail: unknown } = { name, detail };
+    await this.page.evaluate(
+      sent => new BroadcastChannel(sent.name).postMessage(sent.detail),
+      event,
+    );
+  }
+
+  /** Resolves once every call has its reply, and the replies are drawn. */
+  async settled(): Promise<void> {
+    const deadline = Date.now() + PATIENCE_MS;
+    for (let quietFrames = 0; quietFrames < 3; quietFrames++) {
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      const [waiting] = this.requestsUnderWay;
+      if (!waiting) continue;
+      if (Date.now() > deadline) throw new Error(`${waiting.url()} hangs.`);
+      quietFrames = -1;
+    }
+  }
+
+  private async launched(): Promise<void> {
+    await this.text(/\w/)
+      .waitFor()
+      .catch(cause => {
+        const faults = this.consoleFaults.join('\n');
+        throw new Error(`The app shows nothing.\n${faults}`, { cause });
+      });
+    await this.settled();
+  }
+}

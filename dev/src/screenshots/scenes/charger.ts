@@ -1,0 +1,3 @@
+import type { Scenes } from '../scene.ts';
+
+export const chargerScenes: Scenes = {};
