@@ -73,7 +73,10 @@ export function matchupOf(query: ComparisonQuery, zone: TimeZone): Matchup {
   return { period, base, step };
 }
 
-export function queryOf({ period, base, step }: Matchup): ComparisonQuery {
+export function queryOf(
+  { period, base }: Both<Period>,
+  step?: OverlayStep,
+): ComparisonQuery {
   const { from, to } = period;
   return { from, to, baseFrom: base.from, baseTo: base.to, step };
 }

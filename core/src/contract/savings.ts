@@ -34,8 +34,6 @@ export type SavingsFigures = z.infer<typeof savingsFiguresSchema>;
 
 const yearSavingsSchema = z.object({
   year: z.int(),
-  /** The year in which the site's history begins. */
-  firstYear: z.int().nullable(),
   currency: z.string(),
   hasTariff: z.boolean(),
   /** All twelve, each named like `2026-03`. */

@@ -54,7 +54,7 @@ const bandsSchema = z
     context.addIssue({
       code: 'custom',
       path: [index, 'startTime'],
-      message: 'This band overlaps an earlier one',
+      message: 'These hours overlap earlier ones',
     });
   });
 

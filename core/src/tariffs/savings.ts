@@ -74,10 +74,8 @@ export function savingsOfYear(input: SavingsInput): YearSavings {
   const total = byName(SUMS, name =>
     months.map(({ sums }) => sums[name]).reduce(addKnown),
   );
-  const firstDay = recordedDays[0]?.from;
   return {
     year,
-    firstYear: firstDay ? Number(firstDay.slice(0, 4)) : null,
     currency,
     hasTariff: pricing.tariffs.length > 0,
     months: months.map(({ month, sums }) => ({ month, ...figuresOf(sums) })),

@@ -15,7 +15,6 @@ const HIGHEST_USUAL_PRICE = 2;
 /** A crown is about a tenth of those, and is quoted in øre just as often. */
 const CROWNS = ['DKK', 'NOK', 'SEK'];
 const HIGHEST_USUAL_PRICE_IN_CROWNS = 15;
-const CENTS_PER_UNIT = 100;
 
 /** Refuses a tariff that cannot stand beside the site's others. */
 export function checkTariffFits(
@@ -37,7 +36,8 @@ export function priceIfTypedInCents(
   const isSuspect =
     (DEAR_CURRENCIES.includes(currency) && size >= HIGHEST_USUAL_PRICE) ||
     (CROWNS.includes(currency) && size >= HIGHEST_USUAL_PRICE_IN_CROWNS);
-  return isSuspect ? pricePerKwh / CENTS_PER_UNIT : null;
+  // Moving the point in the text leaves no binary dust, as dividing would.
+  return isSuspect ? Number(`${pricePerKwh}e-2`) : null;
 }
 
 export interface PriceSpread {

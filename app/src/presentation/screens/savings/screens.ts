@@ -1,5 +1,7 @@
+import { SavingsScreen } from './SavingsScreen';
+
 export type SavingsParams = {
   Savings: undefined;
 };
 
-export const savingsScreens = {};
+export const savingsScreens = { Savings: SavingsScreen };

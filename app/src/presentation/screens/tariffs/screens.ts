@@ -1,6 +1,12 @@
+import { TariffFormScreen } from './TariffFormScreen';
+import { TariffsScreen } from './TariffsScreen';
+
 export type TariffParams = {
   Tariffs: undefined;
   TariffForm: { tariffId: string } | undefined;
 };
 
-export const tariffScreens = {};
+export const tariffScreens = {
+  Tariffs: TariffsScreen,
+  TariffForm: TariffFormScreen,
+};

@@ -1,0 +1,63 @@
+import type { YearSavings } from '@noonwatt/core/contract';
+import { formatDate } from '@noonwatt/core/format';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Text, Touchable } from '../../components';
+import { GUTTER, SPACE } from '../../constants/theme';
+import { useSite } from '../../hooks';
+import { SavingsRows } from './SavingsRows';
+
+/** A month's savings, which opens to all its figures. */
+export function MonthRow({
+  figures,
+}: {
+  figures: YearSavings['months'][number];
+}): ReactNode {
+  const { format } = useSite();
+  const [isOpen, setOpen] = useState(false);
+  const name = formatDate(`${figures.month}-01`, 'month');
+  const isPartlyUnpriced = figures.savings !== null && figures.unpricedWh > 0;
+  return (
+    <>
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.head}
+      >
+        <Column gap="none" grow>
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail" tone="muted">
+            {format.energy(figures.consumptionWh)} used
+            {isPartlyUnpriced && ' · partly unpriced'}
+          </Text>
+        </Column>
+        {figures.savings !== null && (
+          <Text variant="strong" tone={figures.savings > 0 ? 'good' : 'text'}>
+            {format.money(figures.savings)} saved
+          </Text>
+        )}
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="sm" />
+      </Touchable>
+      {isOpen && (
+        <Column
+          role="group"
+          aria-label={name}
+          gap="gutter"
+          style={styles.figures}
+        >
+          <SavingsRows figures={figures} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: GUTTER,
+  },
+  figures: { paddingBottom: SPACE.md },
+});

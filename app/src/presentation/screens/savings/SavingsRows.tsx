@@ -1,0 +1,90 @@
+import type { SavingsFigures } from '@noonwatt/core/contract';
+import { type Formats, listOf } from '@noonwatt/core/format';
+import type { ReactNode } from 'react';
+import { FigureRow, Notice } from '../../components';
+import { useSite } from '../../hooks';
+
+function unpricedInWords(
+  figures: SavingsFigures,
+  format: Formats,
+): string | null {
+  const amounts = [
+    { wh: figures.unpricedConsumptionWh, of: 'consumption' },
+    { wh: figures.unpricedWh, of: 'import and export' },
+  ]
+    .filter(({ wh }) => wh > 0)
+    .map(({ wh, of }) => `${format.energy(wh)} of ${of}`);
+  return amounts.length === 0
+    ? null
+    : `Costs and savings leave out ${listOf(amounts)}, for which there is no tariff or market price.`;
+}
+
+/** A month's or a year's figures, to stack in a card. */
+export function SavingsRows({
+  figures,
+}: {
+  figures: SavingsFigures;
+}): ReactNode {
+  const { site, format } = useSite();
+  const unpriced = unpricedInWords(figures, format);
+  const isPriced = (figures.importCost ?? figures.exportRevenue) !== null;
+  const doesExport = site.hasSolar || Boolean(figures.exportWh);
+  return (
+    <>
+      <FigureRow
+        label="Consumption"
+        value={format.energy(figures.consumptionWh)}
+      />
+      {doesExport && (
+        <FigureRow label="Exported" value={format.energy(figures.exportWh)} />
+      )}
+      {figures.selfConsumptionPercent !== null && (
+        <FigureRow
+          label="Self-consumption"
+          value={format.percent(figures.selfConsumptionPercent)}
+        />
+      )}
+      {isPriced && (
+        <>
+          <FigureRow
+            label="Cost if all imported"
+            value={format.money(figures.baselineCost)}
+          />
+          <FigureRow
+            label="Import cost"
+            value={format.money(figures.importCost)}
+          />
+          {doesExport && (
+            <FigureRow
+              label="Export revenue"
+              value={format.money(figures.exportRevenue)}
+            />
+          )}
+          <FigureRow
+            isTotal
+            label="Savings"
+            value={format.money(figures.savings)}
+            tone={(figures.savings ?? 0) > 0 ? 'good' : 'text'}
+          />
+        </>
+      )}
+      {figures.chargingSavings !== null && (
+        <FigureRow
+          label="Smart charging saved"
+          detail="Against charging at once; not in savings"
+          value={format.money(figures.chargingSavings)}
+        />
+      )}
+      {figures.standingCharges > 0 && (
+        <FigureRow
+          label="Standing charges"
+          detail="Due either way; not in savings"
+          value={format.money(figures.standingCharges)}
+        />
+      )}
+      {unpriced ? (
+        <Notice tone="warning" title="Unpriced energy" message={unpriced} />
+      ) : null}
+    </>
+  );
+}

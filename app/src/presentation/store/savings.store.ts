@@ -1,0 +1,3 @@
+import { RemoteStore } from './remote/remote-store';
+
+export const savingsStore = new RemoteStore('getSavings');
