@@ -54,6 +54,28 @@ export async function dropDatabase(name: string): Promise<void> {
   );
 }
 
+const nameIn = (url: string): string => new URL(url).pathname.slice(1);
+
+/** Ends every connection to a database, as a restart of PostgreSQL would. */
+export async function cutConnections(url: string): Promise<void> {
+  await administer(client =>
+    client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
+      [nameIn(url)],
+    ),
+  );
+}
+
+export async function refuseConnections(
+  url: string,
+  refuse: boolean,
+): Promise<void> {
+  const name = escapeIdentifier(nameIn(url));
+  await administer(client =>
+    client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${!refuse}`),
+  );
+}
+
 /** Migrates once for each version of the migrations, since copying is quicker. */
 async function migratedTemplate(client: Client): Promise<string> {
   const name = `noonwatt_template_${hash('sha1', MIGRATIONS.join()).slice(0, 12)}`;

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { SECOND } from '@noonwatt/core/time';
 import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ const unknownRecipient = z.object({
 });
 
 @Injectable()
-export class SmtpMailer extends Mailer {
+export class SmtpMailer extends Mailer implements OnApplicationShutdown {
   private readonly transport: Transporter;
 
   constructor({ smtpUrl, mailFrom }: Settings) {
@@ -22,6 +22,9 @@ export class SmtpMailer extends Mailer {
     this.transport = createTransport(
       {
         url: smtpUrl,
+        pool: true,
+        // The outbox does the retrying.
+        maxRequeues: 1,
         connectionTimeout: TIMEOUT_MS,
         greetingTimeout: TIMEOUT_MS,
         socketTimeout: TIMEOUT_MS,
@@ -38,5 +41,9 @@ export class SmtpMailer extends Mailer {
       if (unknownRecipient.safeParse(error).success) return 'rejected';
       throw error;
     }
+  }
+
+  onApplicationShutdown(): void {
+    this.transport.close();
   }
 }

@@ -1,4 +1,5 @@
 import { open } from 'node:fs/promises';
+import { countOf } from '@noonwatt/core/format';
 import { Command } from 'commander';
 import { PostcodesModule } from '../postcodes/postcodes.module.ts';
 import { PostcodesService } from '../postcodes/postcodes.service.ts';
@@ -10,7 +11,9 @@ async function importPostcodes(path: string): Promise<void> {
     { imports: [PostcodesModule] },
     services => services.get(PostcodesService).import(file.createReadStream()),
   );
-  console.log(`Imported ${count} postcodes for ${countries.join(', ')}.`);
+  console.log(
+    `Imported ${countOf(count, 'postcode')} for ${countries.join(', ')}.`,
+  );
 }
 
 export function postcodesCommand(): Command {
