@@ -16,7 +16,8 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-async function administer<Result>(
+/** Works on a connection of its own, outside every database of ours. */
+export async function administer<Result>(
   work: (client: Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new Client(databaseUrl('postgres'));
