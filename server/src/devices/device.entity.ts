@@ -14,6 +14,9 @@ export class DeviceEntity {
   /** The gateway's `id` for it. Null when no gateway reports it. */
   @Column('text', { nullable: true }) key!: string | null;
 
+  /** Its key on the gateway that was replaced. */
+  @Column('text', { nullable: true }) formerKey!: string | null;
+
   /** Null, like the name, until a user adds the device. */
   @Column('text', { nullable: true })
   kind!: 'heat_pump' | 'socket' | 'appliance_meter' | null;

@@ -9,27 +9,39 @@ import {
   TestGateway,
   type TestServer,
 } from '@noonwatt/dev/harness/index';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { operatorCommand } from '../../src/operator/operator.command.ts';
 
 let server: TestServer;
 let folder: string;
 beforeAll(async () => {
   server = await startTestServer();
+  vi.stubEnv('DATABASE_URL', server.settings.databaseUrl);
   folder = await mkdtemp(join(tmpdir(), 'noonwatt-'));
 });
 afterAll(async () => {
+  vi.unstubAllEnvs();
   await server.stop();
   await rm(folder, { recursive: true });
 });
 
+function viaNpm(...words: string[]) {
+  return promisify(execFile)('npm', [
+    'run',
+    '--silent',
+    'operator',
+    '--',
+    ...words,
+  ]);
+}
+
+/** Runs in this process, which is far quicker to start. */
 async function operator(...words: string[]) {
-  const env = { ...process.env, DATABASE_URL: server.settings.databaseUrl };
-  const { stdout } = await promisify(execFile)(
-    'npm',
-    ['run', '--silent', 'operator', '--', ...words],
-    { env },
-  );
-  return stdout;
+  const log = vi.spyOn(console, 'log').mockReturnValue();
+  await operatorCommand().parseAsync(words, { from: 'user' });
+  const printed = log.mock.calls.map(([line]) => `${line}\n`).join('');
+  log.mockRestore();
+  return printed;
 }
 
 it('adds a gateway that can report and be paired, and releases it', async () => {
@@ -81,7 +93,7 @@ it('lists, answers and closes a ticket, whose writer the server mails', async ()
 });
 
 it('fails with one sentence', async () => {
-  await expect(operator('gateways', 'release', 'NW0')).rejects.toMatchObject({
+  await expect(viaNpm('gateways', 'release', 'NW0')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(/No gateway has the serial NW0\.\n$/),
   });

@@ -8,6 +8,7 @@ export class Ingest1799280000003 implements MigrationInterface {
         site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
         slot smallint NOT NULL CHECK (slot >= 1),
         key text,
+        former_key text,
         kind text CHECK (kind IN ('heat_pump', 'socket', 'appliance_meter')),
         name text,
         removed_at timestamptz,
