@@ -1,10 +1,10 @@
-import { MINUTE } from '@noonwatt/core/time';
 import type { Browser } from 'playwright-core';
 import type { TestServer } from '../harness/index.ts';
 import type { SimulatedGateway } from '../simulator/gateway.ts';
 import { REPORT_INTERVAL_MS } from '../simulator/installation.ts';
 import {
   pairSimulatedSite,
+  passTime,
   type SimulatedSite,
   type SiteChoices,
 } from '../simulator/simulated-site.ts';
@@ -13,9 +13,6 @@ import { HOME } from '../simulator/sites.ts';
 import { launchChromium } from './launch-chromium.ts';
 import { Phone, type PhoneOptions } from './phone.ts';
 import { serveWebApp, type WebApp } from './web-build.ts';
-
-/** Longer stretches pass a minute at a time, which still keeps a site online. */
-const FINE_STEPS_UP_TO_MS = 5 * MINUTE;
 
 /** A server, simulated gateways and phones, all on the server's moved clock. */
 export class Stage {
@@ -58,16 +55,8 @@ export class Stage {
    * end each phone's due timers fire. With 0, only what is waiting is done.
    */
   async pass(durationMs = REPORT_INTERVAL_MS): Promise<void> {
-    const { clock } = this.server;
-    const stepMs =
-      durationMs > FINE_STEPS_UP_TO_MS ? MINUTE : REPORT_INTERVAL_MS;
-    const end = clock.now() + durationMs;
-
     for (const phone of this.phones) await phone.settled();
-    do {
-      clock.set(Math.min(end, clock.now() + stepMs));
-      await this.playRound();
-    } while (clock.now() < end);
+    await passTime(this.server, [...this.gateways], durationMs);
     for (const phone of this.phones) {
       // A jump while a call is under way would set off its time-out.
       await phone.settled();
@@ -86,14 +75,5 @@ export class Stage {
   async stop(): Promise<void> {
     await this.browser.close();
     await this.webApp.close();
-  }
-
-  private async playRound(): Promise<void> {
-    const gateways = [...this.gateways];
-    await Promise.all(gateways.map(gateway => gateway.reportNow()));
-    await this.server.settled();
-    await this.server.runJobs();
-    await Promise.all(gateways.map(gateway => gateway.listen(0)));
-    await this.server.settled();
   }
 }

@@ -50,3 +50,11 @@ export const SITES: SitePart[] = [
     },
   },
 ];
+
+/** Belgian postcodes to try. */
+export const PLACES = [
+  { postcode: '1000', name: 'Brussels', lat: 50.85, lon: 4.35 },
+  { postcode: '2000', name: 'Antwerp', lat: 51.22, lon: 4.4 },
+  { postcode: '4000', name: 'Liège', lat: 50.63, lon: 5.57 },
+  { postcode: '9000', name: 'Ghent', lat: 51.05, lon: 3.72 },
+];

@@ -1,13 +1,12 @@
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { Plugin } from 'vite';
-import { LOGINS } from '../demo/cast.ts';
+import { LOGINS, PLACES } from '../demo/cast.ts';
 import {
   PANEL_API_PATH,
   type PanelState,
   switchesSchema,
 } from '../demo/panel-state.ts';
-import { PLACES } from '../demo/seeds/postcodes.ts';
 import type { RunningDemo } from './run-demo.ts';
 
 const MAILS_SHOWN = 6;

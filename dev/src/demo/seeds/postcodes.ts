@@ -1,13 +1,7 @@
 import { Readable } from 'node:stream';
 import { PostcodesService } from '@noonwatt/server/postcodes/postcodes.service';
+import { PLACES } from '../cast.ts';
 import type { Demo } from '../demo.ts';
-
-export const PLACES = [
-  { postcode: '1000', name: 'Brussels', lat: 50.85, lon: 4.35 },
-  { postcode: '2000', name: 'Antwerp', lat: 51.22, lon: 4.4 },
-  { postcode: '4000', name: 'Liège', lat: 50.63, lon: 5.57 },
-  { postcode: '9000', name: 'Ghent', lat: 51.05, lon: 3.72 },
-];
 
 /** Leaves alone any that the developer has imported. */
 export async function seedPostcodes({ server }: Demo): Promise<void> {

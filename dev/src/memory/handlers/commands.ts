@@ -1,0 +1,4 @@
+import type { commandRoutes } from '@noonwatt/core/contract';
+import type { HandlersOf } from '../handler.ts';
+
+export const commandHandlers: Partial<HandlersOf<typeof commandRoutes>> = {};
