@@ -13,7 +13,7 @@ interface FlowLook {
 }
 
 /** In the order in which they stack, from the axis outward. */
-const FLOW_LOOKS: readonly FlowLook[] = [
+export const FLOW_LOOKS: readonly FlowLook[] = [
   { flow: 'consumptionWh', label: 'Consumption', color: 'consumption' },
   { flow: 'solarWh', label: 'Solar', color: 'solar' },
   { flow: 'batteryDischargeWh', label: 'From battery', color: 'battery' },
