@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { nativeServices } from './src/infrastructure';
+import { App } from './src/App';
 
-AppRegistry.registerComponent(appName, () => App);
+function Noonwatt() {
+  return <App services={nativeServices} />;
+}
+
+AppRegistry.registerComponent(name, () => Noonwatt);

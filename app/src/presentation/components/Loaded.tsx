@@ -11,7 +11,7 @@ import { Notice } from './Notice';
 
 interface Props<Data> {
   remote: Remote<Data>;
-  children: (data: Data) => ReactNode;
+  children?: (data: Data) => ReactNode;
 }
 
 export function Loading(): ReactNode {
@@ -44,7 +44,7 @@ export function Loaded<Data>({ remote, children }: Props<Data>): ReactNode {
             action={retry}
           />
         )}
-        {children(data)}
+        {children?.(data)}
       </>
     );
   }

@@ -35,6 +35,16 @@ export interface Theme {
 
 export const SUN = '#F59E0B';
 
+/** The flows' colours, lightened to stand out on the hero. */
+export const HERO_FLOWS: Record<FlowName, string> = {
+  solar: '#FBBF24',
+  import: '#93C5FD',
+  export: '#D8B4FE',
+  battery: '#34D399',
+  car: '#22D3EE',
+  consumption: '#FFFFFF',
+};
+
 const LIGHT_COLORS = {
   page: '#F1F5F9',
   card: '#FFFFFF',

@@ -7,3 +7,4 @@ export { useNow } from './useNow';
 export { type Remote, useRemote } from './useRemote';
 export { useSite } from './useSite';
 export { themedStyles, useTheme } from './useTheme';
+export { useUser } from './useUser';

@@ -61,6 +61,12 @@ export function useRemote<Name extends JsonRouteName>(
     return () => void visibleLoaders.delete(refresh);
   }, [isVisible, refresh]);
 
+  // What was dropped while it is on screen, or on its way, is asked for again.
+  const isMissing = entry === undefined;
+  useEffect(() => {
+    if (isVisible && isMissing) void refresh();
+  }, [isVisible, isMissing, refresh]);
+
   const isCutOff = !isReachable || entry?.error instanceof NetworkError;
   const waitMs = isCutOff ? OFFLINE_RETRY_MS : pollMs;
   // Each outcome is a new entry, which starts the wait for the next try.

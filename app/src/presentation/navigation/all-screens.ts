@@ -14,10 +14,12 @@ import { optimisationScreens } from '../screens/optimisation/screens';
 import { savingsScreens } from '../screens/savings/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { siteScreens } from '../screens/sites/screens';
+import { SiteListScreen } from '../screens/sites/SiteListScreen';
 import { supportScreens } from '../screens/support/screens';
 import { tariffScreens } from '../screens/tariffs/screens';
 
-export const ALL_SCREENS = {
+/** Each tab's stack holds them all, so that any opens any other with a way back. */
+export const SITE_SCREENS = {
   ...accountScreens,
   ...batteryScreens,
   ...chargerScreens,
@@ -36,4 +38,12 @@ export const ALL_SCREENS = {
   ...siteScreens,
   ...supportScreens,
   ...tariffScreens,
+};
+
+/** What can be reached while no site is open. */
+export const SITELESS_SCREENS = {
+  SiteList: SiteListScreen,
+  Pair: siteScreens.Pair,
+  Support: supportScreens.Support,
+  ...accountScreens,
 };

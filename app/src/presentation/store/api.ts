@@ -17,7 +17,7 @@ import {
 } from '../../domain';
 import { followServerClock, useConnection } from './connection.store';
 import { reportError, services } from './services';
-import { endSession, forgetSites, useSession } from './session.store';
+import { endSession, forgetSite, useSession } from './session.store';
 
 const SIGNED_OUT = accountErrors.signedOut().code;
 const SITE_LOST = siteErrors.notFound().code;
@@ -34,7 +34,7 @@ function learnFromFailure(error: unknown, request: unknown): void {
   if (!(error instanceof ApiError)) return;
   reportError(error);
   if (error.code === SIGNED_OUT) endSession();
-  if (error.code === SITE_LOST) forgetSites(id => id === siteIdOf(request));
+  if (error.code === SITE_LOST) forgetSite(siteIdOf(request));
 }
 
 /** Every call tells something of the network, the clock and our access. */

@@ -1,9 +1,17 @@
-import { type Session, sessionSchema } from '@noonwatt/core/contract';
+import {
+  type RouteName,
+  type Session,
+  sessionSchema,
+} from '@noonwatt/core/contract';
 import { create } from 'zustand';
 import { parseStored } from './parse-stored';
 import { setPreferences, usePreferences } from './preferences.store';
 import { dropEntries } from './remote/replies';
-import { clearSavedReplies, removeSavedReplies } from './remote/saved-replies';
+import {
+  type Address,
+  clearSavedReplies,
+  removeSavedReplies,
+} from './remote/saved-replies';
 import { reportError, services } from './services';
 
 interface SessionState {
@@ -50,13 +58,33 @@ export function endSession(): void {
   services().tokenVault.clear().catch(reportError);
 }
 
-/** Leaves nothing on the phone of sites that the user no longer belongs to. */
-export function forgetSites(isLost: (siteId: string) => boolean): void {
+function forgetReplies(matches: (address: Address) => boolean): void {
+  dropEntries(matches);
+  removeSavedReplies(matches);
+}
+
+function forgetSites(isLost: (siteId: string) => boolean): void {
   const isOfLostSite = ({ siteId }: { siteId?: string | null }): boolean =>
     siteId != null && isLost(siteId);
-  if (isOfLostSite(useSession.getState()))
+  if (isOfLostSite(useSession.getState())) {
     useSession.setState({ siteId: null });
+  }
   if (isOfLostSite(usePreferences.getState())) setPreferences({ siteId: null });
-  dropEntries(isOfLostSite);
-  removeSavedReplies(isOfLostSite);
+  forgetReplies(isOfLostSite);
+}
+
+/** Replies that belong to no one site, but tell of them all. */
+const LISTS_OF_SITES: string[] = [
+  'listSites',
+  'listNotifications',
+] satisfies RouteName[];
+
+/** Leaves nothing on the phone of a site that the user no longer belongs to. */
+export function forgetSite(siteId: string | undefined): void {
+  forgetSites(id => id === siteId);
+  forgetReplies(({ route }) => LISTS_OF_SITES.includes(route));
+}
+
+export function forgetSitesBut(kept: string[]): void {
+  forgetSites(id => !kept.includes(id));
 }

@@ -4,11 +4,11 @@ import { api } from './api';
 import { LIVE_POLL_MS } from './live.store';
 import { setPreferences } from './preferences.store';
 import { RemoteStore } from './remote/remote-store';
-import { forgetSites, useSession } from './session.store';
+import { forgetSitesBut, useSession } from './session.store';
 
 export const siteListStore = new RemoteStore('listSites', {
   pollMs: LIVE_POLL_MS,
-  onReply: sites => forgetSites(id => !sites.some(site => site.id === id)),
+  onReply: sites => forgetSitesBut(sites.map(site => site.id)),
 });
 
 export const siteStore = new RemoteStore('getSite', { pollMs: MINUTE });
@@ -28,4 +28,14 @@ export async function updateSite(
   request: RequestOf<'updateSite'>,
 ): Promise<void> {
   siteStore.set({ siteId: request.siteId }, await api.updateSite(request));
+}
+
+export function openNewSite(site: Site): void {
+  // A list that is on its way would not have the site, and so forget it.
+  void siteListStore.refresh();
+  openSite(site);
+}
+
+export async function openSiteById(siteId: string): Promise<void> {
+  openSite(await api.getSite({ siteId }));
 }

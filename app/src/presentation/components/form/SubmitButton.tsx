@@ -19,19 +19,21 @@ export function SubmitButton(
   const form = useForm();
   const {
     errors = {},
-    submitError,
+    submitErrors = {},
     submitFailed,
     submitting,
     dirtySinceLastSubmit,
   } = useFormState();
 
+  const mistakes = dirtySinceLastSubmit
+    ? errors
+    : { ...submitErrors, ...errors };
   const isFieldMarked = form
     .getRegisteredFields()
-    .some(name => typeof getIn(errors, name) === 'string');
-  const mistake = isFieldMarked
+    .some(name => typeof getIn(mistakes, name) === 'string');
+  const problem = isFieldMarked
     ? 'Check the marked fields.'
-    : firstMessageIn(errors);
-  const problem = mistake ?? (dirtySinceLastSubmit ? undefined : submitError);
+    : firstMessageIn(mistakes);
 
   return (
     <Column gap="gutter">

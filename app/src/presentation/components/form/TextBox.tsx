@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { FieldFrame } from './FieldFrame';
-import { inputBox, inputText } from './input-look';
+import { inputBox, inputRing, inputText } from './input-look';
 
 interface Props extends TextInputProps {
   label: string;
@@ -46,23 +46,17 @@ export function TextBox({
   );
 }
 
-const useStyles = themedStyles(theme => {
-  const ring = (color: string): object => ({
-    borderColor: color,
-    boxShadow: `0 0 0 1px ${color}`,
-  });
-  return {
-    box: { ...inputBox(theme), flexDirection: 'row', alignItems: 'center' },
-    active: ring(theme.tones.primary.solid),
-    wrong: ring(theme.tones.bad.solid),
-    input: {
-      ...inputText(theme),
-      flex: 1,
-      minWidth: 0,
-      alignSelf: 'stretch',
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-    },
-    tall: { minHeight: 160, paddingVertical: GUTTER, textAlignVertical: 'top' },
-  };
-});
+const useStyles = themedStyles(theme => ({
+  box: { ...inputBox(theme), flexDirection: 'row', alignItems: 'center' },
+  active: inputRing(theme.tones.primary.solid),
+  wrong: inputRing(theme.tones.bad.solid),
+  input: {
+    ...inputText(theme),
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  tall: { minHeight: 160, paddingVertical: GUTTER, textAlignVertical: 'top' },
+}));

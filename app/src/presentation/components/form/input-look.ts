@@ -26,3 +26,8 @@ export function inputText({ colors }: Theme): TextStyle {
     color: colors.text,
   };
 }
+
+/** A thicker edge that does not move the text. */
+export function inputRing(color: string): ViewStyle {
+  return { borderColor: color, boxShadow: `0 0 0 1px ${color}` };
+}

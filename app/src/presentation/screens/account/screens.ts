@@ -1,7 +1,12 @@
+import { AccountScreen } from './AccountScreen';
+import { PasswordScreen } from './PasswordScreen';
+
 export type AccountParams = {
   Account: undefined;
   Password: undefined;
-  DeleteAccount: undefined;
 };
 
-export const accountScreens = {};
+export const accountScreens = {
+  Account: AccountScreen,
+  Password: PasswordScreen,
+};

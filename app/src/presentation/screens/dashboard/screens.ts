@@ -1,5 +1,7 @@
+import { DashboardScreen } from './DashboardScreen';
+
 export type DashboardParams = {
   Dashboard: undefined;
 };
 
-export const dashboardScreens = {};
+export const dashboardScreens = { Dashboard: DashboardScreen };

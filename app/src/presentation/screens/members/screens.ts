@@ -1,6 +1,7 @@
+import { MembersScreen } from './MembersScreen';
+
 export type MemberParams = {
   Members: undefined;
-  InviteMember: undefined;
 };
 
-export const memberScreens = {};
+export const memberScreens = { Members: MembersScreen };

@@ -1,5 +1,7 @@
+import { SettingsScreen } from './SettingsScreen';
+
 export type SettingsParams = {
   Settings: undefined;
 };
 
-export const settingsScreens = {};
+export const settingsScreens = { Settings: SettingsScreen };

@@ -1,6 +1,9 @@
+import { PairScreen } from './PairScreen';
+import { SiteDetailsScreen } from './SiteDetailsScreen';
+
 export type SiteParams = {
   Pair: undefined;
   SiteDetails: undefined;
 };
 
-export const siteScreens = {};
+export const siteScreens = { Pair: PairScreen, SiteDetails: SiteDetailsScreen };

@@ -35,7 +35,7 @@ const entryAt = (key: string): Entry | undefined =>
 
 /**
  * The replies of one route, by request. Every feature's store is one of these,
- * and screens read it with `useRemote`.
+ * and screens read it with `useRemote`. A route has one store.
  */
 export class RemoteStore<Name extends JsonRouteName> {
   readonly options: Options<ReplyOf<Name>>;
@@ -112,10 +112,10 @@ export class RemoteStore<Name extends JsonRouteName> {
     const { key } = address;
     const { reply }: Route = routes[this.route];
     if (entryAt(key) || typeof reply !== 'object') return;
+    const awaiting = { ...address };
+    putEntry(awaiting);
     const saved = await readSavedReply(key, reply);
-    if (saved && currentLoads.has(key) && !entryAt(key)) {
-      putEntry({ ...address, ...saved });
-    }
+    if (saved && entryAt(key) === awaiting) putEntry({ ...address, ...saved });
   }
 
   private trimTo(limit: number): void {

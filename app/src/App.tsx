@@ -1,0 +1,15 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import type { Services } from './domain';
+import { RootStack } from './presentation/navigation/RootStack';
+import { Surroundings } from './presentation/providers/Surroundings';
+import { launch } from './presentation/store/launch';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [isLaunched, setLaunched] = useState(false);
+
+  useEffect(() => {
+    void launch(services).then(() => setLaunched(true));
+  }, [services]);
+
+  return <Surroundings>{isLaunched && <RootStack />}</Surroundings>;
+}

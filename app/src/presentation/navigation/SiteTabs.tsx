@@ -1,0 +1,105 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { type ReactNode, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName, Loaded } from '../components';
+import { TYPE } from '../constants/theme';
+import { useRemote, useTheme } from '../hooks';
+import { SiteContext } from '../providers/SiteContext';
+import { useSession } from '../store/session.store';
+import { siteStore } from '../store/sites.store';
+import { SITE_SCREENS } from './all-screens';
+import type { ScreenName } from './params';
+import { ScreenStack } from './ScreenStack';
+
+interface Tab {
+  title: string;
+  first: ScreenName;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+const TABS: Tab[] = [
+  {
+    title: 'Home',
+    first: 'Dashboard',
+    icon: 'home-outline',
+    activeIcon: 'home',
+  },
+  {
+    title: 'History',
+    first: 'History',
+    icon: 'chart-box-outline',
+    activeIcon: 'chart-box',
+  },
+  {
+    title: 'Charger',
+    first: 'Charger',
+    icon: 'car-electric-outline',
+    activeIcon: 'car-electric',
+  },
+  {
+    title: 'Devices',
+    first: 'Devices',
+    icon: 'power-plug-outline',
+    activeIcon: 'power-plug',
+  },
+  {
+    title: 'Settings',
+    first: 'Settings',
+    icon: 'cog-outline',
+    activeIcon: 'cog',
+  },
+];
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator();
+
+function optionsOf({
+  title,
+  icon,
+  activeIcon,
+}: Tab): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? activeIcon : icon} color={color} />
+    ),
+  };
+}
+
+export function SiteTabs(): ReactNode {
+  // These tabs belong to one site for life: another site gets new ones.
+  const [siteId] = useState(useSession.getState().siteId);
+  const site = useRemote(siteStore, siteId === null ? null : { siteId });
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  if (!site.data) return <Loaded remote={site} />;
+  return (
+    <SiteContext value={site.data}>
+      <Tabs.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarHideOnKeyboard: true,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelStyle: TYPE.caption,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        }}
+      >
+        {TABS.map(tab => (
+          <Tabs.Screen
+            key={tab.title}
+            name={`${tab.title}Tab`}
+            options={optionsOf(tab)}
+          >
+            {() => <ScreenStack screens={SITE_SCREENS} first={tab.first} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </SiteContext>
+  );
+}

@@ -1,0 +1,38 @@
+import { signUpSchema } from '@noonwatt/core/contract';
+import type { ReactNode } from 'react';
+import {
+  EmailField,
+  Form,
+  PasswordField,
+  SubmitButton,
+} from '../../components';
+import { requestCode } from '../../store/sign-in.store';
+import { Doorway } from './Doorway';
+import type { SignInScreenProps } from './screens';
+
+export function SignUpScreen({
+  navigation,
+  route,
+}: SignInScreenProps<'SignUp'>): ReactNode {
+  return (
+    <Doorway
+      title="Create your account"
+      message="Your energy data stays yours. Only people you invite can see it."
+      onBack={navigation.goBack}
+    >
+      <Form
+        schema={signUpSchema}
+        initialValues={route.params}
+        asksBeforeLeaving={false}
+        onSubmit={async ({ email, password }) => {
+          await requestCode({ email, password });
+          navigation.navigate('Code', { email });
+        }}
+      >
+        <EmailField />
+        <PasswordField isNew submitsForm />
+        <SubmitButton label="Create account" />
+      </Form>
+    </Doorway>
+  );
+}
