@@ -1,4 +1,9 @@
-import { type AnyRequest, pathOf, type ReplyOf } from '@noonwatt/core/contract';
+import {
+  type AnyRequest,
+  pathOf,
+  type ReplyOf,
+  routes,
+} from '@noonwatt/core/contract';
 import { HttpClient } from '../data/http-client';
 import { type Backend, callsFrom, type FileTransfer } from '../domain';
 

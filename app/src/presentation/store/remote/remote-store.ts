@@ -16,7 +16,12 @@ import {
   putEntry,
   useReplies,
 } from './replies';
-import { type Address, readSavedReply, saveReply } from './saved-replies';
+import {
+  type Address,
+  readSavedReply,
+  type SavedReply,
+  saveReply,
+} from './saved-replies';
 
 interface Options<Reply> {
   /** Ask again this often, while a screen shows it and the app is in front. */
@@ -100,6 +105,15 @@ export class RemoteStore<Name extends JsonRouteName> {
     return done;
   }
 
+  /** The site's newest reply on file, whatever its request was. */
+  async latestSaved(siteId: string): Promise<ReplyOf<Name> | undefined> {
+    const saved = await this.readSaved(
+      other => other.route === this.route && other.siteId === siteId,
+    );
+    // It has passed this route's schema.
+    return saved?.data as ReplyOf<Name> | undefined;
+  }
+
   /** Marks a request as shown by a mounted screen, until the result is called. */
   hold(request: RequestOf<Name>): () => void {
     const holder = { request };
@@ -110,12 +124,20 @@ export class RemoteStore<Name extends JsonRouteName> {
   /** Shows the copy on file while the first reply is on its way. */
   private async restore(address: Address): Promise<void> {
     const { key } = address;
-    const { reply }: Route = routes[this.route];
-    if (entryAt(key) || typeof reply !== 'object') return;
+    if (entryAt(key)) return;
     const awaiting = { ...address };
     putEntry(awaiting);
-    const saved = await readSavedReply(key, reply);
+    const saved = await this.readSaved(other => other.key === key);
     if (saved && entryAt(key) === awaiting) putEntry({ ...address, ...saved });
+  }
+
+  private async readSaved(
+    matches: (address: Address) => boolean,
+  ): Promise<SavedReply | undefined> {
+    const { reply }: Route = routes[this.route];
+    return typeof reply === 'object'
+      ? readSavedReply(matches, reply)
+      : undefined;
   }
 
   private trimTo(limit: number): void {

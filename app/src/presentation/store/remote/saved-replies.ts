@@ -49,15 +49,16 @@ export async function openSavedReplies(): Promise<void> {
   index = (await parseStored(stored, indexSchema)) ?? [];
 }
 
+/** The most recently saved of the replies that match. */
 export async function readSavedReply(
-  key: string,
+  matches: (address: Address) => boolean,
   data: z.ZodType,
 ): Promise<SavedReply | undefined> {
-  const record = index.find(candidate => candidate.key === key);
+  const record = index.filter(matches).at(-1);
   if (!record) return undefined;
   return parseStored(
     services().fileCache.read(`${record.file}.json`),
-    z.object({ key: z.literal(key), data, updatedAt: z.number() }),
+    z.object({ key: z.literal(record.key), data, updatedAt: z.number() }),
   );
 }
 
