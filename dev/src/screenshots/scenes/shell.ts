@@ -1,6 +1,87 @@
 import type { Scenes } from '../scene.ts';
 
 export const shellScenes: Scenes = {
-  'sign-in': { as: 'visitor', play: ({ shoot }) => shoot('sign-in') },
-  dashboard: { play: ({ shoot }) => shoot('dashboard') },
+  'sign-in': {
+    as: 'visitor',
+    async play({ phone, shoot }) {
+      await shoot('sign-in');
+      await phone.tap('Create an account');
+      await shoot('sign-up');
+      await phone.tap('Back');
+      await phone.page.getByLabel('E-mail').fill('visitor@example.com');
+      await phone.tap('Send me a magic link');
+      await shoot('sign-in-magic-link');
+      await phone.tap('Send link');
+      await phone.page.getByLabel('Code').fill('481');
+      await shoot('sign-in-code');
+    },
+  },
+  pairing: {
+    as: 'newcomer',
+    async play({ phone, shoot }) {
+      await shoot('pairing');
+      await phone.tap('Pair');
+      await shoot('pairing-mistakes');
+      await phone.tap('Account');
+      await shoot('account');
+    },
+  },
+  dashboard: {
+    async play({ phone, shoot }) {
+      await shoot('dashboard');
+      await phone.setAirplaneMode(true);
+      await phone.relaunch();
+      await shoot('dashboard-offline');
+    },
+  },
+  'dashboard-flat': {
+    site: 'flat',
+    play: ({ shoot }) => shoot('dashboard-flat'),
+  },
+  'site-list': {
+    site: 'works',
+    async play({ phone, shoot }) {
+      await shoot('dashboard-business');
+      await phone.tap(/switch site/);
+      await shoot('site-switcher');
+      await phone.tap('All sites');
+      await shoot('site-list');
+    },
+  },
+  settings: {
+    async play({ phone, shoot }) {
+      await phone.tap('Settings');
+      await shoot('settings');
+      for (const [row, picture] of Object.entries({
+        'Site details': 'site-details',
+        Members: 'members',
+        'Notification settings': 'notification-settings',
+        'Change password': 'password',
+      })) {
+        await phone.tap(row);
+        await shoot(picture);
+        await phone.tap('Back');
+      }
+      await phone.tap('Delete site');
+      await shoot('delete-site');
+    },
+  },
+  support: {
+    async play({ phone, shoot }) {
+      await phone.tap('Support');
+      await shoot('support');
+      await phone.tap('Answered');
+      await shoot('ticket');
+      await phone.tap('Back');
+      await phone.tap('Open a ticket');
+      await shoot('new-ticket');
+    },
+  },
+  notifications: {
+    site: 'works',
+    async play({ phone, shoot }) {
+      await phone.tap(/^Notifications/);
+      await shoot('notifications');
+    },
+  },
 };
