@@ -44,6 +44,12 @@ export const importPreviewSchema = fileSummarySchema.extend({
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const importErrors = {
+  tooLarge: () =>
+    new ApiError(
+      413,
+      'too_large',
+      `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it by year.`,
+    ),
   notFound: () =>
     new ApiError(
       404,

@@ -22,6 +22,7 @@ import {
 } from './energy-columns.ts';
 import { ENERGY_LAYOUTS, type EnergyLayout } from './energy-layouts.ts';
 import { FileError } from './file-error.ts';
+import { inQuarterHours } from './fine-rows.ts';
 import { at, inTurns } from './in-turns.ts';
 import { type ReadTable, readTable } from './read-table.ts';
 import { openText } from './rows.ts';
@@ -68,7 +69,7 @@ export async function readEnergyFile(
   if (readings.starts.length === 0) {
     throw new FileError('The file covers no time that has passed.');
   }
-  return { layout: table.layout.name, readings };
+  return { layout: table.layout.name, readings: inQuarterHours(readings) };
 }
 
 /** A report of the running month has empty rows for the days to come. */

@@ -18,6 +18,8 @@ export interface Layout {
   zone?: TimeZone;
   /** A row's length where too few rows show it. */
   usualStep: number;
+  /** Without these, rows take from a minute to a day. */
+  shortestStep?: number;
   longestStep?: number;
   /** Where a row holds one `value`, and a `column` says of which register. */
   register?: { column: string[]; value: string[] };

@@ -1,4 +1,4 @@
-import { HOUR } from '@noonwatt/core/time';
+import { HOUR, QUARTER_HOUR } from '@noonwatt/core/time';
 import type { Layout } from './layout.ts';
 
 export interface PriceLayout extends Layout {
@@ -16,11 +16,15 @@ const ENTSOE_ZONES = {
   'EET/EEST': 'Europe/Helsinki',
 };
 
-const HOURLY_OR_FINER = { usualStep: HOUR, longestStep: HOUR };
+const MARKET_STEPS = {
+  usualStep: HOUR,
+  shortestStep: QUARTER_HOUR,
+  longestStep: HOUR,
+};
 
 export const PRICE_LAYOUTS: PriceLayout[] = [
   {
-    ...HOURLY_OR_FINER,
+    ...MARKET_STEPS,
     name: 'Plain CSV',
     stamp: ['start_utc'],
     end: ['end_utc'],
@@ -31,7 +35,7 @@ export const PRICE_LAYOUTS: PriceLayout[] = [
     takesAnyHeading: true,
   },
   ...Object.entries(ENTSOE_ZONES).map(([clock, zone]): PriceLayout => ({
-    ...HOURLY_OR_FINER,
+    ...MARKET_STEPS,
     name: 'ENTSO-E',
     stamp: [`MTU (${clock})`],
     marks: 'range',
@@ -42,7 +46,7 @@ export const PRICE_LAYOUTS: PriceLayout[] = [
     prices: /^day.ahead.price/i,
   })),
   {
-    ...HOURLY_OR_FINER,
+    ...MARKET_STEPS,
     name: 'SMARD',
     // Its column of ends has the wrong date when clocks go forward.
     stamp: ['Datum von', 'Start date'],

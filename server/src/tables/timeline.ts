@@ -5,8 +5,10 @@ import {
   unknownColumn,
 } from '@noonwatt/core/energy';
 import {
+  ceilTo,
   DAY,
   localDateAt,
+  MINUTE,
   QUARTER_HOUR,
   startOfDay,
   type TimeZone,
@@ -161,11 +163,14 @@ function checkIntervals(timeline: Timeline, layout: Layout): void {
 function faultOf(
   { starts, ends, lines }: Timeline,
   index: number,
-  { longestStep = LONGEST_ROW_MS }: Layout,
+  { shortestStep = MINUTE, longestStep = LONGEST_ROW_MS }: Layout,
 ): string | undefined {
   const [start, end] = [at(starts, index), at(ends, index)];
   if (!isKnown(end)) return 'this row does not end after it starts.';
-  if (start % QUARTER_HOUR !== 0 || end % QUARTER_HOUR !== 0) {
+  const isOnQuarters = start % QUARTER_HOUR === 0 && end % QUARTER_HOUR === 0;
+  const isInsideOne =
+    end - start >= shortestStep && end <= ceilTo(start + 1, QUARTER_HOUR);
+  if (!isOnQuarters && !isInsideOne) {
     return 'rows must start and end on a quarter-hour, such as 18:45. Use a file by quarter-hour, hour or day.';
   }
   if (end - start > longestStep) {
