@@ -20,7 +20,7 @@ import { type Departure, departuresIn } from './departures.ts';
 export type SavedSchedule = Omit<
   ChargeSchedule,
   'id' | 'chargerId' | 'nextDueAt'
->;
+> & { editedAt: Instant };
 
 /** Reaches past a weekly schedule's skipped day to the one after. */
 const LOOK_AHEAD_MS = 15 * DAY;
@@ -52,20 +52,25 @@ export function newSchedule(
     enabled,
     onceOn: days.length === 0 ? nextDateAt(readyBy, now, zone) : null,
     skippedOn: null,
+    editedAt: now,
   };
 }
 
 /** One that has run its once is off, and a skipped day that is past is gone. */
-export function scheduleAt<Schedule extends SavedSchedule>(
-  schedule: Schedule,
+export function scheduleAt(
+  schedule: SavedSchedule,
   now: Instant,
   zone: TimeZone,
-): Schedule & Pick<ChargeSchedule, 'nextDueAt'> {
-  const { skippedOn, readyBy } = schedule;
+): Omit<ChargeSchedule, 'id' | 'chargerId'> {
+  const { readyBy, days, targetKwh, mode, onceOn, skippedOn } = schedule;
   const next = nextDeparture(schedule, now, zone);
   const isSkipping = skippedOn && instantAt(skippedOn, readyBy, zone) > now;
   return {
-    ...schedule,
+    readyBy,
+    days,
+    targetKwh,
+    mode,
+    onceOn,
     enabled: next !== undefined,
     skippedOn: isSkipping ? skippedOn : null,
     nextDueAt: next ? toIso(next.dueAt) : null,

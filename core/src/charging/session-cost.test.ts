@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE, QUARTER_HOUR } from '../time/index.ts';
 import { priceCharge } from './session-cost.ts';
-import { sessionsByMonth } from './session-totals.ts';
+import { sessionsByMonth } from './sessions.ts';
 
 const START = Date.parse('2026-06-01T10:00Z');
 

@@ -1,2 +1,6 @@
-export * from './delivery.ts';
+export * from './command.ts';
+export type { CommandOutcome, PendingCommand } from './delivery.ts';
+export * from './ledger.ts';
 export * from './same-json.ts';
+export * from './steer.ts';
+export * from './views.ts';

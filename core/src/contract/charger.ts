@@ -11,7 +11,14 @@ import {
   wholeNumberBetween,
 } from './fields.ts';
 import { chargerStateSchema } from './gateway-protocol.ts';
+import {
+  chargeOutlookSchema,
+  planBlockSchema,
+  planTimelineSchema,
+} from './plan.ts';
+import { chargerReasonSchema } from './reasons.ts';
 import { CSV_FILE, type RouteTable } from './route.ts';
+import { optimisationModeSchema } from './sites.ts';
 
 export const MAX_SCHEDULES_A_SITE = 20;
 
@@ -44,21 +51,6 @@ export const DEFAULT_CHARGER_SETTINGS: ChargerSettings = {
   maxPowerW: 7360,
   gridLimitW: null,
 };
-
-export const chargerSchema = chargerSettingsSchema.extend({
-  id: idSchema,
-  siteId: idSchema,
-  /** Null while the gateway reports no charger. */
-  state: chargerStateSchema.nullable(),
-  powerW: z.number(),
-  /** Since the car was plugged in, whatever the charger's own counter did. */
-  sessionWh: z.number(),
-  /** False while the power range is still the default. */
-  powerConfirmed: z.boolean(),
-  /** A user's Start or Stop, which lasts until unplugging or `auto`. */
-  hold: z.enum(['start', 'stop']).nullable(),
-});
-export type Charger = z.infer<typeof chargerSchema>;
 
 export const scheduleModeSchema = z.enum(
   ['cheap', 'solar', 'either'],
@@ -111,16 +103,57 @@ export const chargeTotalsSchema = z.object({
 export type ChargeTotals = z.infer<typeof chargeTotalsSchema>;
 
 export const chargeSessionSchema = chargeTotalsSchema.extend({
-  id: idSchema,
   pluggedInAt: instantSchema,
   /** Null while the car is still plugged in. */
   unpluggedAt: instantSchema.nullable(),
 });
 export type ChargeSession = z.infer<typeof chargeSessionSchema>;
 
-const sessionRangeSchema = z
-  .object({ from: rangeEdgeSchema, to: rangeEdgeSchema })
-  .partial();
+export const chargePlanSchema = z.object({
+  /** Null unless a target that is not yet met is due within the plan's reach. */
+  outlook: chargeOutlookSchema.nullable(),
+  blocks: z.array(planBlockSchema),
+  timeline: planTimelineSchema,
+});
+export type ChargePlan = z.infer<typeof chargePlanSchema>;
+
+export const chargerSchema = chargerSettingsSchema.extend({
+  /** A site has one charger, which goes by the site's id. */
+  id: idSchema,
+  siteId: idSchema,
+  /** These two are null while the gateway reports no charger. */
+  state: chargerStateSchema.nullable(),
+  reason: chargerReasonSchema.nullable(),
+  powerW: z.number(),
+  /** Since the car was plugged in, whatever the charger's own counter did. */
+  sessionWh: z.number(),
+  /** False while the power range is still the default. */
+  powerConfirmed: z.boolean(),
+  /** A user's Start or Stop, which lasts until unplugging or `auto`. */
+  hold: z.enum(['start', 'stop']).nullable(),
+  /** The car should be charging now. `state` says whether it is. */
+  shouldCharge: z.boolean(),
+  /** The grid limit holds the car below the power that it would otherwise get. */
+  isLimited: z.boolean(),
+  optimisationMode: optimisationModeSchema,
+  /** The tariff has cheaper and dearer times. */
+  hasCheapTime: z.boolean(),
+  /** Null while no car is plugged in. */
+  session: chargeSessionSchema.nullable(),
+  /** While the car is away, as if it were plugged in now. */
+  plan: chargePlanSchema,
+});
+export type Charger = z.infer<typeof chargerSchema>;
+
+export const schedulePreviewSchema = chargePlanSchema.extend({
+  nextDueAt: instantSchema.nullable(),
+});
+export type SchedulePreview = z.infer<typeof schedulePreviewSchema>;
+
+const sessionRangeSchema = z.object({
+  from: rangeEdgeSchema.default('1970-01-01'),
+  to: rangeEdgeSchema.default('2199-01-01'),
+});
 
 export const chargerErrors = {
   powerRange: () =>
@@ -169,6 +202,14 @@ export const chargerRoutes = {
     summary: 'Add a schedule, which moves priority fastest to solar only',
     body: scheduleDraftSchema,
     reply: chargeScheduleSchema,
+  },
+  previewSchedule: {
+    method: 'POST',
+    path: 'sites/:siteId/schedules/preview',
+    access: 'member',
+    summary: 'The plan that a schedule alone would give. Nothing is saved',
+    body: scheduleDraftSchema,
+    reply: schedulePreviewSchema,
   },
   updateSchedule: {
     method: 'PATCH',

@@ -97,7 +97,7 @@ export const commandErrors = {
     new ApiError(
       409,
       'charger_fault',
-      'The charger reports a fault, so it cannot start.',
+      'The charger reports a fault, so it takes no commands.',
     ),
 };
 

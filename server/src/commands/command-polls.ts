@@ -1,0 +1,77 @@
+import {
+  Injectable,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common';
+import { ACK_TIMEOUT_MS, type Command } from '@noonwatt/core/contract';
+import { Batcher } from '../batching/batcher.ts';
+import { Clock } from '../clock/clock.ts';
+import { Channels } from '../database/channels.ts';
+import { Database } from '../database/database.ts';
+import * as sql from './commands.queries.ts';
+import type { Poll } from './poll.ts';
+
+type HandedOut = sql.CommandRow & { gatewayId: string };
+
+/** Gateways' long polls. They wait in memory, without a database connection. */
+@Injectable()
+export class CommandPolls implements OnModuleInit, OnModuleDestroy {
+  private readonly byGateway = new Map<string, Poll>();
+  private readonly handOuts = new Batcher<string, HandedOut[]>({
+    run: gatewayIds => this.handOut(gatewayIds),
+    gatherMs: 2,
+    maxBatchSize: 500,
+    maxBatchesAtOnce: 2,
+    maxWaiting: 50_000,
+  });
+  private isClosing = false;
+
+  constructor(
+    private readonly db: Database,
+    private readonly channels: Channels,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.channels.listen(sql.COMMANDS_CHANNEL, {
+      onMessage: gatewayId => this.byGateway.get(gatewayId)?.wake(),
+      onReconnect: () => this.byGateway.forEach(poll => poll.wake()),
+    });
+  }
+
+  onModuleDestroy(): void {
+    this.isClosing = true;
+    this.byGateway.forEach(poll => poll.end());
+  }
+
+  /** The gateway's queued commands, now sent; none if the poll ends first. */
+  async answer(gatewayId: string, poll: Poll): Promise<Command[]> {
+    // An earlier poll that is still open has a dead link, and would swallow them.
+    this.byGateway.get(gatewayId)?.end();
+    this.byGateway.set(gatewayId, poll);
+    try {
+      do {
+        const batch = await this.handOuts.add(gatewayId);
+        const commands = batch.flatMap(({ gatewayId: id, ...row }) =>
+          id === gatewayId ? [sql.toCommand(row)] : [],
+        );
+        if (commands.length > 0) return commands;
+      } while (!this.isClosing && (await poll.isWoken()));
+      return [];
+    } finally {
+      poll.end();
+      if (this.byGateway.get(gatewayId) === poll) {
+        this.byGateway.delete(gatewayId);
+      }
+    }
+  }
+
+  private handOut(gatewayIds: string[]): Promise<HandedOut[]> {
+    const now = this.clock.now();
+    return this.db.query(sql.HAND_OUT, [
+      gatewayIds,
+      new Date(now),
+      new Date(now + ACK_TIMEOUT_MS),
+    ]);
+  }
+}

@@ -1,0 +1,87 @@
+import type { Command, Instruction } from '@noonwatt/core/contract';
+import { prepared } from '../database/database.ts';
+
+export const COMMANDS_CHANNEL = 'commands';
+
+export type CommandRow = Instruction &
+  Omit<Command, keyof Instruction | 'createdAt' | 'expiresAt'> & {
+    createdAt: Date;
+    expiresAt: Date;
+  };
+
+export function toCommand(row: CommandRow): Command {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt: row.expiresAt.toISOString(),
+  };
+}
+
+const COLUMNS = `
+  commands.id, commands.site_id AS "siteId", target, payload, origin, state,
+  failure, reason, commands.created_at AS "createdAt", expires_at AS "expiresAt"`;
+
+const IS_OPEN = "state IN ('queued', 'sent')";
+
+const FAIL_AS_OVERDUE = `
+  UPDATE commands SET state = 'failed', failure =
+    CASE state WHEN 'queued' THEN 'not_delivered' ELSE 'not_acknowledged' END`;
+
+export const REPLACE_OPEN = prepared(
+  'replace-open-commands',
+  `UPDATE commands SET state = 'failed', failure = 'replaced'
+   WHERE (site_id, slot) IN (SELECT * FROM unnest($1::uuid[], $2::text[]))
+     AND ${IS_OPEN}`,
+);
+
+/** Wakes the polls of the sites' gateways, in every process, on commit. */
+export const QUEUE = prepared(
+  'queue-commands',
+  `WITH queued AS (
+     INSERT INTO commands (id, site_id, slot, target, payload, origin,
+       created_at, expires_at, fails_at)
+     SELECT *, "expiresAt" FROM json_to_recordset($1) AS (
+       id uuid, "siteId" uuid, slot text, target text, payload jsonb,
+       origin text, "createdAt" timestamptz, "expiresAt" timestamptz)
+     RETURNING site_id)
+   SELECT pg_notify('${COMMANDS_CHANNEL}', id::text) FROM gateways
+   WHERE site_id IN (SELECT site_id FROM queued)`,
+);
+
+/** Goes by each gateway's present site, which can change during a poll. */
+export const HAND_OUT = prepared(
+  'hand-out-commands',
+  `WITH waiting AS (
+     SELECT commands.id, gateways.id AS gateway_id
+     FROM commands JOIN gateways USING (site_id)
+     WHERE gateways.id = ANY($1) AND state = 'queued' AND fails_at > $2
+     FOR UPDATE OF commands SKIP LOCKED)
+   UPDATE commands SET state = 'sent', fails_at = least(expires_at, $3)
+   FROM waiting WHERE commands.id = waiting.id
+   RETURNING gateway_id AS "gatewayId", ${COLUMNS}`,
+);
+
+export const ACKNOWLEDGE = prepared(
+  'acknowledge-command',
+  `UPDATE commands SET state = $4, failure = $5, reason = $6
+   WHERE id = $1 AND site_id = $2 AND ${IS_OPEN} AND fails_at > $3
+   RETURNING ${COLUMNS}`,
+);
+
+export const FAIL_OVERDUE = prepared(
+  'fail-overdue-commands',
+  `${FAIL_AS_OVERDUE} WHERE id = ANY($1) AND ${IS_OPEN} AND fails_at <= $2`,
+);
+
+export const FIND = prepared(
+  'find-commands',
+  `SELECT ${COLUMNS} FROM commands WHERE id = ANY($1)`,
+);
+
+export const FAIL_ALL_OVERDUE = `${FAIL_AS_OVERDUE} WHERE id IN (
+  SELECT id FROM commands WHERE ${IS_OPEN} AND fails_at <= $1
+  FOR UPDATE SKIP LOCKED)`;
+
+export const PURGE = `DELETE FROM commands WHERE id IN (
+  SELECT id FROM commands WHERE created_at < $1
+  LIMIT 50000 FOR UPDATE SKIP LOCKED)`;
