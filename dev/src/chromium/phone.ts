@@ -13,8 +13,12 @@ import { PREFERENCES_KEY, SESSION_KEY } from '../browser/storage-keys.ts';
 export const PHONE_SIZE = { width: 390, height: 844 };
 const PATIENCE_MS = 20 * SECOND;
 const API_REQUESTS = '**/v1/**';
-/** Chromium's own note of a refusal or a dead network, which the app handles. */
-const EXPECTED_NOISE = /^Failed to load resource: (net::|.* status of 4)/;
+const EXPECTED_NOISE = [
+  // Chromium's own note of a refusal or a dead network, which the app handles.
+  /^Failed to load resource: (net::|.* status of 4)/,
+  // react-native-notifier always asks for a driver that only phones have.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Who is signed in at the first launch. */
@@ -36,8 +40,9 @@ export class Phone {
     page.on('pageerror', error => this.consoleFaults.push(String(error.stack)));
     page.on('console', message => {
       const isFault = ['warning', 'error'].includes(message.type());
-      if (isFault && !EXPECTED_NOISE.test(message.text())) {
-        this.consoleFaults.push(message.text());
+      const text = message.text();
+      if (isFault && !EXPECTED_NOISE.some(noise => noise.test(text))) {
+        this.consoleFaults.push(text);
       }
     });
     page.on('request', request => {
