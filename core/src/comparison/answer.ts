@@ -11,15 +11,14 @@ import {
 } from '../format/index.ts';
 import type { Period } from '../time/index.ts';
 import { EVERYTHING_ELSE } from './parts.ts';
-import { roundParts, roundTo } from './rounding.ts';
+import { shownChange, shownParts } from './shown.ts';
 import { type Both, forBoth } from './sides.ts';
+import { LEAST_DIFFERENCE_WH } from './timing.ts';
 
 /** Within this, two totals are called about the same. */
 const SAME_WITHIN_PERCENT = 0.5;
-const SAME_WITHIN_WH = 5;
 /** A second cause is named only if it is this large beside the first. */
 const LEAST_SHARE_OF_MAIN_CAUSE = 0.1;
-const SIGNIFICANT_DIGITS = 3;
 
 const VERBS: Record<ComparedFlow, string> = {
   consumption: 'used',
@@ -46,46 +45,28 @@ export function shortNames(periods: Both<Period>): Both<string> {
   });
 }
 
-export interface ShownParts {
-  parts: ChangePart[];
-  totalWh: number;
-}
-
-/** The parts of the change, rounded alike so that they add up on screen. */
-export function shownParts({ parts, change }: Comparison): ShownParts {
-  const changes = parts.map(part => part.wh);
-  const total = change.consumption.wh ?? 0;
-  const largest = Math.max(...[total, ...changes].map(Math.abs));
-  // Energy shows in kWh with three digits, and with no more than two decimals.
-  const digits = String(Math.round(largest)).length;
-  const decimals = Math.max(-3, Math.min(-1, SIGNIFICANT_DIGITS - digits));
-  const rounded = roundParts(changes, total, decimals);
-  return {
-    parts: parts.map((part, index) => ({ ...part, wh: rounded[index] ?? 0 })),
-    totalWh: roundTo(total, decimals),
-  };
-}
-
 export interface Answer {
   /** "You used 35 kWh (12%) more than in December." */
   headline: string;
   /** "The heat pump added 60 kWh; the car took 30 kWh less." */
-  causes: string | null;
+  detail: string | null;
 }
 
 export function answerOf(comparison: Comparison, format: Formats): Answer {
   const { basis, change, base } = comparison;
   if (!basis) {
-    return { headline: 'These periods share no measured time.', causes: null };
+    return {
+      headline: 'These periods share no measured time.',
+      detail:
+        'A fair difference needs readings from the same time in each. Choose another period.',
+    };
   }
-  const shown = shownParts(comparison);
-  const { percent } = change[basis.flow];
-  // The same figure as under the parts, unless that rounds the change away.
-  const wh = shown.totalWh || (change[basis.flow].wh ?? 0);
+  const { difference, percent } = shownChange(comparison, basis.flow);
+  const wh = difference ?? 0;
   const you = `You ${VERBS[basis.flow]}`;
   const then = `${base.unit === 'day' ? 'on' : 'in'} ${shortNames(comparison).base}`;
   const isSame =
-    Math.abs(wh) < SAME_WITHIN_WH ||
+    Math.abs(wh) < LEAST_DIFFERENCE_WH ||
     Math.abs(percent ?? Infinity) < SAME_WITHIN_PERCENT;
   const share =
     percent === null ? '' : ` (${format.percent(Math.abs(percent))})`;
@@ -94,7 +75,7 @@ export function answerOf(comparison: Comparison, format: Formats): Answer {
     headline: isSame
       ? `${you} about the same as ${then}.`
       : `${you} ${size} ${wh > 0 ? 'more' : 'less'} than ${then}.`,
-    causes: causesOf(shown.parts, format),
+    detail: causesOf(shownParts(comparison).parts, format),
   };
 }
 

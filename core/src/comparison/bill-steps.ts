@@ -1,8 +1,9 @@
 import { greatest } from 'd3-array';
 import type { Bill, Comparison } from '../contract/index.ts';
 import type { Formats } from '../format/index.ts';
-import { roundParts, roundTo } from './rounding.ts';
-import { type Both, differenceOf, forBoth } from './sides.ts';
+import { roundParts } from './rounding.ts';
+import { decimalsOf, ownShareOf, shownChange } from './shown.ts';
+import { type Both, forBoth } from './sides.ts';
 
 export const BILL_STEPS = [
   'amount',
@@ -12,9 +13,6 @@ export const BILL_STEPS = [
   'standingCharges',
 ] as const;
 export type BillStepName = (typeof BILL_STEPS)[number];
-
-/** Steps are shown to a hundredth in every currency, so that they add up. */
-export const MONEY_DECIMALS = 2;
 
 /** How each step is told when it raised the bill, and when it lowered it. */
 const CAUSES: Record<BillStepName, { up: string; down: string }> = {
@@ -48,16 +46,14 @@ export interface BillWalk extends Both<number> {
   steps: BillStep[];
 }
 
-export function billWalkOf(
-  bill: Bill,
-  cost: Comparison['change']['cost'],
-): BillWalk {
-  const totals = forBoth(side => roundTo(cost[side] ?? 0, MONEY_DECIMALS));
-  const difference = roundTo(differenceOf(totals), MONEY_DECIMALS);
+export function billWalkOf(bill: Bill, comparison: Comparison): BillWalk {
+  const cost = shownChange(comparison, 'cost');
+  const totals = forBoth(side => cost[side] ?? 0);
+  const difference = cost.difference ?? 0;
   const amounts = roundParts(
     BILL_STEPS.map(name => bill.steps[name] ?? 0),
     difference,
-    MONEY_DECIMALS,
+    decimalsOf(comparison.currency),
   );
   const steps: BillStep[] = [];
   let from = totals.base;
@@ -71,14 +67,19 @@ export function billWalkOf(
   return { ...totals, difference, steps };
 }
 
-/** "The bill was €12.40 higher, mainly because you bought more power." */
+/**
+ * "The bill was €12.40 higher, mainly because you bought more power." Null
+ * unless all the compared time has prices.
+ */
 export function billSentence(
-  { difference, steps }: BillWalk,
+  comparison: Comparison,
   format: Formats,
-): string {
+): string | null {
+  if (!comparison.bill || ownShareOf(comparison, 'cost')) return null;
+  const { difference, steps } = billWalkOf(comparison.bill, comparison);
   const main = greatest(steps, step => step.amount * Math.sign(difference));
   if (difference === 0 || !main) return 'The bill was the same.';
-  const amount = format.money(Math.abs(difference), MONEY_DECIMALS);
+  const amount = format.money(Math.abs(difference));
   const direction = difference > 0 ? 'higher' : 'lower';
   const because = steps.length > 1 ? ', mainly because' : ' because';
   return `The bill was ${amount} ${direction}${because} ${main.cause}.`;

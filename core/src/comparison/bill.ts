@@ -112,7 +112,7 @@ function netCost(
 
 interface Purchases extends Pick<
   Bill,
-  'importWh' | 'averagePrice' | 'paidPrice'
+  'importWh' | 'averagePrice' | 'premiumPerKwh'
 > {
   steps: Pick<Bill['steps'], 'amount' | 'prices' | 'timing'>;
 }
@@ -147,8 +147,8 @@ function explainPurchases(
     },
     importWh,
     averagePrice,
-    paidPrice: forBoth(side =>
-      importWh[side] > 0 ? paid[side] / costOf(importWh[side], 1) : null,
+    premiumPerKwh: forBoth(side =>
+      importWh[side] > 0 ? premium[side] / costOf(importWh[side], 1) : null,
     ),
   };
 }

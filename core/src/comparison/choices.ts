@@ -1,4 +1,4 @@
-import type { Overlay, RecordedSpan } from '../contract/index.ts';
+import type { Overlay } from '../contract/index.ts';
 import {
   addDays,
   addMonths,
@@ -19,9 +19,7 @@ export interface BaseChoice {
   base: Period;
 }
 
-export function hasData(period: Period, recorded: RecordedSpan[]): boolean {
-  return recorded.some(span => span.from < period.to && period.from < span.to);
-}
+type HasData = (period: Period) => boolean;
 
 /** A period of the same kind and length: around a date, or else starting on it. */
 export function periodLike(period: Period, date: LocalDate): Period {
@@ -30,17 +28,14 @@ export function periodLike(period: Period, date: LocalDate): Period {
   return { unit, from: date, to: addDays(date, dayCountOf(period)) };
 }
 
-export function yearBefore(period: Period): Period {
+function yearBefore(period: Period): Period {
   return period.unit === 'week'
     ? stepPeriod(period, -WEEKS_PER_YEAR)
     : periodLike(period, addMonths(period.from, -12));
 }
 
 /** The usual periods to hold one against, of those that have data. */
-export function baseChoices(
-  period: Period,
-  recorded: RecordedSpan[],
-): BaseChoice[] {
+export function baseChoices(period: Period, hasData: HasData): BaseChoice[] {
   const choices: BaseChoice[] = [
     { kind: 'previous', base: stepPeriod(period, -1) },
   ];
@@ -51,17 +46,17 @@ export function baseChoices(
   if (period.unit !== 'year') {
     choices.push({ kind: 'last_year', base: yearBefore(period) });
   }
-  return choices.filter(choice => hasData(choice.base, recorded));
+  return choices.filter(choice => hasData(choice.base));
 }
 
 /** A period with its likeliest base: of the kind preferred, if that has data. */
 export function withUsualBase(
   period: Period,
-  recorded: RecordedSpan[],
+  hasData: HasData,
   preferred?: BaseChoice['kind'],
 ): Both<Period> {
   const own = withSharedUnit({ period, base: period }).period;
-  const choices = baseChoices(own, recorded);
+  const choices = baseChoices(own, hasData);
   const choice = choices.find(({ kind }) => kind === preferred) ?? choices[0];
   return { period: own, base: choice?.base ?? stepPeriod(own, -1) };
 }
@@ -70,7 +65,7 @@ export function withUsualBase(
 export function stepBoth(
   periods: Both<Period>,
   count: number,
-  recorded: RecordedSpan[],
+  hasData: HasData,
 ): Both<Period> | null {
   const period = stepPeriod(periods.period, count);
   // Stepping day by day across a leap day would otherwise part the two dates.
@@ -79,7 +74,7 @@ export function stepBoth(
     ? yearBefore(period)
     : stepPeriod(periods.base, count);
   const stepped = { period, base };
-  return SIDES.every(side => hasData(stepped[side], recorded)) ? stepped : null;
+  return SIDES.every(side => hasData(stepped[side])) ? stepped : null;
 }
 
 /** The two months or days that lie at a position of the overlay. */

@@ -6,5 +6,7 @@ export * from './compare.ts';
 export { CAR, EVERYTHING_ELSE } from './parts.ts';
 export * from './periods.ts';
 export * from './running-total.ts';
+export * from './shown.ts';
 export * from './sides.ts';
 export * from './table.ts';
+export * from './timing-words.ts';

@@ -25,6 +25,7 @@ import {
   differenceOf,
   forBoth,
   OTHER_SIDE,
+  percentChange,
   SIDES,
 } from './sides.ts';
 
@@ -135,6 +136,7 @@ function partOf(grid: Grid, load: CountedLoad): ChangePart {
     name: load.name,
     ...totals,
     wh: differenceOf(totals),
+    percent: percentChange(totals),
     overlay: overlaySeriesOf(grid, load),
   };
 }

@@ -42,7 +42,10 @@ export function withSharedUnit(
       return whole.from === ranges[side].from && whole.to === ranges[side].to;
     }),
   );
-  return forBoth(side => ({ ...ranges[side], unit: unit ?? 'custom' }));
+  return forBoth(side => {
+    const { from, to } = ranges[side];
+    return { unit: unit ?? 'custom', from, to };
+  });
 }
 
 function dateOfEdge(edge: string, zone: TimeZone): LocalDate {

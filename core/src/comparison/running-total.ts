@@ -17,8 +17,8 @@ function accumulate(values: Values): Values {
 export interface RunningTotals {
   /** Of the time that counts, so that an outage never looks like thrift. */
   counted: Both<Values>;
-  /** Where a period went on to after the last position that counts. */
-  onward: Both<Values | null>;
+  /** The same, carried on where a period goes past the last that counts. */
+  drawn: Both<Values>;
 }
 
 export function runningTotals(series: OverlaySeries): RunningTotals {
@@ -28,14 +28,12 @@ export function runningTotals(series: OverlaySeries): RunningTotals {
       counted[side].map(total => total !== null).lastIndexOf(true),
     ),
   );
-  const onward = forBoth(side => {
-    const rest = series.measured[side].slice(last + 1);
-    if (last === -1 || rest.every(value => value === null)) return null;
-    const totals = accumulate([
-      ...series.counted[side].slice(0, last),
-      ...series.measured[side].slice(last),
+  const drawn = forBoth(side => {
+    const onward = accumulate([
+      ...series.counted[side].slice(0, Math.max(0, last)),
+      ...series.measured[side].slice(Math.max(0, last)),
     ]);
-    return totals.fill(null, 0, last + 1);
+    return [...counted[side].slice(0, last + 1), ...onward.slice(last + 1)];
   });
-  return { counted, onward };
+  return { counted, drawn };
 }

@@ -24,7 +24,7 @@ import { type Both, differenceOf, forBoth } from './sides.ts';
 export const HOUR_SECONDS = HOUR / SECOND;
 const DAYS_LISTED = 4;
 /** Less than this shows as no difference at all. */
-const LEAST_DIFFERENCE_WH = 5;
+export const LEAST_DIFFERENCE_WH = 5;
 
 export function timingOf(
   stretches: Stretches,

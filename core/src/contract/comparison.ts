@@ -131,6 +131,7 @@ const loadSchema = z.object({
 const partSchema = loadSchema.extend({
   ...ofBoth(z.number()).shape,
   wh: z.number(),
+  percent: figure,
 });
 export type ChangePart = z.infer<typeof partSchema>;
 
@@ -167,8 +168,8 @@ const billSchema = z.object({
   importWh: ofBoth(z.number()),
   /** The time-average import price. */
   averagePrice: ofBoth(z.number()),
-  /** What an imported kWh cost on average. */
-  paidPrice: ofBoth(figure),
+  /** How much more than that average an imported kWh cost. */
+  premiumPerKwh: ofBoth(figure),
   exportRevenue: ofBoth(figure),
   standingCharges: ofBoth(z.number()),
 });

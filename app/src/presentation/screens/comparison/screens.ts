@@ -1,4 +1,5 @@
 import type { Period } from '@noonwatt/core/time';
+import { CompareScreen } from './CompareScreen';
 
 export type ComparisonParams = {
   Compare: {
@@ -10,4 +11,4 @@ export type ComparisonParams = {
   };
 };
 
-export const comparisonScreens = {};
+export const comparisonScreens = { Compare: CompareScreen };

@@ -1,0 +1,101 @@
+import {
+  type Both,
+  differenceOf,
+  forBoth,
+  percentChange,
+  runningTotals,
+  SIDES,
+} from '@noonwatt/core/comparison';
+import type { Formats } from '@noonwatt/core/format';
+import type {
+  ChartData,
+  ChartSeries,
+  ChartValues,
+} from '../../../components/chart';
+import type { Subject } from '../subjects';
+
+/** More pairs of bars than a month's would be too thin to read. */
+const MOST_BAR_PAIRS = 31;
+
+export interface Look {
+  names: Both<string>;
+  colors: Both<string>;
+}
+
+/** The base comes first, so that it lies behind and to the left. */
+export function bothAs(
+  mark: ChartSeries['mark'],
+  values: Both<ChartValues>,
+  { names, colors }: Look,
+): ChartSeries[] {
+  return (['base', 'period'] as const).map(side => ({
+    key: side,
+    group: side,
+    label: names[side],
+    color: colors[side],
+    muted: side === 'base',
+    mark,
+    values: values[side],
+  }));
+}
+
+export function formatterOf(
+  { isMoney }: Pick<Subject, 'isMoney'>,
+  format: Formats,
+): Formats['energy'] {
+  return isMoney ? format.money : format.energy;
+}
+
+function changeAt(
+  counted: Both<ChartValues>,
+  index: number,
+  subject: Subject,
+  format: Formats,
+): string | undefined {
+  const { period, base } = forBoth(side => counted[side][index]);
+  if (period == null || base == null) return undefined;
+  const size = format.signed(
+    differenceOf({ period, base }),
+    formatterOf(subject, format),
+  );
+  const percent = percentChange({ period, base });
+  return percent === null
+    ? size
+    : `${size} (${format.signed(percent, format.percent)})`;
+}
+
+type Marks = Pick<ChartData, 'series' | 'noteAt'>;
+
+export function marksByPosition(
+  subject: Subject,
+  look: Look,
+  format: Formats,
+): Marks {
+  const { measured, counted } = subject.series;
+  const mark = measured.period.length > MOST_BAR_PAIRS ? 'line' : 'bar';
+  return {
+    series: bothAs(mark, measured, look),
+    noteAt: index => {
+      const change = changeAt(counted, index, subject, format);
+      const isWhole = SIDES.every(
+        side => counted[side][index] === measured[side][index],
+      );
+      return change && !isWhole ? `${change} in the time both share` : change;
+    },
+  };
+}
+
+export function marksAsRunningTotal(
+  subject: Subject,
+  look: Look,
+  format: Formats,
+): Marks {
+  const { counted, drawn } = runningTotals(subject.series);
+  return {
+    series: bothAs('line', drawn, look),
+    noteAt: index => {
+      const change = changeAt(counted, index, subject, format);
+      return change && `${change} by then`;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import {
+  type BillStepName,
+  billWalkOf,
+  type Both,
+  ownShareOf,
+  shortNames,
+} from '@noonwatt/core/comparison';
+import type { Bill, Comparison } from '@noonwatt/core/contract';
+import { capitalise, type Formats } from '@noonwatt/core/format';
+import type { ReactNode } from 'react';
+import { Notice, RowGroup, Section } from '../../../components';
+import { useSite } from '../../../hooks';
+import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
+import { ChangeRow, SumRow } from './ChangeRow';
+
+/** The figures behind each step, from the base's to the period's. */
+function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
+  const shift = (
+    values: Both<number | null>,
+    figure: Formats['price'],
+  ): string => `${figure(values.base)} → ${figure(values.period)}`;
+  const prices = `Average price ${shift(bill.averagePrice, format.price)}`;
+  const premium: Formats['price'] = price => format.signed(price, format.price);
+  return {
+    amount: shift(bill.importWh, format.energy),
+    prices:
+      bill.steps.timing === null
+        ? `${prices}, and any change in timing`
+        : prices,
+    timing: `Your kWh against the average: ${shift(bill.premiumPerKwh, premium)}`,
+    exportRevenue: shift(bill.exportRevenue, format.money),
+    standingCharges: shift(bill.standingCharges, format.money),
+  };
+}
+
+function BillSteps({
+  comparison,
+  bill,
+}: {
+  comparison: Comparison;
+  bill: Bill;
+}): ReactNode {
+  const { format } = useSite();
+  const names = shortNames(comparison);
+  const { period, base, steps } = billWalkOf(bill, comparison);
+  const evidence = evidenceOf(bill, format);
+  const range = [period, ...steps.map(step => step.from)];
+  const ownShare = ownShareOf(comparison, 'cost');
+  const footnote = [
+    'The bill is import cost, less export revenue, plus standing charges, for the time compared.',
+    ownShare &&
+      `Both have prices for ${format.percent(100 * ownShare)} of the time.`,
+  ];
+  return (
+    <RowGroup footnote={footnote.filter(Boolean).join(' ')}>
+      <SumRow title={names.base} value={format.money(base)} />
+      {steps.map(({ name, cause, amount, from }) => (
+        <ChangeRow
+          key={name}
+          title={capitalise(cause)}
+          detail={evidence[name]}
+          change={format.signed(amount, format.money)}
+          span={{ from, to: from + amount, range }}
+        />
+      ))}
+      <SumRow title={names.period} value={format.money(period)} />
+    </RowGroup>
+  );
+}
+
+export function BillSection({
+  comparison,
+}: {
+  comparison: Comparison;
+}): ReactNode {
+  const { bill, hasTariff } = comparison;
+  return (
+    <Section title="Why the bill moved">
+      {bill && <BillSteps comparison={comparison} bill={bill} />}
+      {!bill && hasTariff && (
+        <Notice
+          tone="neutral"
+          message="These periods share no time with both a reading of import and a price."
+        />
+      )}
+      {!hasTariff && <AddTariffPrompt toSee="why the bill moved" />}
+    </Section>
+  );
+}

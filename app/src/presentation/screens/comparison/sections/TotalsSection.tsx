@@ -1,0 +1,140 @@
+import { type Both, shortNames } from '@noonwatt/core/comparison';
+import type { Comparison } from '@noonwatt/core/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Row,
+  RowGroup,
+  Section,
+  Text,
+  type TextTone,
+  Touchable,
+} from '../../../components';
+import { GUTTER } from '../../../constants/theme';
+import { useSite, useTheme } from '../../../hooks';
+import { SideMark } from '../SideMark';
+import { colorOfMeasure } from '../subjects';
+import { type TotalsLine, type TotalsRow, totalsRows } from './totals-rows';
+
+/** With a tone it is a row's main line; without, small print. */
+function Line({
+  line,
+  tone,
+}: {
+  line: TotalsLine;
+  tone?: TextTone;
+}): ReactNode {
+  const variant = tone ? 'body' : 'detail';
+  return (
+    <Row gap="xs" align="flex-start">
+      <Text
+        variant={variant}
+        tone={tone ? 'text' : 'muted'}
+        style={styles.cell}
+      >
+        {line.period}
+      </Text>
+      <Text variant={variant} tone="muted" style={styles.cell}>
+        {line.base}
+      </Text>
+      <Text
+        variant={variant}
+        tone={tone ?? 'muted'}
+        align="right"
+        style={styles.change}
+      >
+        {line.change}
+      </Text>
+    </Row>
+  );
+}
+
+function spoken(row: TotalsRow, names: Both<string>): string {
+  const asides = row.asides.map(
+    aside => `${aside.change}: ${aside.period} against ${aside.base}`,
+  );
+  return [
+    row.name,
+    `${names.period} ${row.period}`,
+    `${names.base} ${row.base}`,
+    row.change,
+    row.percent,
+    ...asides,
+    row.note,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function Figures({ row }: { row: TotalsRow }): ReactNode {
+  const theme = useTheme();
+  return (
+    <>
+      <Row>
+        {row.measure && (
+          <SideMark side="period" color={colorOfMeasure(row.measure, theme)} />
+        )}
+        <Text variant="strong" style={styles.cell}>
+          {row.name}
+        </Text>
+        <Text variant="strong" tone={row.tone}>
+          {row.percent}
+        </Text>
+      </Row>
+      <Line line={row} tone={row.tone} />
+      {row.asides.map(aside => (
+        <Line key={aside.change} line={aside} />
+      ))}
+      {row.note ? (
+        <Text variant="detail" tone="warning">
+          {row.note}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+interface Props {
+  comparison: Comparison;
+  onOverlay: (key: string) => void;
+}
+
+export function TotalsSection({ comparison, onOverlay }: Props): ReactNode {
+  const { format } = useSite();
+  const names = shortNames(comparison);
+  return (
+    <Section title="Totals">
+      <RowGroup>
+        <View aria-hidden style={styles.row}>
+          <Line line={{ ...names, change: 'Change' }} />
+        </View>
+        {totalsRows(comparison, format).map(row => {
+          const { name, measure } = row;
+          const shared = {
+            'aria-label': spoken(row, names),
+            style: styles.row,
+          };
+          return measure ? (
+            <Touchable
+              key={name}
+              {...shared}
+              onPress={() => onOverlay(measure)}
+            >
+              <Figures row={row} />
+            </Touchable>
+          ) : (
+            <View key={name} {...shared} accessible role="group">
+              <Figures row={row} />
+            </View>
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: GUTTER, gap: 2 },
+  cell: { flex: 1, fontVariant: ['tabular-nums'] },
+  change: { flex: 1.1, fontVariant: ['tabular-nums'] },
+});

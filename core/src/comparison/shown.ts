@@ -1,0 +1,84 @@
+import type { ChangePart, Comparison, Measure } from '../contract/index.ts';
+import { roundParts, roundTo } from './rounding.ts';
+import { type Both, differenceOf, forBoth } from './sides.ts';
+
+// Figures as the screen gives them, so that every part of it shows the same.
+
+const SIGNIFICANT_DIGITS = 3;
+/** A figure that lacks this much of the compared time gets a note of its own. */
+const NOTABLE_SHORTFALL = 0.02;
+
+export interface ShownChange extends Both<number | null> {
+  difference: number | null;
+  percent: number | null;
+}
+
+export interface ShownParts {
+  parts: ChangePart[];
+  totalWh: number;
+}
+
+/** How many decimals a currency is written with: two, but none for the yen. */
+export function decimalsOf(currency: string): number {
+  const one = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return /1\.(0+)/.exec(one.format(1))?.[1]?.length ?? 0;
+}
+
+/** The parts of the change, rounded alike so that they add up on screen. */
+export function shownParts({ parts, change }: Comparison): ShownParts {
+  const changes = parts.map(part => part.wh);
+  const total = change.consumption.wh ?? 0;
+  const largest = Math.max(...[total, ...changes].map(Math.abs));
+  // Energy shows in kWh with three digits, and with no more than two decimals.
+  const digits = String(Math.round(largest)).length;
+  const decimals = Math.max(-3, Math.min(-1, SIGNIFICANT_DIGITS - digits));
+  const rounded = roundParts(changes, total, decimals);
+  return {
+    parts: parts.map((part, index) => ({ ...part, wh: rounded[index] ?? 0 })),
+    totalWh: roundTo(total, decimals),
+  };
+}
+
+export function shownChange(
+  comparison: Comparison,
+  measure: Measure,
+): ShownChange {
+  const change = comparison.change[measure];
+  const { period, base, percent } = change;
+  if (period === null || base === null) {
+    return { period, base, percent, difference: null };
+  }
+  const exact = { period, base };
+  if (measure === 'cost') {
+    const decimals = decimalsOf(comparison.currency);
+    const totals = forBoth(side => roundTo(exact[side], decimals));
+    return {
+      ...totals,
+      percent,
+      difference: roundTo(differenceOf(totals), decimals),
+    };
+  }
+  const sumOfParts =
+    measure === 'consumption' ? shownParts(comparison).totalWh : 0;
+  // Large parts that cancel out can round a small change away altogether.
+  return { ...exact, percent, difference: sumOfParts || differenceOf(exact) };
+}
+
+/** All that was measured in each period, whether it counts or not. */
+export function wholeTotals(
+  comparison: Comparison,
+  measure: Measure,
+): Both<number | null> {
+  const field = measure === 'cost' ? measure : (`${measure}Wh` as const);
+  return forBoth(side => comparison[side][field]);
+}
+
+/** The share of time that counts for a measure, if it is less than the rest's. */
+export function ownShareOf(
+  { basis, change }: Comparison,
+  measure: Measure,
+): number | null {
+  const share = change[measure].countedShare;
+  const usual = basis ? change[basis.flow].countedShare : 0;
+  return share < usual * (1 - NOTABLE_SHORTFALL) ? share : null;
+}
