@@ -1,0 +1,30 @@
+import type { RequestOf } from '@noonwatt/core/contract';
+import { api } from './api';
+import { LIVE_POLL_MS, liveStore } from './live.store';
+import { RemoteStore } from './remote/remote-store';
+import { siteStore } from './sites.store';
+
+const POLLED = { pollMs: LIVE_POLL_MS };
+
+export const silentDevicesStore = new RemoteStore('listSilentDevices', POLLED);
+export const successorsStore = new RemoteStore('discoverDevices', POLLED);
+
+/** Resolves to whether any device now waits to be matched. */
+export async function replaceGateway(
+  request: RequestOf<'replaceGateway'>,
+): Promise<boolean> {
+  const { siteId } = request;
+  siteStore.set({ siteId }, await api.replaceGateway(request));
+  void liveStore.refresh();
+  // The gateway is replaced whether or not this call gets through.
+  const silent = await api.listSilentDevices({ siteId }).catch(() => null);
+  if (silent) silentDevicesStore.set({ siteId }, silent);
+  return silent?.length !== 0;
+}
+
+export async function carryOnDevice(
+  request: RequestOf<'carryOnDevice'>,
+): Promise<void> {
+  await api.carryOnDevice(request);
+  await Promise.all([silentDevicesStore.refresh(), successorsStore.refresh()]);
+}
