@@ -9,7 +9,7 @@ import {
   formatPeriod,
   type Formats,
 } from '../format/index.ts';
-import type { Period } from '../time/index.ts';
+import { dayCountOf, type Period } from '../time/index.ts';
 import { EVERYTHING_ELSE } from './parts.ts';
 import { shownChange, shownParts } from './shown.ts';
 import { type Both, forBoth } from './sides.ts';
@@ -19,6 +19,7 @@ import { LEAST_DIFFERENCE_WH } from './timing.ts';
 const SAME_WITHIN_PERCENT = 0.5;
 /** A second cause is named only if it is this large beside the first. */
 const LEAST_SHARE_OF_MAIN_CAUSE = 0.1;
+const LONGEST_MONTH_DAYS = 31;
 
 const VERBS: Record<ComparedFlow, string> = {
   consumption: 'used',
@@ -34,7 +35,8 @@ export function shortNames(periods: Both<Period>): Both<string> {
   const { period, base } = periods;
   const isOneYear = period.from.slice(0, 4) === base.from.slice(0, 4);
   const areNeighbours = period.from === base.to || period.to === base.from;
-  const needsYear = !isOneYear && !areNeighbours;
+  const isShort = dayCountOf(period) <= LONGEST_MONTH_DAYS;
+  const needsYear = !isOneYear && !(areNeighbours && isShort);
   return forBoth(side => {
     const { unit, from } = periods[side];
     if (unit === 'day') {
@@ -75,7 +77,10 @@ export function answerOf(comparison: Comparison, format: Formats): Answer {
     headline: isSame
       ? `${you} about the same as ${then}.`
       : `${you} ${size} ${wh > 0 ? 'more' : 'less'} than ${then}.`,
-    detail: causesOf(shownParts(comparison).parts, format),
+    detail:
+      basis.flow === 'consumption'
+        ? causesOf(shownParts(comparison).parts, format)
+        : null,
   };
 }
 

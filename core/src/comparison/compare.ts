@@ -1,5 +1,6 @@
 import {
   COMPARED_FLOWS,
+  type ComparedFlow,
   type Comparison,
   MEASURES,
 } from '../contract/index.ts';
@@ -61,7 +62,7 @@ export function compare(input: ComparisonInput): Comparison {
     const columns = forBoth(side => records[side][`${flow}Wh`]);
     return judge(stretches, columns);
   });
-  const leadFlow = LEADS.find(flow => flows[flow].countedPairs) ?? LEADS[0];
+  const leadFlow = leadOf(flows);
   const lead = flows[leadFlow];
   const sources = sourcesOf(stretches);
   const { cost, bill } = billOf(stretches, pricing);
@@ -98,6 +99,12 @@ export function compare(input: ComparisonInput): Comparison {
     timing: timingOf(stretches, flows, lead),
     bill,
   };
+}
+
+/** The first that is known for at least half as long as the best-known one. */
+function leadOf(flows: Record<ComparedFlow, Figure>): ComparedFlow {
+  const most = Math.max(...LEADS.map(flow => flows[flow].countedPairs));
+  return LEADS.find(flow => flows[flow].countedPairs >= most / 2) ?? LEADS[0];
 }
 
 function sourcesOf(stretches: Stretches): Record<SourcePart, Figure> {

@@ -5,8 +5,8 @@ import { type Both, differenceOf, forBoth } from './sides.ts';
 // Figures as the screen gives them, so that every part of it shows the same.
 
 const SIGNIFICANT_DIGITS = 3;
-/** A figure that lacks this much of the compared time gets a note of its own. */
-const NOTABLE_SHORTFALL = 0.02;
+/** A figure that stands on this much more or less time gets a note of its own. */
+const NOTABLE_DEVIATION = 0.02;
 
 export interface ShownChange extends Both<number | null> {
   difference: number | null;
@@ -73,12 +73,12 @@ export function wholeTotals(
   return forBoth(side => comparison[side][field]);
 }
 
-/** The share of time that counts for a measure, if it is less than the rest's. */
+/** The share of time that counts for a measure, if it is not the answer's. */
 export function ownShareOf(
   { basis, change }: Comparison,
   measure: Measure,
 ): number | null {
   const share = change[measure].countedShare;
   const usual = basis ? change[basis.flow].countedShare : 0;
-  return share < usual * (1 - NOTABLE_SHORTFALL) ? share : null;
+  return Math.abs(share - usual) > usual * NOTABLE_DEVIATION ? share : null;
 }
