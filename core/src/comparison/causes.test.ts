@@ -96,13 +96,19 @@ describe('where it went', () => {
 
   test('the same use can come from elsewhere', () => {
     const { sources, change } = comparisonOf(TUESDAY, MONDAY, {
-      usage: ({ date }) =>
-        date === MONDAY.from
-          ? { solarWh: 20, exportWh: 10, importWh: 90 }
-          : { solarWh: 80, exportWh: 20, batteryDischargeWh: 30, importWh: 10 },
+      usage: ({ date, time }) => {
+        if (date === MONDAY.from) {
+          return time < '12:00'
+            ? { solarWh: 200, exportWh: 100 }
+            : { importWh: 100 };
+        }
+        return time < '18:00'
+          ? { solarWh: 200, exportWh: 50, batteryChargeWh: 50 }
+          : { batteryDischargeWh: 100 };
+      },
     });
     expect([sources.solar.wh, sources.battery.wh, sources.grid.wh]).toEqual([
-      4800, 2880, -7680,
+      2400, 2400, -4800,
     ]);
     expect(change.selfConsumption).toEqual({
       period: 75,
