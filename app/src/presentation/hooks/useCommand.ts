@@ -1,0 +1,73 @@
+import type {
+  Command,
+  CommandFailure,
+  CommandRequest,
+} from '@noonwatt/core/contract';
+import { showBanner } from '../components/ResultBanner';
+import {
+  sendCommand,
+  targetKey,
+  usePendingRequests,
+} from '../store/commands.store';
+import { explainFailure } from '../store/explain-failure';
+import { useControls } from './useControls';
+import { useSite } from './useSite';
+
+/** The titles of the banner that tells how a command ended. */
+export interface CommandWords {
+  done: string;
+  failed: string;
+}
+
+export interface Commander {
+  /** Resolves to whether the installation obeyed. Never rejects. */
+  send: (request: CommandRequest, words: CommandWords) => Promise<boolean>;
+  /** What is on its way to this target. */
+  pending: CommandRequest | undefined;
+  /** While a command is on its way, or the phone or installation is offline. */
+  isDisabled: boolean;
+}
+
+const FAILURES: Record<CommandFailure, string> = {
+  not_delivered: 'The command did not reach the installation.',
+  not_acknowledged: 'The installation did not answer in time.',
+  refused: 'The installation refused.',
+  replaced: 'A newer command took its place.',
+};
+
+function failureOf({ failure, reason }: Command): string {
+  if (reason) return `The installation refused: ${reason}`;
+  return FAILURES[failure ?? 'not_acknowledged'];
+}
+
+/**
+ * Commands for one target: `charger`, `battery` or a device's id. `refresh` asks
+ * again for what the screen shows of it.
+ */
+export function useCommand(
+  slot: string,
+  refresh: () => Promise<unknown>,
+): Commander {
+  const { siteId } = useSite();
+  const { isUsable } = useControls();
+  const key = targetKey(siteId, slot);
+  const pending = usePendingRequests(requests => requests[key]);
+
+  const send: Commander['send'] = async (request, words) => {
+    // The store is ahead of the render, which a quick second tap can beat.
+    if (usePendingRequests.getState()[key]) return false;
+    const failure = await sendCommand(siteId, request, refresh).then(
+      command => (command.state === 'acked' ? null : failureOf(command)),
+      explainFailure,
+    );
+    const action = { label: 'Retry', onPress: () => send(request, words) };
+    showBanner(
+      failure === null
+        ? { tone: 'good', title: words.done }
+        : { tone: 'bad', title: words.failed, message: failure, action },
+    );
+    return failure === null;
+  };
+
+  return { send, pending, isDisabled: !isUsable || pending !== undefined };
+}
