@@ -6,7 +6,7 @@ import { DeviceEntity } from './device.entity.ts';
 export const MAX_DEVICES_A_SITE = 500;
 
 type NewDevice = Partial<
-  Pick<DeviceEntity, 'key' | 'kind' | 'name' | 'removedAt'>
+  Pick<DeviceEntity, 'id' | 'key' | 'kind' | 'name' | 'removedAt'>
 >;
 
 /**
@@ -30,9 +30,10 @@ export async function registerDevices(
 
   const registered = devices
     .map(
-      ({ key = null, kind = null, name = null, removedAt = null }) =>
+      ({ id, key = null, kind = null, name = null, removedAt = null }) =>
         existing.find(device => key !== null && device.key === key) ??
         manager.create(DeviceEntity, {
+          id,
           siteId,
           slot: ++lastSlot,
           key,
