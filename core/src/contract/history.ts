@@ -19,6 +19,9 @@ export const MINUTES_SHOWN_DAYS = 7;
 /** Room for all the minutes there are, a year by hour or thirty by day. */
 export const MAX_READING_POINTS = 12_000;
 
+/** Every import of a day is kept, and read whenever that day is. */
+export const MAX_OVERLAPPING_IMPORTS = 30;
+
 export const resolutionSchema = z.enum(
   ['minute', 'quarter', 'hour', 'day', 'month'],
   'Choose minute, quarter, hour, day or month',
@@ -151,6 +154,24 @@ export const historyErrors = {
     ),
   deviceUnknown: () =>
     new ApiError(404, 'device_not_found', 'This site has no such device.'),
+  nothingToKeep: () =>
+    new ApiError(
+      422,
+      'nothing_to_import',
+      "This file has no reading that the site's history can hold. Consumption alone is not enough for a site with solar or a battery: add its import, export or solar.",
+    ),
+  tooManyDevices: (limit: number) =>
+    new ApiError(
+      422,
+      'too_many_devices',
+      `With this file the site would have more than ${limit} devices.`,
+    ),
+  tooManyImports: () =>
+    new ApiError(
+      409,
+      'too_many_imports',
+      `Some of this period has been imported ${MAX_OVERLAPPING_IMPORTS} times already. Undo one of those imports first.`,
+    ),
 };
 
 export const historyRoutes = {

@@ -33,6 +33,10 @@ export function addKnown(a: number, b: number): number {
   return isKnown(b) ? a + b : a;
 }
 
+export function addColumns(a: Column, b: Column): Column {
+  return a.map((value, index) => addKnown(value, valueAt(b, index)));
+}
+
 /** Adds what is known from `from` up to `to`; unknown when nothing is. */
 export function sumKnown(column: Column, from = 0, to = column.length): number {
   let sum = UNKNOWN;

@@ -1,4 +1,5 @@
 import { HOUR } from '../time/index.ts';
+import { type Column, columnOf } from './column.ts';
 
 /** What a site's meters measure. Consumption follows from these. */
 export const METERED_FLOWS = [
@@ -24,6 +25,22 @@ export function consumptionOf(energy: MeteredEnergy): number {
     energy.batteryDischargeWh -
     energy.exportWh -
     energy.batteryChargeWh
+  );
+}
+
+/** `consumptionOf` for each interval. A flow that is left out counts as zero. */
+export function consumptionColumn(
+  flows: Partial<Record<MeteredFlow, Column>>,
+  length: number,
+): Column {
+  return columnOf(length, index =>
+    consumptionOf({
+      solarWh: flows.solarWh?.[index] ?? 0,
+      importWh: flows.importWh?.[index] ?? 0,
+      exportWh: flows.exportWh?.[index] ?? 0,
+      batteryChargeWh: flows.batteryChargeWh?.[index] ?? 0,
+      batteryDischargeWh: flows.batteryDischargeWh?.[index] ?? 0,
+    }),
   );
 }
 

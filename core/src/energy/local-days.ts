@@ -1,6 +1,7 @@
 import {
   addDays,
-  floorTo,
+  DAY,
+  ceilTo,
   type Instant,
   type Interval,
   type LocalDate,
@@ -17,7 +18,7 @@ export interface LocalDay extends Interval {
 
 /** A few zones' midnights fell between quarter-hours until the 1970s. */
 export function firstQuarterOf(date: LocalDate, zone: TimeZone): Instant {
-  return floorTo(startOfDay(date, zone), QUARTER_HOUR);
+  return ceilTo(startOfDay(date, zone), QUARTER_HOUR);
 }
 
 /** Cuts an interval at local midnights. */
@@ -42,4 +43,19 @@ export function wholeDaysAround(interval: Interval, zone: TimeZone): Interval {
     start: firstQuarterOf(localDateAt(interval.start, zone), zone),
     end: firstQuarterOf(addDays(lastDate, 1), zone),
   };
+}
+
+/** Short enough to work through without keeping anything else waiting. */
+const RUN_MS = 30 * DAY;
+
+/** The whole local days around an interval, about a month of them at a time. */
+export function runsOfDays(interval: Interval, zone: TimeZone): Interval[] {
+  const runs: Interval[] = [];
+  for (let start = interval.start; start < interval.end;) {
+    const end = Math.min(start + RUN_MS, interval.end);
+    const run = wholeDaysAround({ start, end }, zone);
+    runs.push(run);
+    start = run.end;
+  }
+  return runs;
 }

@@ -7,10 +7,10 @@ import {
   wallClockReader,
 } from '../time/index.ts';
 import { listOf, toFigure } from './figures.ts';
+import type { PeriodFigures } from './period-figures.ts';
 import type { RecordedDevice } from './readings.ts';
 import { CHARGER } from './series-names.ts';
-import { type Table, TABLE_COLUMNS } from './table.ts';
-import type { Timeline } from './timeline.ts';
+import { TABLE_COLUMNS } from './table.ts';
 
 /** An interval's start and end, and then its figures. Null is left blank. */
 export type ExportRow = (string | number | null)[];
@@ -25,8 +25,7 @@ export function exportHeader(devices: RecordedDevice[]): string[] {
 
 /** One row an interval. A gap has its times and no figures. */
 export function exportRows(
-  { edges, zone }: Timeline,
-  table: Table,
+  { timeline: { edges, zone }, table }: PeriodFigures,
   devices: RecordedDevice[],
 ): ExportRow[] {
   const loads = [CHARGER, ...devices.map(({ id }) => id)].map(

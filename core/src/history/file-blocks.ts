@@ -21,6 +21,15 @@ export function intervalOfFile({ starts, ends }: SiteFile): Interval {
   return { start: valueAt(starts, 0), end: valueAt(ends, ends.length - 1) };
 }
 
+export function hasReadings({ flows, chargerWh, devices }: SiteFile): boolean {
+  const columns = [
+    ...Object.values(flows),
+    chargerWh,
+    ...devices.map(({ wh }) => wh),
+  ];
+  return columns.some(wh => wh?.some(isKnown));
+}
+
 /**
  * A stretch of a file by quarter-hour, its longer rows spread evenly.
  * `deviceIds` names the series of the file's devices, in their order.

@@ -1,8 +1,7 @@
 import {
   byName,
   type Column,
-  columnOf,
-  consumptionOf,
+  consumptionColumn,
   type FileReadings,
   isKnown,
   METERED_FLOWS,
@@ -82,7 +81,9 @@ function flowsFromConsumption(
 ): FlowColumns {
   const { consumptionWh } = file.flows;
   if (!consumptionWh?.some(isKnown) || missing.length === 0) return {};
-  const shortWh = shortfallOf(consumptionWh, flows);
+  const shortWh = consumptionColumn(flows, consumptionWh.length).map(
+    (wh, row) => valueAt(consumptionWh, row) - wh,
+  );
   const inward = (wh: number): number => Math.max(0, wh);
   const outward = (wh: number): number => Math.max(0, -wh);
 
@@ -111,18 +112,4 @@ function flowsFromConsumption(
     default:
       return {};
   }
-}
-
-/** The part of consumption that the file's own flows do not account for. */
-function shortfallOf(consumptionWh: Column, flows: FlowColumns): Column {
-  return columnOf(consumptionWh.length, row => {
-    const accountedWh = consumptionOf({
-      solarWh: flows.solarWh?.[row] ?? 0,
-      importWh: flows.importWh?.[row] ?? 0,
-      exportWh: flows.exportWh?.[row] ?? 0,
-      batteryChargeWh: flows.batteryChargeWh?.[row] ?? 0,
-      batteryDischargeWh: flows.batteryDischargeWh?.[row] ?? 0,
-    });
-    return valueAt(consumptionWh, row) - accountedWh;
-  });
 }

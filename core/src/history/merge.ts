@@ -202,9 +202,14 @@ function addCoverage(record: Block, flows: SourcedSeries[]): void {
   record.columns.set('measuredSeconds', measured).set('stepSeconds', steps);
 }
 
-function loadNamesOf({ gateway, imports }: RecordSources): Set<string> {
-  const names = [gateway, ...imports].flatMap(block => [
-    ...block.columns.keys(),
-  ]);
-  return new Set(names.filter(isLoad));
+function loadNamesOf({
+  gateway,
+  imports,
+  corrections,
+}: RecordSources): string[] {
+  const names = new Set(corrections.map(({ series }) => series));
+  for (const block of [gateway, ...imports]) {
+    for (const name of block.columns.keys()) names.add(name);
+  }
+  return [...names].filter(name => isLoad(name) && name !== ALL_SERIES);
 }

@@ -7,11 +7,11 @@ import {
   type ReadingsQuery,
 } from '../contract/index.ts';
 import {
+  addColumns,
   alwaysOnW,
   byName,
   type Column,
   type DeviceKind,
-  type EnergySummary,
   FLOWS,
   knownOr,
   selfConsumptionPercent,
@@ -21,6 +21,7 @@ import {
 } from '../energy/index.ts';
 import { type Instant, MINUTE, SECOND, toIso } from '../time/index.ts';
 import { listOf, rounded, toFigure, toFigures } from './figures.ts';
+import type { PeriodFigures } from './period-figures.ts';
 import { CHARGER, EVERYTHING_ELSE, MISMATCH } from './series-names.ts';
 import type { Table } from './table.ts';
 import type { Timeline } from './timeline.ts';
@@ -32,13 +33,9 @@ export interface RecordedDevice {
   id: string;
   name: string;
   kind: DeviceKind;
+  /** Until a user adds a reported device, it counts as everything else. */
+  added: boolean;
   removed: boolean;
-}
-
-export interface PeriodFigures {
-  timeline: Timeline;
-  table: Table;
-  summary: EnergySummary;
 }
 
 export function toReadings(period: PeriodFigures, now: Instant): Readings {
@@ -101,27 +98,42 @@ function toPeriodSummary(
 }
 
 function allLoads(table: Table, devices: RecordedDevice[]): LoadReadings[] {
-  const siteLoad = (
-    kind: LoadReadings['kind'],
-    name: string,
-    series: string,
-  ): LoadReadings => ({
+  const metered = devices.filter(({ id }) => table.loads.has(id));
+  const added = metered.filter(device => device.added);
+  const otherWh = metered
+    .filter(device => !device.added)
+    .map(({ id }) => energyOf(table, id))
+    .reduce(addColumns, energyOf(table, EVERYTHING_ELSE));
+  const mismatch = toLoad(
+    'mismatch',
+    'Meter mismatch',
+    energyOf(table, MISMATCH),
+  );
+  return [
+    toLoad('charger', 'Car', energyOf(table, CHARGER)),
+    ...sort(
+      added.map(device => deviceLoad(table, device)),
+      load => -(load.totalWh ?? 0),
+    ),
+    toLoad('other', 'Everything else', otherWh),
+    ...(mismatch.totalWh ? [mismatch] : []),
+  ].filter(load => load.totalWh !== null);
+}
+
+function toLoad(
+  kind: LoadReadings['kind'],
+  name: string,
+  wh: Column,
+): LoadReadings {
+  const totalWh = toFigure(sumKnown(wh));
+  return {
     kind,
     deviceId: null,
     name,
     removed: false,
-    ...energyOf(table, series),
-  });
-  const mismatch = siteLoad('mismatch', 'Meter mismatch', MISMATCH);
-  const deviceLoads = devices
-    .filter(({ id }) => table.loads.has(id))
-    .map(device => deviceLoad(table, device));
-  return [
-    siteLoad('charger', 'Car', CHARGER),
-    ...sort(deviceLoads, load => -(load.totalWh ?? 0)),
-    siteLoad('other', 'Everything else', EVERYTHING_ELSE),
-    ...(mismatch.totalWh ? [mismatch] : []),
-  ].filter(load => load.totalWh !== null);
+    wh: toFigures(wh),
+    totalWh,
+  };
 }
 
 function deviceLoad(
@@ -129,20 +141,14 @@ function deviceLoad(
   { id, name, removed }: RecordedDevice,
 ): LoadReadings {
   return {
-    kind: 'device',
+    ...toLoad('device', name, energyOf(table, id)),
     deviceId: id,
-    name,
     removed,
-    ...energyOf(table, id),
   };
 }
 
-function energyOf(
-  table: Table,
-  series: string,
-): Pick<LoadReadings, 'wh' | 'totalWh'> {
-  const wh = table.loads.get(series)?.wh ?? blankIn(table);
-  return { wh: toFigures(wh), totalWh: toFigure(sumKnown(wh)) };
+function energyOf(table: Table, series: string): Column {
+  return table.loads.get(series)?.wh ?? blankIn(table);
 }
 
 function blankIn(table: Table): Column {

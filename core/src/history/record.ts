@@ -1,29 +1,27 @@
 import {
   byName,
   type Column,
-  columnOf,
-  consumptionOf,
+  consumptionColumn,
   FLOWS,
   isKnown,
   METERED_FLOWS,
   type QuarterSeries,
   type QuarterSeriesWithLoads,
-  valueAt,
 } from '../energy/index.ts';
+import { ceilTo, floorTo, type Interval, QUARTER_HOUR } from '../time/index.ts';
 import { type Block, lengthOf, seriesOf } from './block.ts';
 import { CHARGER, isDevice, isLoad } from './series-names.ts';
 
+export function wholeQuartersAround({ start, end }: Interval): Interval {
+  return {
+    start: floorTo(start, QUARTER_HOUR),
+    end: ceilTo(end, QUARTER_HOUR),
+  };
+}
+
 export function addConsumption(block: Block): void {
   const flows = byName(METERED_FLOWS, flow => seriesOf(block, flow));
-  const consumptionWh = columnOf(lengthOf(block), index =>
-    consumptionOf({
-      solarWh: valueAt(flows.solarWh, index),
-      importWh: valueAt(flows.importWh, index),
-      exportWh: valueAt(flows.exportWh, index),
-      batteryChargeWh: valueAt(flows.batteryChargeWh, index),
-      batteryDischargeWh: valueAt(flows.batteryDischargeWh, index),
-    }),
-  );
+  const consumptionWh = consumptionColumn(flows, lengthOf(block));
   block.columns.set('consumptionWh', consumptionWh);
 }
 

@@ -1,5 +1,8 @@
+import { groups } from 'd3-array';
 import { addKnown, columnOf, energyWh, valueAt } from '../energy/index.ts';
 import {
+  floorTo,
+  HOUR,
   type Instant,
   type Interval,
   MINUTE,
@@ -54,6 +57,18 @@ export function minutesFrom(samples: Sample[], interval: Interval): Block {
     measuredMs.map(ms => ms / SECOND),
   );
   return minutes;
+}
+
+/**
+ * What must be recomputed once these minutes have new samples, as one stretch
+ * for each UTC hour. A sample can hold into the minute after its own.
+ */
+export function staleStretches(changedMinutes: Instant[]): Interval[] {
+  const stale = changedMinutes.flatMap(minute => [minute, minute + MINUTE]);
+  return groups(stale, minute => floorTo(minute, HOUR)).map(([, minutes]) => ({
+    start: Math.min(...minutes),
+    end: Math.max(...minutes) + MINUTE,
+  }));
 }
 
 /** Adds up minutes that start and end on quarter-hours. */

@@ -15,6 +15,7 @@ import {
   HOUR,
   type Instant,
   type Interval,
+  type LocalDate,
   localDateAt,
   MINUTE,
   QUARTER_HOUR,
@@ -72,15 +73,39 @@ export function timelineOf(
   if (resolution === 'minute' && asked.start < firstMinuteShown(zone, now)) {
     throw historyErrors.minutesGone();
   }
+  const points = (asked.end - asked.start) / SCALES[resolution].usualMs;
+  if (Math.round(points) > MAX_READING_POINTS)
+    throw historyErrors.tooManyPoints();
+  return timelineOver(asked, resolution, zone);
+}
+
+export function timelineOver(
+  interval: Interval,
+  resolution: Resolution,
+  zone: TimeZone,
+): Timeline {
   const { usualMs, startsIn } = SCALES[resolution];
   const finestMs = Math.min(usualMs, QUARTER_HOUR);
-  const start = floorTo(asked.start, finestMs);
-  const end = ceilTo(asked.end, finestMs);
-  if (Math.round((end - start) / usualMs) > MAX_READING_POINTS) {
-    throw historyErrors.tooManyPoints();
-  }
-  const edges = Float64Array.from([...startsIn({ start, end }, zone), end]);
+  const start = floorTo(interval.start, finestMs);
+  const end = ceilTo(interval.end, finestMs);
+  const edges = new Float64Array([...startsIn({ start, end }, zone), end]);
   return { resolution, zone, start, end, edges };
+}
+
+/** The whole local days of a timeline, and what it holds of the days around them. */
+export function splitAtWholeDays({ start, end, zone }: Timeline): {
+  wholeDays: { from: LocalDate; to: LocalDate };
+  cutDays: Interval[];
+} {
+  const from = addDays(localDateAt(start - QUARTER_HOUR, zone), 1);
+  const to = localDateAt(end, zone);
+  if (from > to)
+    return { wholeDays: { from, to: from }, cutDays: [{ start, end }] };
+  const cutDays = [
+    { start, end: firstQuarterOf(from, zone) },
+    { start: firstQuarterOf(to, zone), end },
+  ].filter(part => part.end > part.start);
+  return { wholeDays: { from, to }, cutDays };
 }
 
 export function firstMinuteShown(zone: TimeZone, now: Instant): Instant {

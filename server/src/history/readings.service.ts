@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import type { Readings, ReadingsQuery } from '@noonwatt/core/contract';
+import {
+  type DaySums,
+  figuresOfDays,
+  figuresOfRecord,
+  type PeriodFigures,
+  recordedDaysOf,
+  splitAtWholeDays,
+  type Timeline,
+  timelineOf,
+  toLoadReadings,
+  toReadings,
+} from '@noonwatt/core/history';
+import { Clock } from '../clock/clock.ts';
+import { DayCache } from './day-cache.ts';
+import { MergedRecord } from './merged-record.ts';
+import { RecordReader } from './record-reader.ts';
+import type { RecordSite } from './stretch.ts';
+
+@Injectable()
+export class ReadingsService {
+  constructor(
+    private readonly record: MergedRecord,
+    private readonly days: DayCache,
+    private readonly reader: RecordReader,
+    private readonly clock: Clock,
+  ) {}
+
+  async read(site: RecordSite, query: ReadingsQuery): Promise<Readings> {
+    const now = this.clock.now();
+    const timeline = timelineOf(query, site.timezone, now);
+    const withLoads = Boolean(query.loads || query.deviceId);
+    const figures = await this.figures(site.id, timeline, withLoads);
+    const devices = withLoads ? await this.reader.devices(site.id) : [];
+    return {
+      ...toReadings(figures, now),
+      ...toLoadReadings(figures, query, devices),
+    };
+  }
+
+  async figures(
+    siteId: string,
+    timeline: Timeline,
+    withLoads: boolean,
+  ): Promise<PeriodFigures> {
+    const { resolution } = timeline;
+    if (resolution === 'day' || resolution === 'month') {
+      return figuresOfDays(
+        timeline,
+        await this.daySums(siteId, timeline, resolution, withLoads),
+      );
+    }
+    if (resolution === 'minute') {
+      const { quarters, minutes } = await this.record.byMinute(
+        siteId,
+        timeline,
+        { withLoads },
+      );
+      return figuresOfRecord(timeline, quarters, minutes);
+    }
+    return figuresOfRecord(
+      timeline,
+      await this.record.ofSite(siteId, timeline, { withLoads }),
+    );
+  }
+
+  /** Whole days come from the cache; one that the range cuts is summed now. */
+  private async daySums(
+    siteId: string,
+    timeline: Timeline,
+    by: 'day' | 'month',
+    withLoads: boolean,
+  ): Promise<DaySums[]> {
+    const { wholeDays, cutDays } = splitAtWholeDays(timeline);
+    const sums = await this.days.sums(siteId, wholeDays, by, withLoads);
+    for (const part of cutDays) {
+      const record = await this.record.ofSite(siteId, part, { withLoads });
+      sums.push(...recordedDaysOf(record, timeline.zone));
+    }
+    return sums.sort((a, b) => a.start - b.start);
+  }
+}

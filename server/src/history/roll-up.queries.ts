@@ -1,0 +1,51 @@
+import type { Instant } from '@noonwatt/core/time';
+import { instantOf } from '../database/columns.ts';
+import { prepared } from '../database/database.ts';
+import { STRETCHES } from './stretch.ts';
+
+export const LIST_CHANGED_SITES =
+  'SELECT DISTINCT site_id AS id FROM changed_minutes';
+
+export interface TakenMarks {
+  siteId: string;
+  minutes: Instant[];
+  deviceIdsBySlot: Record<number, string> | null;
+}
+
+/** At most $2 marks a site, newest first, so that no backlog delays the present. */
+export const TAKE_MARKS = `
+  WITH taken AS (
+    DELETE FROM changed_minutes WHERE ctid = ANY(ARRAY(
+      SELECT mark.ctid FROM unnest($1::uuid[]) AS site (id), LATERAL (
+        SELECT ctid FROM changed_minutes WHERE site_id = site.id
+        ORDER BY minute DESC LIMIT $2) mark))
+    RETURNING site_id, minute)
+  SELECT site_id AS "siteId", json_agg(${instantOf('minute')}) AS minutes,
+    (SELECT json_object_agg(slot, id) FROM devices
+     WHERE devices.site_id = taken.site_id) AS "deviceIdsBySlot"
+  FROM taken GROUP BY site_id`;
+
+export type SampleRow = [
+  ts: Instant,
+  gridW: number,
+  solarW: number | null,
+  batteryW: number | null,
+  soc: number | null,
+  chargerW: number | null,
+  deviceW: (number | null)[],
+];
+
+export interface SamplesOfStretch {
+  samples: SampleRow[] | null;
+}
+
+export const READ_SAMPLES = prepared(
+  'read-samples-to-roll-up',
+  `SELECT (
+     SELECT json_agg(json_build_array(${instantOf('ts')},
+       grid_w, solar_w, battery_w, soc, charger_w, device_w) ORDER BY ts)
+     FROM samples
+     WHERE site_id = stretch.site_id AND ts >= stretch.start AND ts < stretch."end"
+   ) AS samples
+   FROM ${STRETCHES} ORDER BY position`,
+);
