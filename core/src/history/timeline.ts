@@ -86,7 +86,8 @@ export function timelineOver(
 ): Timeline {
   const { usualMs, startsIn } = SCALES[resolution];
   const finestMs = Math.min(usualMs, QUARTER_HOUR);
-  const start = floorTo(interval.start, finestMs);
+  const midnight = firstQuarterOf(localDateAt(interval.start, zone), zone);
+  const start = Math.max(floorTo(interval.start, finestMs), midnight);
   const end = ceilTo(interval.end, finestMs);
   const edges = new Float64Array([...startsIn({ start, end }, zone), end]);
   return { resolution, zone, start, end, edges };
