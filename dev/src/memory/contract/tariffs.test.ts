@@ -1,0 +1,50 @@
+import { tariffErrors } from '@noonwatt/core/contract';
+import { expect } from 'vitest';
+import { FIXED_TARIFF, NIGHT_TARIFF } from '../../demo/tariffs.ts';
+import { contractTests } from './subjects.fixture.ts';
+
+const test = contractTests();
+
+test('tariffs are listed by start, corrected and deleted', async subject => {
+  const { api, siteId } = await subject.addSite();
+  const later = await api.addTariff({
+    siteId,
+    body: { ...NIGHT_TARIFF, validFrom: '2026-03-01' },
+  });
+  const first = await api.addTariff({ siteId, body: FIXED_TARIFF });
+  expect(await api.listTariffs({ siteId })).toEqual([first, later]);
+
+  const ids = { siteId, tariffId: later.id };
+  await expect(
+    api.replaceTariff({ ...ids, body: NIGHT_TARIFF }),
+  ).rejects.toEqual(tariffErrors.startTaken());
+  await api.deleteTariff(ids);
+  await expect(api.deleteTariff(ids)).rejects.toEqual(tariffErrors.notFound());
+  await api.replaceTariff({ siteId, tariffId: first.id, body: NIGHT_TARIFF });
+  expect(await api.listTariffs({ siteId })).toEqual([
+    { ...first, ...NIGHT_TARIFF },
+  ]);
+});
+
+test('prices and cheap time follow from the tariff', async subject => {
+  const { api, siteId } = await subject.addSite();
+  expect(await api.getCurrentPrice({ siteId })).toMatchObject({
+    tariffKind: null,
+    importPrice: null,
+  });
+
+  await api.addTariff({ siteId, body: NIGHT_TARIFF });
+  expect(await api.getCurrentPrice({ siteId })).toMatchObject({
+    importPrice: NIGHT_TARIFF.importPrice,
+    cheapWindow: {
+      start: '2026-06-15T20:00:00.000Z',
+      end: '2026-06-16T05:00:00.000Z',
+    },
+  });
+  const pointsTo = (to: string) =>
+    api.listPricePoints({ siteId, query: { from: '2026-03-29', to } });
+  expect(await pointsTo('2026-03-30')).toHaveLength(23);
+  await expect(pointsTo('2028-01-01')).rejects.toEqual(
+    tariffErrors.badPriceRange(),
+  );
+});
