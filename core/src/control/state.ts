@@ -30,6 +30,8 @@ export interface DeviceMemory {
   action: DeviceAction | null;
   /** What undoes the doing of a rule or an override. */
   undo: DeviceAction | null;
+  /** The rule that wanted `action`. */
+  ruleId: string | null;
   switchedAt: Instant | null;
   /** What its rules want, whether or not they get it, and since when. */
   ruling: { action: DeviceAction | null; since: Instant };

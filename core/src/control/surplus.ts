@@ -4,17 +4,12 @@ import type { DecideInput } from './types.ts';
 
 /** What a device draws because a surplus rule has switched it on. */
 export function surplusDrawW(
-  { report, state, holds }: DecideInput,
+  { report, state }: DecideInput,
   device: DeviceSetup,
 ): number {
-  const isOnSurplus = device.rules.some(
-    ({ id, trigger, action }) =>
-      trigger === 'surplus' &&
-      drawsPower(action) &&
-      state.runtimes[id]?.since &&
-      (holds.devices[device.id]?.action ?? action) === action,
-  );
-  if (!isOnSurplus) return 0;
+  const ruleId = state.devices[device.id]?.ruleId;
+  const rule = device.rules.find(({ id }) => id === ruleId);
+  if (rule?.trigger !== 'surplus' || !drawsPower(rule.action)) return 0;
   return report.devices.find(({ id }) => id === device.key)?.powerW ?? 0;
 }
 

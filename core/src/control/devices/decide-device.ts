@@ -29,22 +29,20 @@ interface DeviceContext extends RuleContext {
   memory: DeviceMemory;
 }
 
-interface Wish extends Pick<DeviceMemory, 'action' | 'undo'> {
+interface Wish extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
   reason: DeviceReason;
 }
 
 export interface DeviceOutcome {
   verdict: DeviceVerdict;
   memory: DeviceMemory;
-  /** The rule whose action the device is told to do. */
-  followed: SavedRule | undefined;
+  
   hasHoldEnded: boolean;
 }
 
 const UNTOUCHED: DeviceMemory = {
   action: null,
-  undo: null,
-  switchedAt: null,
+  undo: null, ruleId: null, switchedAt: null,
   ruling: { action: null, since: 0 },
   drawW: null,
 };
@@ -74,9 +72,7 @@ function letGo(context: DeviceContext): Wish {
     input.now - (memory.switchedAt ?? 0) >= REST_MS[device.kind];
   return {
     action: memory.undo ?? (isUndone ? null : memory.action),
-    undo: null,
-    reason,
-  };
+    undo: null, ruleId: null, reason };
 }
 
 function wouldPassGridLimit(
@@ -97,14 +93,15 @@ function wishOfRules(
   rule: SavedRule | undefined,
 ): Wish {
   const { input, device, memory } = context;
-  const unchanged = { action: memory.action, undo: memory.undo };
+  const { action, undo, ruleId } = memory;
+ const unchanged = { action, undo, ruleId };
   if (rule && wouldPassGridLimit(context, rule.action)) {
     return { ...unchanged, reason: { kind: 'grid_limit' } };
   }
   const wish: Wish = rule
     ? {
         action: rule.action,
-        undo: undoOf(context, rule.action),
+        undo: undoOf(context, rule.action), ruleId: rule.id,
         reason: { kind: 'rule', ruleId: rule.id },
       }
     : letGo(context);
@@ -133,9 +130,17 @@ function wishOfOverride(context: DeviceContext): Wish | null {
   const { action, end } = override;
   return {
     action,
-    undo: undoOf(context, action),
+    undo: undoOf(context, action), ruleId: null,
     reason: { kind: 'override', until: toIso(end) },
   };
+}
+
+/** A switch to what a rule wants anyway is undone with that rule. */
+function wishOfUser(context: DeviceContext, action: DeviceAction, rule: SavedRule | undefined): Wish {
+  const reason = { kind: 'user_switch' } as const;
+  return rule?.action === action
+    ? { action, undo: undoOf(context, action), ruleId: rule.id, reason }
+    : { action, undo: null, ruleId: null, reason };
 }
 
 function drawOf({ memory, reported }: DeviceContext): number | null {
@@ -164,12 +169,7 @@ export function decideDevice(
       : { action: ruled, since: now };
   const hold = holds.devices[device.id];
   const isHeld = hold !== undefined && hold.at >= ruling.since;
-  const { action, undo, reason }: Wish = isHeld
-    ? {
-        action: hold.action,
-        undo: hold.action === ruled ? undoOf(context, ruled) : null,
-        reason: { kind: 'user_switch' },
-      }
+  const { action, undo, ruleId, reason } = isHeld ? wishOfUser(context, hold.action, rule)
     : (wishOfOverride(context) ?? wishOfRules(context, rule));
 
   const switches = action !== null && action !== presentAction(context);
@@ -181,14 +181,12 @@ export function decideDevice(
   };
   return {
     verdict: { instruction: payload && { target: 'device', payload }, reason },
-    memory: {
-      action,
-      undo,
+    memory: { action, undo, ruleId,
       switchedAt: switches ? now : memory.switchedAt,
       ruling,
       drawW: drawOf(context),
     },
-    followed: action === ruled ? rule : undefined,
+    
     hasHoldEnded: hold !== undefined && !isHeld,
   };
 }

@@ -95,6 +95,14 @@ function movesOf(input: PlanInput, storage: Storage, shifts: Shift[]): Move[] {
   });
 }
 
+/** A battery that has run empty or full ends its block, unless it is told to stay. */
+function isSameBlock(first: Move, { choice, takenWh }: Move): boolean {
+  const { reason, overrideId } = first.choice;
+  if (choice.reason !== reason || choice.overrideId !== overrideId) return false;
+  const isLeftAlone = reason === 'surplus' || reason === 'own_use';
+  return !isLeftAlone || (first.takenWh === 0) === (takenWh === 0);
+}
+
 function blockOf(
   storage: Storage,
   { start, end, links }: Chain<Move>,
@@ -115,8 +123,7 @@ export function planBattery(input: PlanInput, carRuns: Run[]): BatteryPlan {
   const moves = movesOf(input, storage, shiftsOf(input, storage, carRuns));
   const blocks = chain(
     moves,
-    ({ choice: a }, { choice: b }) =>
-      a.reason === b.reason && a.overrideId === b.overrideId,
+    isSameBlock,
   ).map(each => blockOf(storage, each));
   return {
     moves,

@@ -1,88 +1,88 @@
 import { type Column, valueAt } from '../../energy/index.ts';
-import {
-  mostGainWh,
-  ONE_WAY_EFFICIENCY,
-  selfUseWh,
-  type Shift,
-  type Storage,
-} from './storage.ts';
+import { mostGainWh, ONE_WAY_EFFICIENCY, selfUseWh, type Shift, type Storage } from './storage.ts';
 
-const LEVELS = 32;
 /** A kWh must gain this much to be bought: for wear, and for wrong forecasts. */
 const LEAST_BUYING_GAIN = 0.01;
 const LEAST_HOLDING_GAIN = 0.003;
+/** How finely a level is found, as a share of the battery. */
+const LEVEL_PRECISION = 0.01;
+
+interface Layer {
+  wh: number;
+  price: number;
+}
 
 /**
- * What a stored kWh will save later, for each of equal slices of the battery from
- * the reserve up. It falls as the battery fills: the dearest hours come first.
+ * What stored energy will save later, in layers from the reserve up to full. The
+ * lowest is worth most, since the dearest hours are served first.
  */
-export type Worth = Column;
+type Worth = Layer[];
 
-function costToStore({ stretch }: Shift): number {
-  return stretch.importPrice / ONE_WAY_EFFICIENCY + LEAST_BUYING_GAIN;
+function insert(worth: Worth, wh: number, price: number): void {
+  const found = worth.findIndex(layer => layer.price <= price);
+  const equal = worth[found];
+  if (equal?.price === price) equal.wh += wh;
+  else worth.splice(found === -1 ? worth.length : found, 0, { wh, price });
 }
 
-/** Reads between slices. Past either end, a kWh is worth `beyond`. */
-function worthAt(worth: Worth, level: number, beyond: number): number {
-  const below = Math.floor(level);
-  const lower = below >= 0 && below < LEVELS ? valueAt(worth, below) : beyond;
-  const upper =
-    below >= -1 && below < LEVELS - 1 ? valueAt(worth, below + 1) : beyond;
-  return lower + (upper - lower) * (level - below);
-}
-
-// Each of these turns the worth after a stretch into that before it, in place.
-
-/** Stored energy is lifted by what comes in, or pushes that out at `price`. */
-function beforeFilling(worth: Worth, slices: number, price: number): void {
-  for (let level = 0; level < LEVELS; level++) {
-    worth[level] = worthAt(worth, level + slices, price);
+function remove(worth: Worth, wh: number, end: 'dearest' | 'cheapest'): void {
+  const place = end === 'dearest' ? 0 : -1;
+  let leftWh = wh;
+  for (let layer = worth.at(place); layer; layer = worth.at(place)) {
+    if (layer.wh > leftWh) {
+      layer.wh -= leftWh;
+      return;
+    }
+    leftWh -= layer.wh;
+    worth.splice(place, 1);
   }
 }
 
-/** Nothing is worth more than it can be bought for, as far as buying reaches. */
-function beforeBuying(worth: Worth, slices: number, price: number): void {
-  for (
-    let level = 0;
-    level < LEVELS && valueAt(worth, level) > price;
-    level++
-  ) {
-    worth[level] = Math.max(price, worthAt(worth, level + slices, price));
-  }
-}
-
-/** What is worth least goes to the load, and saves `price`. */
-function beforeGiving(worth: Worth, slices: number, price: number): void {
-  for (
-    let level = LEVELS - 1;
-    level >= 0 && valueAt(worth, level) < price;
-    level--
-  ) {
-    worth[level] = Math.min(price, worthAt(worth, level - slices, price));
-  }
-}
-
-function stepBack(
-  worth: Worth,
-  storage: Storage,
-  shift: Shift,
-  surplusW: number,
-): void {
+/** Turns the worth after a shift into that before it. */
+function stepBack(worth: Worth, storage: Storage, shift: Shift, surplusW: number): void {
   const { importPrice, exportPrice } = shift.stretch;
-  const sliceWh = storage.usableWh / LEVELS;
-  const own = selfUseWh(storage, shift, surplusW) / sliceWh;
-  const buyable = Math.max(0, mostGainWh(shift) / sliceWh - Math.max(0, own));
+  const { usableWh } = storage;
+  const ownWh = Math.min(usableWh, selfUseWh(storage, shift, surplusW));
+  const buyableWh = Math.min(usableWh, mostGainWh(shift) - Math.max(0, ownWh));
   const action = shift.imposed?.action;
 
-  if (action === 'grid_charge')
-    beforeFilling(worth, buyable, costToStore(shift));
-  else if (!action && shift.isCheap)
-    beforeBuying(worth, buyable, costToStore(shift));
-
-  if (own > 0) beforeFilling(worth, own, exportPrice / ONE_WAY_EFFICIENCY);
-  else if (!action || action === 'auto') {
-    beforeGiving(worth, -own, importPrice * ONE_WAY_EFFICIENCY);
+  // What can be bought here serves the dearest hours, so stored energy need not.
+  if (buyableWh > 0 && (action ? action === 'grid_charge' : shift.isCheap)) {
+    insert(worth, buyableWh, importPrice / ONE_WAY_EFFICIENCY);
+    remove(worth, buyableWh, 'dearest');
   }
+  if (ownWh > 0) {
+    // So does surplus, and energy that takes its room only sends it to the grid.
+    remove(worth, ownWh, 'dearest');
+    insert(worth, ownWh, exportPrice / ONE_WAY_EFFICIENCY);
+  } else if (ownWh < 0 && (!action || action === 'auto')) {
+    insert(worth, -ownWh, importPrice * ONE_WAY_EFFICIENCY);
+    remove(worth, -ownWh, 'cheapest');
+  }
+}
+
+function priceAt(worth: Worth, levelWh: number): number {
+  let topWh = 0;
+  for (const { wh, price } of worth) {
+    topWh += wh;
+    if (topWh > levelWh) return price;
+  }
+  return 0;
+}
+
+/** The level up to which energy is worth more than a price, in the mean. */
+function levelWorth(price: number, worths: Worth[], { usableWh }: Storage): number {
+  const isWorthIt = (share: number): boolean =>
+    worths.reduce((total, worth) => total + priceAt(worth, share * usableWh), 0) >
+    price * worths.length;
+  if (!isWorthIt(LEVEL_PRECISION)) return 0;
+  let [low, high] = [0, 1];
+  while (high - low > LEVEL_PRECISION) {
+    const middle = (low + high) / 2;
+    if (isWorthIt(middle)) low = middle;
+    else high = middle;
+  }
+  return high * usableWh;
 }
 
 /** The levels that are worth having at the end of a shift. */
@@ -93,35 +93,19 @@ export interface Levels {
   buyWh: number;
 }
 
-/** How much of the battery is worth more than a price, in the mean of the scenarios. */
-function shareWorthMore(worths: Worth[], price: number): number {
-  for (let level = 0; level < LEVELS; level++) {
-    let sum = 0;
-    for (const worth of worths) sum += valueAt(worth, level);
-    if (sum <= price * worths.length) return level / LEVELS;
-  }
-  return 1;
-}
-
 /** Works back from the horizon through each of the ways that the sun may go. */
-export function levelsWorthHaving(
-  storage: Storage,
-  shifts: Shift[],
-  scenarios: Column[],
-): Levels[] {
-  if (storage.usableWh === 0) return [];
+export function levelsWorthHaving(storage: Storage, shifts: Shift[], scenarios: Column[]): Levels[] {
   const courses = scenarios.map(surplusW => ({
     surplusW,
-    worth: new Float64Array(LEVELS),
+    worth: [{ wh: storage.usableWh, price: 0 }],
   }));
   const worths = courses.map(({ worth }) => worth);
   const levels = [...shifts].reverse().map(shift => {
     const { importPrice, index } = shift.stretch;
     const savedNow = importPrice * ONE_WAY_EFFICIENCY + LEAST_HOLDING_GAIN;
-    const keepWh = storage.usableWh * shareWorthMore(worths, savedNow);
-    const buyWh = shift.isCheap
-      ? storage.usableWh * shareWorthMore(worths, costToStore(shift))
-      : 0;
+    const paidNow = importPrice / ONE_WAY_EFFICIENCY + LEAST_BUYING_GAIN;
+    const keepWh = levelWorth(savedNow, worths, storage);
+    const buyWh = shift.isCheap ? levelWorth(paidNow, worths, storage) : 0;
     for (const { surplusW, worth } of courses) {
       stepBack(worth, storage, shift, valueAt(surplusW, index));
     }

@@ -56,21 +56,22 @@ function extend(path: Path, step: Step, offeredWh: number): Path {
   };
 }
 
-function choicesAt({ opening, cheapestWh }: Step): Set<number> {
-  const { maxW, hours } = opening;
-  return new Set([maxW * hours, thriftiestW(opening) * hours, cheapestWh, 0]);
+/** `oddWh` is what whole openings leave of the need. It may go anywhere. */
+function choicesAt({ opening, cheapestWh }: Step, oddWh: number): Set<number> {
+  const fullWh = opening.maxW * opening.hours;
+  const thriftyWh = thriftiestW(opening) * opening.hours;
+  return new Set([fullWh, thriftyWh, cheapestWh, Math.min(oddWh, fullWh), 0]);
 }
 
 /** The path that loses least, if any loses less than `lossToBeat`. */
 function bestPath(
   origin: Path,
-  steps: Step[],
-  lossToBeat: number,
+  steps: Step[], { lossToBeat, oddWh }: { lossToBeat: number; oddWh: number },
 ): Path | undefined {
   let paths = [origin];
   let laterWh = capacityWh(steps.map(({ opening }) => opening));
   for (const step of steps) {
-    laterWh -= capacityWh([step.opening]);
+    laterWh -= step.opening.maxW * step.opening.hours;
     const best = new Map<number, Path>();
     const consider = (path: Path): void => {
       if (path.leftWh > laterWh + TRACE_WH) return;
@@ -79,7 +80,7 @@ function bestPath(
       const rivalLoss = best.get(key)?.loss ?? lossToBeat;
       if (path.loss < rivalLoss - NO_DIFFERENCE) best.set(key, path);
     };
-    const choices = choicesAt(step);
+    const choices = choicesAt(step, oddWh);
     for (const path of paths) {
       for (const wh of choices) consider(extend(path, step, wh));
     }
@@ -95,7 +96,7 @@ function bestPath(
  */
 export function book(openings: Opening[], need: Need): number[] {
   const taken = cheapestOffers(meritOrder(openings), need.wh);
-  const marginalPrice = taken.at(-1)?.price ?? 0;
+  const { price: marginalPrice = 0, wh: oddWh = 0 } = taken.at(-1) ?? {};
   const steps = openings.map(opening => ({
     opening,
     cheapestWh: 0,
@@ -113,7 +114,7 @@ export function book(openings: Opening[], need: Need): number[] {
     origin,
   );
   const amounts: number[] = [];
-  let path = bestPath(origin, steps, cheapest.loss) ?? cheapest;
+  let path = bestPath(origin, steps, { lossToBeat: cheapest.loss, oddWh }) ?? cheapest;
   for (; path.before; path = path.before) amounts.push(path.wh);
   return amounts.reverse();
 }
