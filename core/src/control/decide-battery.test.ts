@@ -4,14 +4,26 @@ import { daily, Trial, type TrialOptions } from './trial.fixture.ts';
 
 const CHEAP_NIGHT = daily(0.4, { '01:00-05:00': 0.1 });
 const winter = (options: TrialOptions = {}) =>
-  new Trial({ importPrice: CHEAP_NIGHT, houseW: daily(250), battery: { soc: 10 }, stepMs: MINUTE, ...options });
-const buys = (trial: Trial) => trial.plan().blocks.filter(({ action }) => action === 'grid_charge');
+  new Trial({
+    importPrice: CHEAP_NIGHT,
+    houseW: daily(250),
+    battery: { soc: 10 },
+    stepMs: MINUTE,
+    ...options,
+  });
+const buys = (trial: Trial) =>
+  trial.plan().blocks.filter(({ action }) => action === 'grid_charge');
 const reasonOf = (trial: Trial) => trial.decision.battery?.reason.kind;
 
 describe('the reserve', () => {
   it('is where discharge stops, in the plan and in fact', () => {
-    const trial = new Trial({ houseW: daily(2000), battery: { soc: 50, reserveSoc: 30 } });
-    expect(trial.plan().blocks).toMatchObject([{ reason: 'own_use', endSoc: 30, energyWh: 1900 }]);
+    const trial = new Trial({
+      houseW: daily(2000),
+      battery: { soc: 50, reserveSoc: 30 },
+    });
+    expect(trial.plan().blocks).toMatchObject([
+      { reason: 'own_use', endSoc: 30, energyWh: 1900 },
+    ]);
     expect(trial.blocks('battery')).toEqual(['auto 22:00-23:00']);
     expect(trial.runFor(3 * HOUR).lowestSoc).toBeCloseTo(30);
     expect(reasonOf(trial)).toBe('at_reserve');
@@ -23,7 +35,10 @@ describe('the reserve', () => {
       solarW: daily(0, { '10:00-12:00': 1500 }),
       battery: { soc: 14, reserveSoc: 15 },
     });
-    expect(trial.plan().blocks[0]).toMatchObject({ reason: 'surplus', endSoc: 33 });
+    expect(trial.plan().blocks[0]).toMatchObject({
+      reason: 'surplus',
+      endSoc: 33,
+    });
     expect(trial.runFor(HOUR).soc).toBe(14);
   });
 
@@ -32,11 +47,16 @@ describe('the reserve', () => {
     trial.override('22:00', '23:00', { target: 'battery', action: 'auto' });
     expect(trial.runFor(MINUTE).report().batteryW).toBe(500);
     trial.setup.battery.reserveSoc = 40;
-    expect(trial.decide().battery?.instruction.payload).toEqual({ action: 'hold', reserveSoc: 40 });
+    expect(trial.decide().battery?.instruction.payload).toEqual({
+      action: 'hold',
+      reserveSoc: 40,
+    });
   });
 
   it('can be the whole battery', () => {
-    expect(winter({ battery: { soc: 100, reserveSoc: 100 } }).runFor(HOUR).soc).toBe(100);
+    expect(
+      winter({ battery: { soc: 100, reserveSoc: 100 } }).runFor(HOUR).soc,
+    ).toBe(100);
   });
 });
 
@@ -46,14 +66,17 @@ describe('charging from the grid', () => {
     // Twenty dear hours at 250 W are half of the battery, above its reserve.
     expect(trial.soc).toBeGreaterThan(58);
     expect(trial.soc).toBeLessThan(80);
-    expect(trial.switches('battery').filter(text => text.endsWith('grid_charge'))).toEqual([
-      expect.stringMatching(/^0[1-4]:/),
-    ]);
+    expect(
+      trial.switches('battery').filter(text => text.endsWith('grid_charge')),
+    ).toEqual([expect.stringMatching(/^0[1-4]:/)]);
   });
 
   it.each<[string, TrialOptions]>([
     ['on a flat tariff', { importPrice: daily(0.3) }],
-    ['when the losses eat the difference', { importPrice: daily(0.3, { '01:00-05:00': 0.28 }) }],
+    [
+      'when the losses eat the difference',
+      { importPrice: daily(0.3, { '01:00-05:00': 0.28 }) },
+    ],
     ['when the sun will do it', { solarW: daily(0, { '05:00-18:00': 3000 }) }],
     ['while its size is unknown', { battery: { soc: 10, capacityKwh: null } }],
   ])('does not happen %s', (_, options) => {
@@ -68,7 +91,10 @@ describe('charging from the grid', () => {
   });
 
   it('takes only what the grid limit leaves', () => {
-    const trial = winter({ houseW: daily(5000), charger: { gridLimitW: 8000 } });
+    const trial = winter({
+      houseW: daily(5000),
+      charger: { gridLimitW: 8000 },
+    });
     trial.holds.battery = { action: 'grid_charge', targetSoc: 80 };
     expect(trial.runFor(10 * MINUTE).report().batteryW).toBe(-3000);
   });
@@ -102,7 +128,10 @@ describe('holding', () => {
   });
 
   it("follows a user's hold, and still stores surplus", () => {
-    const trial = winter({ battery: { soc: 50 }, solarW: daily(0, { '23:00-23:30': 2250 }) });
+    const trial = winter({
+      battery: { soc: 50 },
+      solarW: daily(0, { '23:00-23:30': 2250 }),
+    });
     trial.holds.battery = { action: 'hold' };
     expect(trial.runUntil('06:00').soc).toBeCloseTo(60);
   });
@@ -117,7 +146,10 @@ describe('holding', () => {
 
 describe('beside the car', () => {
   it('does not empty itself into a car that charges from the grid', () => {
-    const trial = new Trial({ battery: { soc: 80 } }).plugIn().schedule(20, '07:00').runUntil('23:00');
+    const trial = new Trial({ battery: { soc: 80 } })
+      .plugIn()
+      .schedule(20, '07:00')
+      .runUntil('23:00');
     expect(trial.chargedWh).toBeCloseTo(10_000);
     expect(trial.soc).toBe(80);
     expect(reasonOf(trial)).toBe('car_charging');
@@ -125,7 +157,11 @@ describe('beside the car', () => {
 
   it('stores surplus first, except what a schedule counts on', () => {
     const sunny = () =>
-      new Trial({ now: '2026-01-14 10:00', solarW: daily(0, { '10:00-15:00': 3000 }), battery: { soc: 20 } }).plugIn();
+      new Trial({
+        now: '2026-01-14 10:00',
+        solarW: daily(0, { '10:00-15:00': 3000 }),
+        battery: { soc: 20 },
+      }).plugIn();
     expect(sunny().runFor(HOUR).chargedWh).toBe(0);
     const due = sunny().schedule(12, '16:00', { mode: 'solar' }).runFor(HOUR);
     expect(due.chargedWh).toBeGreaterThan(2900);

@@ -37,22 +37,32 @@ import {
   SECOND,
   wallClockReader,
 } from '../time/index.ts';
-import { decide, type Decision, INITIAL_CONTROL_STATE, instructionsOf } from './index.ts';
+import {
+  decide,
+  type Decision,
+  INITIAL_CONTROL_STATE,
+  instructionsOf,
+} from './index.ts';
 
 export const ZONE = 'Europe/Brussels';
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const wallClockAt = wallClockReader(ZONE);
 
 let lastId = 0;
-export const newId = () => `${String(++lastId).padStart(8, '0')}-0000-4000-8000-000000000000`;
+export const newId = () =>
+  `${String(++lastId).padStart(8, '0')}-0000-4000-8000-000000000000`;
 
 /** Reads a local time such as `2026-01-14 22:00`. */
-export const local = (text: string) => instantAt(text.slice(0, 10), text.slice(11), ZONE);
+export const local = (text: string) =>
+  instantAt(text.slice(0, 10), text.slice(11), ZONE);
 
 export type Course = (at: Instant) => number;
 
 /** A value that goes by the local clock: `daily(0.3, {'01:00-02:00': 0.1})`. */
-export function daily(usual: number, bands: Record<string, number> = {}): Course {
+export function daily(
+  usual: number,
+  bands: Record<string, number> = {},
+): Course {
   const table = Object.entries(bands).map(([band, value]) => ({
     from: minutesOf(band.slice(0, 5)),
     to: minutesOf(band.slice(6)),
@@ -60,7 +70,10 @@ export function daily(usual: number, bands: Record<string, number> = {}): Course
   }));
   return at => {
     const minute = (wallClockAt(at) % (24 * HOUR)) / MINUTE;
-    return table.find(({ from, to }) => from <= minute && minute < to)?.value ?? usual;
+    return (
+      table.find(({ from, to }) => from <= minute && minute < to)?.value ??
+      usual
+    );
   };
 }
 
@@ -108,7 +121,12 @@ export class Trial {
   private lastSent = new Map<string, string>();
   private planned: (Plan & { until: Instant }) | null = null;
 
-  constructor({ now = '2026-01-14 22:00', charger, battery, ...world }: TrialOptions = {}) {
+  constructor({
+    now = '2026-01-14 22:00',
+    charger,
+    battery,
+    ...world
+  }: TrialOptions = {}) {
     Object.assign(this, world);
     this.now = local(now);
     this.soc = battery?.soc;
@@ -126,7 +144,12 @@ export class Trial {
         schedules: [],
         ...charger,
       },
-      battery: { ...DEFAULT_BATTERY_SETTINGS, capacityKwh: 10, maxPowerW: 5000, ...battery },
+      battery: {
+        ...DEFAULT_BATTERY_SETTINGS,
+        capacityKwh: 10,
+        maxPowerW: 5000,
+        ...battery,
+      },
       devices: [],
       overrides: [],
     };
@@ -155,7 +178,14 @@ export class Trial {
 
   addDevice(drawW: number, kind: DeviceSetup['kind'] = 'socket') {
     const id = newId();
-    const device: TrialDevice = { id, key: id.slice(0, 8), kind, rules: [], drawW, action: 'off' };
+    const device: TrialDevice = {
+      id,
+      key: id.slice(0, 8),
+      kind,
+      rules: [],
+      drawW,
+      action: 'off',
+    };
     this.setup.devices.push(device);
     return device;
   }
@@ -168,7 +198,12 @@ export class Trial {
 
   override(from: string, to: string, what: object) {
     const start = this.next(from);
-    const override = { id: newId(), start, end: this.next(to, start), ...what } as Override;
+    const override = {
+      id: newId(),
+      start,
+      end: this.next(to, start),
+      ...what,
+    } as Override;
     this.setup.overrides.push(override);
     return override;
   }
@@ -194,7 +229,10 @@ export class Trial {
       powerW: action === 'on' || action === 'boost' ? drawW : 0,
     }));
     const solarW = this.solarW(this.now);
-    const loadW = devices.reduce((sum, each) => sum + each.powerW, this.houseW(this.now) + carW);
+    const loadW = devices.reduce(
+      (sum, each) => sum + each.powerW,
+      this.houseW(this.now) + carW,
+    );
     const batteryW = this.batteryW(loadW - solarW);
     const pluggedState = carW > 0 ? 'charging' : 'paused';
     return {
@@ -204,7 +242,11 @@ export class Trial {
       batteryW,
       soc: this.soc,
       devices,
-      charger: { state: this.stay ? pluggedState : 'idle', powerW: carW, sessionWh: this.chargedWh },
+      charger: {
+        state: this.stay ? pluggedState : 'idle',
+        powerW: carW,
+        sessionWh: this.chargedWh,
+      },
     };
   }
 
@@ -214,7 +256,9 @@ export class Trial {
     const today = localDateAt(now, ZONE);
     const days = daysInterval(addDays(today, -7), addDays(today, 4), ZONE);
     const sample = ({ start, end }: typeof days, course: Course) =>
-      columnOf((end - start) / QUARTER_HOUR, index => course(start + index * QUARTER_HOUR));
+      columnOf((end - start) / QUARTER_HOUR, index =>
+        course(start + index * QUARTER_HOUR),
+      );
     const importPrice = sample(days, this.importPrice);
     const prices = {
       start: days.start,
@@ -249,7 +293,9 @@ export class Trial {
       report: input.report,
       observed: this.state,
     });
-    this.planned = JSON.parse(JSON.stringify({ ...made, until: nextPlanAt(now, made) }));
+    this.planned = JSON.parse(
+      JSON.stringify({ ...made, until: nextPlanAt(now, made) }),
+    );
     return made;
   }
 
@@ -264,20 +310,35 @@ export class Trial {
   /** Each change of a target's action so far, as `01:00 start`. */
   switches(target: 'charger' | 'battery' | DeviceSetup = 'charger') {
     return this.commands
-      .filter(command => keyOf(command) === (typeof target === 'string' ? target : target.id))
-      .filter((command, place, all) => command.payload.action !== all[place - 1]?.payload.action)
+      .filter(
+        command =>
+          keyOf(command) === (typeof target === 'string' ? target : target.id),
+      )
+      .filter(
+        (command, place, all) =>
+          command.payload.action !== all[place - 1]?.payload.action,
+      )
       .map(({ at, payload }) => `${localTimeAt(at, ZONE)} ${payload.action}`);
   }
 
   decide() {
     const { now, setup, holds, stay, state } = this;
     const agenda = this.planned?.agenda ?? null;
-    const decision = decide({ now, setup, holds, stay, state, agenda, report: this.report() });
+    const decision = decide({
+      now,
+      setup,
+      holds,
+      stay,
+      state,
+      agenda,
+      report: this.report(),
+    });
     this.decision = decision;
     this.state = decision.state;
     if (decision.endedHolds.charger) holds.charger = null;
     if (decision.endedHolds.battery) holds.battery = null;
-    for (const id of decision.endedHolds.deviceIds) Reflect.deleteProperty(holds.devices, id);
+    for (const id of decision.endedHolds.deviceIds)
+      Reflect.deleteProperty(holds.devices, id);
     instructionsOf(decision).forEach(instruction => this.obey(instruction));
     return decision;
   }
@@ -317,10 +378,15 @@ export class Trial {
     const text = JSON.stringify(instruction);
     if (this.lastSent.get(keyOf(instruction)) === text) return;
     this.lastSent.set(keyOf(instruction), text);
-    this.commands.push({ ...instructionSchema.parse(instruction), at: this.now });
+    this.commands.push({
+      ...instructionSchema.parse(instruction),
+      at: this.now,
+    });
     const { target, payload } = instruction;
     if (target !== 'device') Object.assign(this.told, { [target]: payload });
-    else this.setup.devices.find(({ id }) => id === payload.deviceId)!.action = payload.action;
+    else
+      this.setup.devices.find(({ id }) => id === payload.deviceId)!.action =
+        payload.action;
   }
 
   private whAPercent() {
@@ -329,17 +395,29 @@ export class Trial {
 
   private batteryW(lackW: number) {
     if (this.soc === undefined) return undefined;
-    const { action, reserveSoc, targetSoc = 100, powerW = 5000 } =
-      this.told.battery ?? { action: 'hold', reserveSoc: 10 };
+    const {
+      action,
+      reserveSoc,
+      targetSoc = 100,
+      powerW = 5000,
+    } = this.told.battery ?? { action: 'hold', reserveSoc: 10 };
     const powerFor = (percent: number) =>
-      Math.min(5000, meanPowerW(Math.max(0, percent) * this.whAPercent(), this.stepMs));
-    if (action === 'auto' && lackW > 0) return Math.min(lackW, powerFor(this.soc - reserveSoc));
-    const boughtW = action === 'grid_charge' ? Math.min(powerW, powerFor(targetSoc - this.soc)) : 0;
+      Math.min(
+        5000,
+        meanPowerW(Math.max(0, percent) * this.whAPercent(), this.stepMs),
+      );
+    if (action === 'auto' && lackW > 0)
+      return Math.min(lackW, powerFor(this.soc - reserveSoc));
+    const boughtW =
+      action === 'grid_charge'
+        ? Math.min(powerW, powerFor(targetSoc - this.soc))
+        : 0;
     return 0 - Math.max(boughtW, Math.min(-lackW, powerFor(100 - this.soc)));
   }
 }
 
-const keyOf = ({ target, payload }: Instruction) => (target === 'device' ? payload.deviceId : target);
+const keyOf = ({ target, payload }: Instruction) =>
+  target === 'device' ? payload.deviceId : target;
 
 /** Each rule is younger, and edited later, than the one before. */
 export function savedRule(terms: Partial<SavedRule>): SavedRule {

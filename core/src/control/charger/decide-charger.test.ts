@@ -3,48 +3,88 @@ import { HOUR, MINUTE, SECOND } from '../../time/index.ts';
 import { daily, local, Trial } from '../trial.fixture.ts';
 
 const CHEAP_AT_TWO = daily(0.4, { '02:00-04:00': 0.1 });
-const overnight = () => new Trial({ importPrice: CHEAP_AT_TWO }).plugIn().schedule(20, '07:00');
+const overnight = () =>
+  new Trial({ importPrice: CHEAP_AT_TWO }).plugIn().schedule(20, '07:00');
 const reasonOf = (trial: Trial) => trial.decision.charger?.reason;
-const payloadOf = (trial: Trial) => trial.decision.charger?.instruction?.payload;
+const payloadOf = (trial: Trial) =>
+  trial.decision.charger?.instruction?.payload;
 
 describe('a schedule', () => {
   it('really pauses between its blocks', () => {
     const trial = overnight();
     trial.importPrice = daily(0.4, { '01:00-02:00': 0.1, '04:00-05:00': 0.1 });
-    expect(trial.runUntil('07:00').switches()).toEqual(['22:00 stop', '01:00 start', '02:00 stop', '04:00 start', '05:00 stop']);
+    expect(trial.runUntil('07:00').switches()).toEqual([
+      '22:00 stop',
+      '01:00 start',
+      '02:00 stop',
+      '04:00 start',
+      '05:00 stop',
+    ]);
     expect(trial.carCost).toBeCloseTo(2);
     expect(reasonOf(trial)).toEqual({ kind: 'target_met', targetWh: 20_000 });
   });
 
   it('says what it waits for, and leaves the gateway the last safe start', () => {
     const trial = overnight().runUntil('01:00');
-    expect(reasonOf(trial)).toEqual({ kind: 'waiting_for_price', startAt: '2026-01-15T01:00:00.000Z' });
+    expect(reasonOf(trial)).toEqual({
+      kind: 'waiting_for_price',
+      startAt: '2026-01-15T01:00:00.000Z',
+    });
     expect(trial.commands.map(({ payload }) => payload)).toEqual([
-      { action: 'stop', fallback: { startAt: '2026-01-15T03:45:00.000Z', powerW: 10_000 } },
+      {
+        action: 'stop',
+        fallback: { startAt: '2026-01-15T03:45:00.000Z', powerW: 10_000 },
+      },
     ]);
   });
 
   it('leaves that start with a car that trickles along on the sun, too', () => {
-    const trial = new Trial({ now: '2026-01-14 12:00', importPrice: CHEAP_AT_TWO, solarW: daily(1500) });
-    trial.plugIn().schedule(20, '07:00').runFor(2 * MINUTE);
-    expect(payloadOf(trial)).toMatchObject({ action: 'start', powerW: 1500, fallback: { powerW: 10_000 } });
+    const trial = new Trial({
+      now: '2026-01-14 12:00',
+      importPrice: CHEAP_AT_TWO,
+      solarW: daily(1500),
+    });
+    trial
+      .plugIn()
+      .schedule(20, '07:00')
+      .runFor(2 * MINUTE);
+    expect(payloadOf(trial)).toMatchObject({
+      action: 'start',
+      powerW: 1500,
+      fallback: { powerW: 10_000 },
+    });
   });
 
-  it.each([3755, 3600])('starts once for a car that takes %i W of 3,680', drawW => {
-    const trial = new Trial({
-      charger: { maxPowerW: 3680 },
-      importPrice: daily(0.3, { '00:00-02:00': 0.2, '02:00-07:00': 0.1 }),
-    });
-    trial.carDrawW = offerW => (offerW * drawW) / 3680;
-    trial.plugIn().schedule(20, '07:00').runUntil('07:00');
-    expect(trial.switches().map(text => text.slice(6))).toEqual(['stop', 'start', 'stop']);
-    expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000);
-  });
+  it.each([3755, 3600])(
+    'starts once for a car that takes %i W of 3,680',
+    drawW => {
+      const trial = new Trial({
+        charger: { maxPowerW: 3680 },
+        importPrice: daily(0.3, { '00:00-02:00': 0.2, '02:00-07:00': 0.1 }),
+      });
+      trial.carDrawW = offerW => (offerW * drawW) / 3680;
+      trial.plugIn().schedule(20, '07:00').runUntil('07:00');
+      expect(trial.switches().map(text => text.slice(6))).toEqual([
+        'stop',
+        'start',
+        'stop',
+      ]);
+      expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000);
+    },
+  );
 
   it('starts at once for a late arrival, and goes on past the time', () => {
-    const trial = new Trial({ now: '2026-01-14 07:50' }).plugIn().schedule(10, '08:00');
-    expect(trial.plan().outlook).toMatchObject({ onTime: false, doneAt: '2026-01-14T07:50:00.000Z' });
-    expect(trial.runUntil('10:00').switches()).toEqual(['07:50 start', '08:50 stop']);
+    const trial = new Trial({ now: '2026-01-14 07:50' })
+      .plugIn()
+      .schedule(10, '08:00');
+    expect(trial.plan().outlook).toMatchObject({
+      onTime: false,
+      doneAt: '2026-01-14T07:50:00.000Z',
+    });
+    expect(trial.runUntil('10:00').switches()).toEqual([
+      '07:50 start',
+      '08:50 stop',
+    ]);
   });
 
   it('charges once for a car that stays over two mornings', () => {
@@ -63,7 +103,8 @@ describe('a schedule', () => {
   it('remembers a slow car, and starts earlier for it the next time', () => {
     const trial = overnight();
     trial.importPrice = daily(0.4, { '00:00-04:00': 0.2, '04:00-07:00': 0.1 });
-    trial.carDrawW = offerW => Math.min(offerW, trial.chargedWh < 19_000 ? 4000 : 3000);
+    trial.carDrawW = offerW =>
+      Math.min(offerW, trial.chargedWh < 19_000 ? 4000 : 3000);
     trial.runUntil('12:00').stay = null;
     trial.runUntil('22:00').plugIn().runUntil('07:00');
     expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
@@ -77,20 +118,28 @@ describe('a schedule', () => {
     });
     trial.plugIn().schedule(20, '16:00', { mode: 'either' });
     expect(trial.runUntil('10:00').chargedWh).toBe(0);
-    expect(trial.runUntil('16:00').chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
+    expect(trial.runUntil('16:00').chargedWh).toBeGreaterThanOrEqual(
+      20_000 - 1,
+    );
   });
 
   it('is met even if no plan is ever made', () => {
     const trial = overnight();
     while (trial.now < local('2026-01-15 07:00')) trial.step();
-    expect(trial.switches()).toEqual(['22:00 stop', '04:45 start', '06:45 stop']);
+    expect(trial.switches()).toEqual([
+      '22:00 stop',
+      '04:45 start',
+      '06:45 stop',
+    ]);
   });
 
   it('is not run in manual mode, which says why', () => {
     const trial = overnight();
     trial.setup.optimisationMode = 'manual';
     expect(trial.blocks()).toEqual(['charge 02:00-04:00']);
-    expect(trial.runUntil('06:00').commands).toMatchObject([{ payload: { action: 'stop' } }]);
+    expect(trial.runUntil('06:00').commands).toMatchObject([
+      { payload: { action: 'stop' } },
+    ]);
     expect(payloadOf(trial)).toEqual({ action: 'stop' });
     expect(reasonOf(trial)).toMatchObject({ kind: 'manual_mode' });
   });
@@ -115,7 +164,9 @@ describe('precedence', () => {
   it('puts an override above the plan and below a command', () => {
     const trial = overnight();
     trial.override('22:00', '06:30', { target: 'charger', action: 'pause' });
-    expect(reasonOf(trial.runUntil('06:00'))).toMatchObject({ kind: 'override_pause' });
+    expect(reasonOf(trial.runUntil('06:00'))).toMatchObject({
+      kind: 'override_pause',
+    });
     expect(trial.chargedWh).toBe(0);
     trial.holds.charger = 'start';
     expect(reasonOf(trial.runFor(MINUTE))).toEqual({ kind: 'user_start' });
@@ -125,20 +176,38 @@ describe('precedence', () => {
     const trial = overnight();
     trial.holds.charger = 'start';
     const report = trial.report();
-    trial.report = () => ({ ...report, charger: { state: 'fault', powerW: 0, sessionWh: 0 } });
-    expect(trial.decide().charger).toMatchObject({ instruction: null, reason: { kind: 'fault' } });
+    trial.report = () => ({
+      ...report,
+      charger: { state: 'fault', powerW: 0, sessionWh: 0 },
+    });
+    expect(trial.decide().charger).toMatchObject({
+      instruction: null,
+      reason: { kind: 'fault' },
+    });
   });
 });
 
 describe('priorities', () => {
   const atNoon = () =>
-    new Trial({ now: '2026-01-14 12:00', solarW: daily(2000), stepMs: 10 * SECOND }).plugIn();
+    new Trial({
+      now: '2026-01-14 12:00',
+      solarW: daily(2000),
+      stepMs: 10 * SECOND,
+    }).plugIn();
 
   it('solar only starts after a minute, rides out two of cloud, and stops after three', () => {
     const trial = atNoon();
     trial.solarW = daily(2000, { '12:10-12:12': 0, '12:20-13:00': 900 });
-    expect(trial.runUntil('12:30').switches()).toEqual(['12:00 stop', '12:01 start', '12:23 stop']);
-    expect(reasonOf(trial)).toEqual({ kind: 'too_little_surplus', surplusW: 900, neededW: 1380 });
+    expect(trial.runUntil('12:30').switches()).toEqual([
+      '12:00 stop',
+      '12:01 start',
+      '12:23 stop',
+    ]);
+    expect(reasonOf(trial)).toEqual({
+      kind: 'too_little_surplus',
+      surplusW: 900,
+      neededW: 1380,
+    });
   });
 
   it('does not chase small changes in the surplus', () => {
@@ -148,44 +217,80 @@ describe('priorities', () => {
   });
 
   it('does not take what the battery gives for surplus', () => {
-    const trial = new Trial({ now: '2026-01-14 12:00', solarW: daily(0, { '12:00-12:10': 2000 }), battery: { soc: 100 } });
-    expect(trial.plugIn().runUntil('12:30').switches().at(-1)).toBe('12:13 stop');
+    const trial = new Trial({
+      now: '2026-01-14 12:00',
+      solarW: daily(0, { '12:00-12:10': 2000 }),
+      battery: { soc: 100 },
+    });
+    expect(trial.plugIn().runUntil('12:30').switches().at(-1)).toBe(
+      '12:13 stop',
+    );
   });
 
   it('solar + cheap adds full power in cheap time, unless a target is due', () => {
-    const free = new Trial({ importPrice: CHEAP_AT_TWO, charger: { priority: 'solar_cheap' } }).plugIn();
+    const free = new Trial({
+      importPrice: CHEAP_AT_TWO,
+      charger: { priority: 'solar_cheap' },
+    }).plugIn();
     expect(free.blocks()).toEqual(['charge 02:00-04:00', 'charge 02:00-04:00']);
-    expect(free.runUntil('07:00').switches()).toEqual(['22:00 stop', '02:00 start', '04:00 stop']);
+    expect(free.runUntil('07:00').switches()).toEqual([
+      '22:00 stop',
+      '02:00 start',
+      '04:00 stop',
+    ]);
 
     const importPrice = daily(0.4, { '00:00-01:00': 0.2, '02:00-04:00': 0.1 });
-    const due = new Trial({ importPrice, charger: { priority: 'solar_cheap' } }).plugIn().schedule(10, '07:00');
-    expect(due.runUntil('07:00').switches()).toEqual(['22:00 stop', '02:00 start', '04:00 stop']);
+    const due = new Trial({ importPrice, charger: { priority: 'solar_cheap' } })
+      .plugIn()
+      .schedule(10, '07:00');
+    expect(due.runUntil('07:00').switches()).toEqual([
+      '22:00 stop',
+      '02:00 start',
+      '04:00 stop',
+    ]);
   });
 
   it('fastest sets schedules aside, and caps no charger whose power is a guess', () => {
-    const trial = new Trial({ charger: { priority: 'fastest', powerConfirmed: false } });
+    const trial = new Trial({
+      charger: { priority: 'fastest', powerConfirmed: false },
+    });
     trial.plugIn().schedule(20, '07:00').runFor(HOUR);
-    expect(trial.commands.map(({ payload }) => payload)).toEqual([{ action: 'start' }]);
+    expect(trial.commands.map(({ payload }) => payload)).toEqual([
+      { action: 'start' },
+    ]);
     expect(trial.plan().outlook).toBeNull();
   });
 });
 
 describe('the grid limit', () => {
   const limited = () =>
-    new Trial({ charger: { priority: 'fastest', gridLimitW: 5500 }, houseW: daily(500) }).plugIn();
+    new Trial({
+      charger: { priority: 'fastest', gridLimitW: 5500 },
+      houseW: daily(500),
+    }).plugIn();
 
   it("holds even a user's Start to what the house leaves", () => {
     const trial = limited();
     trial.holds.charger = 'start';
     expect(trial.runFor(4 * HOUR).chargedWh).toBeCloseTo(20_000);
-    expect(trial.decision.charger).toMatchObject({ isLimited: true, instruction: { payload: { powerW: 5000 } } });
+    expect(trial.decision.charger).toMatchObject({
+      isLimited: true,
+      instruction: { payload: { powerW: 5000 } },
+    });
   });
 
   it('pauses the car at once for an oven, and resumes a minute after it', () => {
     const trial = limited();
     trial.houseW = daily(500, { '22:10-22:20': 4500 });
-    expect(reasonOf(trial.runUntil('22:15'))).toEqual({ kind: 'grid_limit', limitW: 5500 });
-    expect(trial.runUntil('22:30').switches()).toEqual(['22:00 start', '22:10 stop', '22:21 start']);
+    expect(reasonOf(trial.runUntil('22:15'))).toEqual({
+      kind: 'grid_limit',
+      limitW: 5500,
+    });
+    expect(trial.runUntil('22:30').switches()).toEqual([
+      '22:00 start',
+      '22:10 stop',
+      '22:21 start',
+    ]);
   });
 
   it('allows for a car that takes more than it is told', () => {

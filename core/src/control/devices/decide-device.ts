@@ -36,13 +36,15 @@ interface Wish extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
 export interface DeviceOutcome {
   verdict: DeviceVerdict;
   memory: DeviceMemory;
-  
+
   hasHoldEnded: boolean;
 }
 
 const UNTOUCHED: DeviceMemory = {
   action: null,
-  undo: null, ruleId: null, switchedAt: null,
+  undo: null,
+  ruleId: null,
+  switchedAt: null,
   ruling: { action: null, since: 0 },
   drawW: null,
 };
@@ -72,7 +74,10 @@ function letGo(context: DeviceContext): Wish {
     input.now - (memory.switchedAt ?? 0) >= REST_MS[device.kind];
   return {
     action: memory.undo ?? (isUndone ? null : memory.action),
-    undo: null, ruleId: null, reason };
+    undo: null,
+    ruleId: null,
+    reason,
+  };
 }
 
 function wouldPassGridLimit(
@@ -94,14 +99,15 @@ function wishOfRules(
 ): Wish {
   const { input, device, memory } = context;
   const { action, undo, ruleId } = memory;
- const unchanged = { action, undo, ruleId };
+  const unchanged = { action, undo, ruleId };
   if (rule && wouldPassGridLimit(context, rule.action)) {
     return { ...unchanged, reason: { kind: 'grid_limit' } };
   }
   const wish: Wish = rule
     ? {
         action: rule.action,
-        undo: undoOf(context, rule.action), ruleId: rule.id,
+        undo: undoOf(context, rule.action),
+        ruleId: rule.id,
         reason: { kind: 'rule', ruleId: rule.id },
       }
     : letGo(context);
@@ -130,13 +136,18 @@ function wishOfOverride(context: DeviceContext): Wish | null {
   const { action, end } = override;
   return {
     action,
-    undo: undoOf(context, action), ruleId: null,
+    undo: undoOf(context, action),
+    ruleId: null,
     reason: { kind: 'override', until: toIso(end) },
   };
 }
 
 /** A switch to what a rule wants anyway is undone with that rule. */
-function wishOfUser(context: DeviceContext, action: DeviceAction, rule: SavedRule | undefined): Wish {
+function wishOfUser(
+  context: DeviceContext,
+  action: DeviceAction,
+  rule: SavedRule | undefined,
+): Wish {
   const reason = { kind: 'user_switch' } as const;
   return rule?.action === action
     ? { action, undo: undoOf(context, action), ruleId: rule.id, reason }
@@ -169,7 +180,8 @@ export function decideDevice(
       : { action: ruled, since: now };
   const hold = holds.devices[device.id];
   const isHeld = hold !== undefined && hold.at >= ruling.since;
-  const { action, undo, ruleId, reason } = isHeld ? wishOfUser(context, hold.action, rule)
+  const { action, undo, ruleId, reason } = isHeld
+    ? wishOfUser(context, hold.action, rule)
     : (wishOfOverride(context) ?? wishOfRules(context, rule));
 
   const switches = action !== null && action !== presentAction(context);
@@ -181,12 +193,15 @@ export function decideDevice(
   };
   return {
     verdict: { instruction: payload && { target: 'device', payload }, reason },
-    memory: { action, undo, ruleId,
+    memory: {
+      action,
+      undo,
+      ruleId,
       switchedAt: switches ? now : memory.switchedAt,
       ruling,
       drawW: drawOf(context),
     },
-    
+
     hasHoldEnded: hold !== undefined && !isHeld,
   };
 }

@@ -3,9 +3,15 @@ import { HOUR, MINUTE } from '../../time/index.ts';
 import { daily, local, Trial } from '../trial.fixture.ts';
 
 const ON_SURPLUS = { trigger: 'surplus', thresholdW: 1500 } as const;
-const between = (startTime: string, endTime: string) => ({ startTime, endTime });
+const between = (startTime: string, endTime: string) => ({
+  startTime,
+  endTime,
+});
 
-function withSocket(solarW = daily(2000), kind: 'socket' | 'heat_pump' = 'socket') {
+function withSocket(
+  solarW = daily(2000),
+  kind: 'socket' | 'heat_pump' = 'socket',
+) {
   const trial = new Trial({ now: '2026-01-16 12:00', solarW });
   return { trial, device: trial.addDevice(1800, kind) };
 }
@@ -15,7 +21,9 @@ describe('a surplus rule', () => {
     const { trial, device } = withSocket();
     trial.addRule(device, ON_SURPLUS);
     expect(trial.runFor(HOUR).switches(device)).toEqual(['12:00 on']);
-    expect(trial.decision.devices[device.id]?.instruction?.payload.fallback).toBe('off');
+    expect(
+      trial.decision.devices[device.id]?.instruction?.payload.fallback,
+    ).toBe('off');
   });
 
   it('gives the same surplus to the oldest rule only', () => {
@@ -23,9 +31,14 @@ describe('a surplus rule', () => {
     const older = trial.addDevice(1800);
     trial.addRule(older, ON_SURPLUS);
     trial.addRule(younger, ON_SURPLUS);
-    expect(trial.plan().blocks.map(({ targetId }) => targetId)).toEqual([older.id]);
+    expect(trial.plan().blocks.map(({ targetId }) => targetId)).toEqual([
+      older.id,
+    ]);
     trial.runFor(HOUR);
-    expect([trial.switches(older), trial.switches(younger)]).toEqual([['12:00 on'], []]);
+    expect([trial.switches(older), trial.switches(younger)]).toEqual([
+      ['12:00 on'],
+      [],
+    ]);
   });
 
   it('passes on what a satisfied thermostat leaves', () => {
@@ -49,18 +62,32 @@ describe('a surplus rule', () => {
     ['socket', ['12:00 on', '12:05 off', '12:10 on']],
     ['heat_pump', ['12:00 on']],
   ] as const)('lets a %s rest between switches', (kind, switches) => {
-    const { trial, device } = withSocket(daily(2000, { '12:01-12:06': 0 }), kind);
+    const { trial, device } = withSocket(
+      daily(2000, { '12:01-12:06': 0 }),
+      kind,
+    );
     trial.addRule(device, ON_SURPLUS);
     expect(trial.runFor(HOUR).switches(device)).toEqual(switches);
   });
 
   it("is undone when the day's runtime is used, and runs again the next day", () => {
-    const { trial, device } = withSocket(daily(0, { '12:00-12:18': 2000, '13:00-16:00': 2000 }));
+    const { trial, device } = withSocket(
+      daily(0, { '12:00-12:18': 2000, '13:00-16:00': 2000 }),
+    );
     const { id } = trial.addRule(device, { ...ON_SURPLUS, maxRuntimeMin: 30 });
     trial.runUntil('14:00');
-    expect(trial.decision.devices[device.id]?.reason).toEqual({ kind: 'runtime_used', ruleId: id });
+    expect(trial.decision.devices[device.id]?.reason).toEqual({
+      kind: 'runtime_used',
+      ruleId: id,
+    });
     expect(trial.blocks('device')[0]).toBe('on 12:00-12:30');
-    expect(trial.runUntil('12:10').switches(device)).toEqual(['12:00 on', '12:20 off', '13:00 on', '13:10 off', '12:00 on']);
+    expect(trial.runUntil('12:10').switches(device)).toEqual([
+      '12:00 on',
+      '12:20 off',
+      '13:00 on',
+      '13:10 off',
+      '12:00 on',
+    ]);
   });
 });
 
@@ -69,14 +96,23 @@ describe('a time rule', () => {
     const { trial, device } = withSocket();
     trial.addRule(device, { ...between('22:00', '06:00'), days: [5] });
     expect(trial.blocks('device')).toEqual(['on 22:00-06:00']);
-    expect(trial.runFor(40 * HOUR).switches(device)).toEqual(['22:00 on', '06:00 off']);
-    expect(trial.decision.devices[device.id]).toEqual({ instruction: null, reason: { kind: 'no_rule' } });
+    expect(trial.runFor(40 * HOUR).switches(device)).toEqual([
+      '22:00 on',
+      '06:00 off',
+    ]);
+    expect(trial.decision.devices[device.id]).toEqual({
+      instruction: null,
+      reason: { kind: 'no_rule' },
+    });
   });
 
   it('gets no fresh runtime at midnight', () => {
     const { trial, device } = withSocket();
     trial.addRule(device, { ...between('22:00', '06:00'), maxRuntimeMin: 60 });
-    expect(trial.runUntil('07:00').switches(device)).toEqual(['22:00 on', '23:00 off']);
+    expect(trial.runUntil('07:00').switches(device)).toEqual([
+      '22:00 on',
+      '23:00 off',
+    ]);
   });
 
   it.each([
@@ -85,19 +121,25 @@ describe('a time rule', () => {
     ['off', 'on', ['13:00 off', '14:00 on']],
     ['off', 'off', ['13:00 off']],
     ['on', 'on', ['13:00 on', '14:00 off']],
-  ] as const)('undoes %s on a heat pump that was %s', (action, before, switches) => {
-    const { trial, device } = withSocket(daily(0), 'heat_pump');
-    device.action = before;
-    trial.addRule(device, { ...between('13:00', '14:00'), action });
-    expect(trial.runUntil('15:00').switches(device)).toEqual(switches);
-  });
+  ] as const)(
+    'undoes %s on a heat pump that was %s',
+    (action, before, switches) => {
+      const { trial, device } = withSocket(daily(0), 'heat_pump');
+      device.action = before;
+      trial.addRule(device, { ...between('13:00', '14:00'), action });
+      expect(trial.runUntil('15:00').switches(device)).toEqual(switches);
+    },
+  );
 
   it('is undone when it is deleted', () => {
     const { trial, device } = withSocket();
     trial.addRule(device, between('12:00', '18:00'));
     trial.runUntil('13:00');
     device.rules = [];
-    expect(trial.runUntil('14:00').switches(device)).toEqual(['12:00 on', '13:00 off']);
+    expect(trial.runUntil('14:00').switches(device)).toEqual([
+      '12:00 on',
+      '13:00 off',
+    ]);
   });
 
   it('waits for room under the grid limit', () => {
@@ -106,7 +148,11 @@ describe('a time rule', () => {
     trial.houseW = daily(500, { '14:00-14:30': 4000 });
     trial.addRule(device, between('12:00', '13:00'));
     trial.addRule(device, between('14:00', '15:00'));
-    expect(trial.runUntil('14:45').switches(device)).toEqual(['12:00 on', '13:00 off', '14:30 on']);
+    expect(trial.runUntil('14:45').switches(device)).toEqual([
+      '12:00 on',
+      '13:00 off',
+      '14:30 on',
+    ]);
   });
 });
 
@@ -114,10 +160,14 @@ describe('a price rule', () => {
   it('follows published prices, and never an estimate', () => {
     const { trial, device } = withSocket();
     const price = daily(0.3, { '13:00-14:00': 0.1, '15:00-16:00': 0.2 });
-    trial.importPrice = at => (at < local('2026-01-17 00:00') ? price(at) : NaN);
+    trial.importPrice = at =>
+      at < local('2026-01-17 00:00') ? price(at) : NaN;
     trial.addRule(device, { trigger: 'price', priceBelow: 0.2 });
     expect(trial.blocks('device')).toEqual(['on 13:00-14:00']);
-    expect(trial.runFor(28 * HOUR).switches(device)).toEqual(['13:00 on', '14:00 off']);
+    expect(trial.runFor(28 * HOUR).switches(device)).toEqual([
+      '13:00 on',
+      '14:00 off',
+    ]);
   });
 });
 
@@ -126,18 +176,37 @@ describe('precedence', () => {
     const { trial, device } = withSocket();
     const on = trial.addRule(device, between('13:00', '16:00'));
     trial.addRule(device, { ...between('14:00', '15:00'), action: 'off' });
-    expect(trial.blocks('device').slice(0, 3)).toEqual(['on 13:00-14:00', 'off 14:00-15:00', 'on 15:00-16:00']);
-    expect(trial.runUntil('17:00').switches(device)).toEqual(['13:00 on', '14:00 off', '15:00 on', '16:00 off']);
+    expect(trial.blocks('device').slice(0, 3)).toEqual([
+      'on 13:00-14:00',
+      'off 14:00-15:00',
+      'on 15:00-16:00',
+    ]);
+    expect(trial.runUntil('17:00').switches(device)).toEqual([
+      '13:00 on',
+      '14:00 off',
+      '15:00 on',
+      '16:00 off',
+    ]);
     on.editedAt = trial.now;
-    expect(trial.blocks('device')).toEqual(['on 13:00-16:00', 'on 13:00-16:00']);
+    expect(trial.blocks('device')).toEqual([
+      'on 13:00-16:00',
+      'on 13:00-16:00',
+    ]);
   });
 
   it('keeps a manual switch until a rule next changes its mind', () => {
     const { trial, device } = withSocket();
     trial.addRule(device, between('12:00', '14:00'));
     trial.addRule(device, between('15:00', '16:00'));
-    trial.runUntil('12:01').holds.devices[device.id] = { action: 'off', at: trial.now };
-    expect(trial.runUntil('15:30').switches(device)).toEqual(['12:00 on', '12:01 off', '15:00 on']);
+    trial.runUntil('12:01').holds.devices[device.id] = {
+      action: 'off',
+      at: trial.now,
+    };
+    expect(trial.runUntil('15:30').switches(device)).toEqual([
+      '12:00 on',
+      '12:01 off',
+      '15:00 on',
+    ]);
     expect(trial.holds.devices).toEqual({});
   });
 
@@ -145,8 +214,19 @@ describe('precedence', () => {
     const { trial, device } = withSocket();
     trial.setup.optimisationMode = 'manual';
     trial.addRule(device, between('13:00', '16:00'));
-    trial.override('13:00', '14:00', { target: 'device', targetId: device.id, action: 'off' });
-    expect(trial.blocks('device').slice(0, 2)).toEqual(['off 13:00-14:00', 'on 14:00-16:00']);
-    expect(trial.runUntil('17:00').switches(device)).toEqual(['13:00 off', '14:00 on', '16:00 off']);
+    trial.override('13:00', '14:00', {
+      target: 'device',
+      targetId: device.id,
+      action: 'off',
+    });
+    expect(trial.blocks('device').slice(0, 2)).toEqual([
+      'off 13:00-14:00',
+      'on 14:00-16:00',
+    ]);
+    expect(trial.runUntil('17:00').switches(device)).toEqual([
+      '13:00 off',
+      '14:00 on',
+      '16:00 off',
+    ]);
   });
 });

@@ -62,7 +62,11 @@ export function decideDevices(
     if (outcome) verdicts[device.id] = outcome.verdict;
     if (outcome?.hasHoldEnded) endedHolds.push(device.id);
     for (const rule of device.rules) {
-      const runtime = runtimeOf(context, rule, outcome?.memory.ruleId === rule.id);
+      const runtime = runtimeOf(
+        context,
+        rule,
+        outcome?.memory.ruleId === rule.id,
+      );
       if (runtime) state.runtimes[rule.id] = runtime;
     }
   }

@@ -98,7 +98,8 @@ function movesOf(input: PlanInput, storage: Storage, shifts: Shift[]): Move[] {
 /** A battery that has run empty or full ends its block, unless it is told to stay. */
 function isSameBlock(first: Move, { choice, takenWh }: Move): boolean {
   const { reason, overrideId } = first.choice;
-  if (choice.reason !== reason || choice.overrideId !== overrideId) return false;
+  if (choice.reason !== reason || choice.overrideId !== overrideId)
+    return false;
   const isLeftAlone = reason === 'surplus' || reason === 'own_use';
   return !isLeftAlone || (first.takenWh === 0) === (takenWh === 0);
 }
@@ -121,10 +122,7 @@ export function planBattery(input: PlanInput, carRuns: Run[]): BatteryPlan {
   const storage = storageOf(input);
   if (!storage) return { slots: [], blocks: [], moves: [] };
   const moves = movesOf(input, storage, shiftsOf(input, storage, carRuns));
-  const blocks = chain(
-    moves,
-    isSameBlock,
-  ).map(each => blockOf(storage, each));
+  const blocks = chain(moves, isSameBlock).map(each => blockOf(storage, each));
   return {
     moves,
     slots: blocks.flatMap(({ start, end, action, reason, endSoc }) =>

@@ -1,5 +1,11 @@
 import { type Column, valueAt } from '../../energy/index.ts';
-import { mostGainWh, ONE_WAY_EFFICIENCY, selfUseWh, type Shift, type Storage } from './storage.ts';
+import {
+  mostGainWh,
+  ONE_WAY_EFFICIENCY,
+  selfUseWh,
+  type Shift,
+  type Storage,
+} from './storage.ts';
 
 /** A kWh must gain this much to be bought: for wear, and for wrong forecasts. */
 const LEAST_BUYING_GAIN = 0.01;
@@ -39,7 +45,12 @@ function remove(worth: Worth, wh: number, end: 'dearest' | 'cheapest'): void {
 }
 
 /** Turns the worth after a shift into that before it. */
-function stepBack(worth: Worth, storage: Storage, shift: Shift, surplusW: number): void {
+function stepBack(
+  worth: Worth,
+  storage: Storage,
+  shift: Shift,
+  surplusW: number,
+): void {
   const { importPrice, exportPrice } = shift.stretch;
   const { usableWh } = storage;
   const ownWh = Math.min(usableWh, selfUseWh(storage, shift, surplusW));
@@ -71,9 +82,16 @@ function priceAt(worth: Worth, levelWh: number): number {
 }
 
 /** The level up to which energy is worth more than a price, in the mean. */
-function levelWorth(price: number, worths: Worth[], { usableWh }: Storage): number {
+function levelWorth(
+  price: number,
+  worths: Worth[],
+  { usableWh }: Storage,
+): number {
   const isWorthIt = (share: number): boolean =>
-    worths.reduce((total, worth) => total + priceAt(worth, share * usableWh), 0) >
+    worths.reduce(
+      (total, worth) => total + priceAt(worth, share * usableWh),
+      0,
+    ) >
     price * worths.length;
   if (!isWorthIt(LEVEL_PRECISION)) return 0;
   let [low, high] = [0, 1];
@@ -94,7 +112,11 @@ export interface Levels {
 }
 
 /** Works back from the horizon through each of the ways that the sun may go. */
-export function levelsWorthHaving(storage: Storage, shifts: Shift[], scenarios: Column[]): Levels[] {
+export function levelsWorthHaving(
+  storage: Storage,
+  shifts: Shift[],
+  scenarios: Column[],
+): Levels[] {
   const courses = scenarios.map(surplusW => ({
     surplusW,
     worth: [{ wh: storage.usableWh, price: 0 }],

@@ -66,7 +66,8 @@ function choicesAt({ opening, cheapestWh }: Step, oddWh: number): Set<number> {
 /** The path that loses least, if any loses less than `lossToBeat`. */
 function bestPath(
   origin: Path,
-  steps: Step[], { lossToBeat, oddWh }: { lossToBeat: number; oddWh: number },
+  steps: Step[],
+  { lossToBeat, oddWh }: { lossToBeat: number; oddWh: number },
 ): Path | undefined {
   let paths = [origin];
   let laterWh = capacityWh(steps.map(({ opening }) => opening));
@@ -114,7 +115,8 @@ export function book(openings: Opening[], need: Need): number[] {
     origin,
   );
   const amounts: number[] = [];
-  let path = bestPath(origin, steps, { lossToBeat: cheapest.loss, oddWh }) ?? cheapest;
+  let path =
+    bestPath(origin, steps, { lossToBeat: cheapest.loss, oddWh }) ?? cheapest;
   for (; path.before; path = path.before) amounts.push(path.wh);
   return amounts.reverse();
 }
