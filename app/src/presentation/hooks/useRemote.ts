@@ -22,11 +22,12 @@ export interface Remote<Data> {
 
 const OFFLINE_RETRY_MS = 10 * SECOND;
 
-const visibleLoaders = new Set<() => Promise<void>>();
+/** What loads each thing on screen, with that thing's key. */
+const visibleLoaders = new Map<() => Promise<void>, string>();
 
 /** Asks again for everything on screen. */
 export async function refreshVisible(): Promise<void> {
-  await Promise.all([...visibleLoaders].map(load => load()));
+  await Promise.all([...visibleLoaders.keys()].map(load => load()));
 }
 
 /**
@@ -56,8 +57,9 @@ export function useRemote<Name extends JsonRouteName>(
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    void refresh();
-    visibleLoaders.add(refresh);
+    const isKeptFresh = [...visibleLoaders.values()].includes(key);
+    if (!isKeptFresh) void refresh();
+    visibleLoaders.set(refresh, key);
     return () => void visibleLoaders.delete(refresh);
   }, [isVisible, refresh]);
 
