@@ -20,6 +20,17 @@ function refuseUnreadableUrl(
   void reply.status(status).send({ code, message });
 }
 
+function addSecurityHeaders(fastify: FastifyInstance): void {
+  // They speak to browsers, and would triple the size of a gateway's replies.
+  fastify.addHook('onRoute', route => {
+    if (route.url.startsWith('/v1/gateway/')) route.helmet = false;
+  });
+  void fastify.register(helmet, {
+    // The proxy in front brings HTTPS; without one, pages must still load.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+}
+
 /** Logs a route's pattern and not the URL, which can hold a postcode. */
 function logRequests(fastify: FastifyInstance): void {
   const logger = new Logger('Requests');
@@ -39,10 +50,7 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
     skipMiddie: true,
   });
   const fastify = adapter.getInstance<FastifyInstance>();
-  void fastify.register(helmet, {
-    // The proxy in front brings HTTPS; without one, pages must still load.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  addSecurityHeaders(fastify);
   readBodies(fastify);
   shedBacklogs(fastify);
   if (logLevel === 'debug') logRequests(fastify);
