@@ -42,7 +42,7 @@ export interface ComparisonInput {
   /** Each over exactly its period's days. */
   records: Both<QuarterSeriesWithLoads>;
   pricing: Both<Pricing>;
-  /** By device id. */
+  /** By id. A device that is not among them counts as everything else. */
   deviceNames: Map<string, string>;
   now: Instant;
 }

@@ -1,4 +1,4 @@
-import { sort, union } from 'd3-array';
+import { sort } from 'd3-array';
 import type {
   ChangePart,
   Comparison,
@@ -75,10 +75,9 @@ function loadsOf(
   { records }: Stretches,
   deviceNames: Map<string, string>,
 ): Load[] {
-  const ids = union(...SIDES.map(side => records[side].deviceWh.keys()));
-  const devices = Array.from(ids, id => ({
+  const devices = Array.from(deviceNames, ([id, name]) => ({
     key: id,
-    name: deviceNames.get(id) ?? 'Unnamed device',
+    name,
     measured: forBoth(
       side =>
         records[side].deviceWh.get(id) ?? unknownColumn(records[side].length),

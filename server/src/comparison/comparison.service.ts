@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import {
+  type Both,
+  compare,
+  forBoth,
+  matchupOf,
+} from '@noonwatt/core/comparison';
+import type { Comparison, ComparisonQuery } from '@noonwatt/core/contract';
+import { daysInterval } from '@noonwatt/core/time';
+import { Clock } from '../clock/clock.ts';
+import { RecordReader } from '../history/record-reader.ts';
+import type { SiteEntity } from '../sites/site.entity.ts';
+import { SitePrices } from '../tariffs/site-prices.ts';
+
+async function awaitBoth<Value>(
+  both: Both<Promise<Value>>,
+): Promise<Both<Value>> {
+  const [period, base] = await Promise.all([both.period, both.base]);
+  return { period, base };
+}
+
+@Injectable()
+export class ComparisonService {
+  constructor(
+    private readonly reader: RecordReader,
+    private readonly prices: SitePrices,
+    private readonly clock: Clock,
+  ) {}
+
+  async compare(site: SiteEntity, query: ComparisonQuery): Promise<Comparison> {
+    const matchup = matchupOf(query, site.timezone);
+    const days = forBoth(side =>
+      daysInterval(matchup[side].from, matchup[side].to, site.timezone),
+    );
+    const [records, pricing, devices] = await Promise.all([
+      awaitBoth(
+        forBoth(side => this.reader.quartersWithLoads(site, days[side])),
+      ),
+      awaitBoth(forBoth(side => this.prices.pricing(site, days[side]))),
+      this.reader.devices(site.id),
+    ]);
+    const added = devices.filter(device => device.added);
+    const deviceNames = new Map(added.map(({ id, name }) => [id, name]));
+    const now = this.clock.now();
+    return compare({ site, matchup, records, pricing, deviceNames, now });
+  }
+}
