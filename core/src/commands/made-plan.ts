@@ -1,21 +1,16 @@
 import {
-  type MeteredStay,
   newSchedule,
-  openStay,
   priorityForSchedules,
   scheduleAt,
 } from '../charging/index.ts';
 import type {
   ChargePlan,
-  Charger,
-  ChargeSession,
   GatewayMessage,
   PlanTimeline,
   ScheduleDraft,
   SchedulePreview,
   SitePlan,
 } from '../contract/index.ts';
-import type { Decision } from '../control/index.ts';
 import { forecast, type ForecastInput } from '../forecast/index.ts';
 import {
   type Plan,
@@ -24,8 +19,8 @@ import {
   type SiteSetup,
 } from '../planning/index.ts';
 import { DAY, type Instant, QUARTER_HOUR, toIso } from '../time/index.ts';
-import { holdsInForce, type Ledger, situationOf } from './ledger.ts';
-import { type Brief, carPowerW } from './steer.ts';
+import { type Ledger, situationOf } from './ledger.ts';
+import type { Brief } from './steer.ts';
 
 const PREVIEW_ID = '00000000-0000-0000-0000-000000000000';
 /** Long enough that a tariff without cheap time at weekends still shows its own. */
@@ -82,7 +77,7 @@ export function sitePlanOf({ brief, display }: MadePlan): SitePlan {
   };
 }
 
-function chargePlanOf({ brief, display }: MadePlan): ChargePlan {
+export function chargePlanOf({ brief, display }: MadePlan): ChargePlan {
   return {
     outlook: brief.outlook,
     blocks: display.blocks.filter(({ target }) => target === 'charger'),
@@ -112,43 +107,5 @@ export function previewSchedule(
   return {
     ...chargePlanOf(makePlan({ ...sources, setup: { ...setup, charger } })),
     nextDueAt: scheduleAt(schedule, now, setup.timezone).nextDueAt,
-  };
-}
-
-/** The stay of the car that is plugged in, if there is one. */
-export function runningStays(
-  ledger: Ledger,
-  brief: Brief | null,
-): MeteredStay[] {
-  const stay = openStay(ledger.meter);
-  return stay ? [{ ...stay, fullPowerW: carPowerW(ledger, brief) }] : [];
-}
-
-export function chargerOf(site: {
-  plan: MadePlan;
-  ledger: Ledger;
-  report: GatewayMessage | null;
-  decision: Decision | null;
-  session: ChargeSession | null;
-}): Charger {
-  const { ledger, report, decision, session } = site;
-  const { setup } = site.plan.brief;
-  const { schedules, marginMs, ...settings } = setup.charger;
-  const verdict = decision?.charger;
-  return {
-    ...settings,
-    siteId: setup.id,
-    state: report?.charger?.state ?? null,
-    reason: verdict?.reason ?? null,
-    powerW: report?.charger?.powerW ?? 0,
-    sessionWh: session?.energyWh ?? 0,
-    hold: holdsInForce(ledger).charger,
-    shouldCharge:
-      session !== null && verdict?.instruction?.payload.action === 'start',
-    isLimited: verdict?.isLimited ?? false,
-    optimisationMode: setup.optimisationMode,
-    hasCheapTime: site.plan.display.hasCheapTime,
-    session,
-    plan: chargePlanOf(site.plan),
   };
 }

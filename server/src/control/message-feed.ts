@@ -1,0 +1,69 @@
+import { setTimeout } from 'node:timers/promises';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { type FreshMessage, SiteEvents } from '../events/site-events.ts';
+import { ControlLoop, SITES_A_BATCH } from './control-loop.ts';
+import type { Turn } from './turn.ts';
+
+/** The feed rests after each round, so that under load its batches fill up. */
+const REST_A_SITE_MS = 2;
+const LONGEST_REST_MS = 400;
+const MAX_MESSAGES_A_TURN = 20;
+
+/** Hands fresh messages to the loop. Those of one site that pile up share a turn. */
+@Injectable()
+export class MessageFeed implements OnModuleInit {
+  private readonly logger = new Logger(MessageFeed.name);
+  private readonly waiting = new Map<string, Turn>();
+  private nextRound: Promise<void> | undefined;
+  private rested: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly events: SiteEvents,
+    private readonly loop: ControlLoop,
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on('messages', messages => this.add(messages));
+  }
+
+  private add(fresh: FreshMessage[]): Promise<void> {
+    for (const { siteId, message, cameBack } of fresh) {
+      const earlier = this.waiting.get(siteId);
+      this.waiting.set(siteId, {
+        siteId,
+        messages: [...(earlier?.messages ?? []), message].slice(
+          -MAX_MESSAGES_A_TURN,
+        ),
+        cameBack: cameBack || earlier?.cameBack,
+      });
+    }
+    return (this.nextRound ??= this.rested.then(() => this.startRound()));
+  }
+
+  private startRound(): Promise<void> {
+    const turns = [...this.waiting.values()];
+    this.waiting.clear();
+    this.nextRound = undefined;
+    const round = this.feed(turns);
+    const restMs = Math.min(LONGEST_REST_MS, turns.length * REST_A_SITE_MS);
+    this.rested = round.then(() => setTimeout(restMs));
+    return round;
+  }
+
+  /** A batch at a time, so that a user's command never waits behind a fleet. */
+  private async feed(turns: Turn[]): Promise<void> {
+    for (let from = 0; from < turns.length; from += SITES_A_BATCH) {
+      const batch = turns.slice(from, from + SITES_A_BATCH);
+      const results = await Promise.allSettled(
+        batch.map(turn => this.loop.take(turn)),
+      );
+      const failures = results.filter(result => result.status === 'rejected');
+      if (failures.length > 0) {
+        this.logger.error(
+          `Control failed for ${failures.length} sites`,
+          failures[0]?.reason,
+        );
+      }
+    }
+  }
+}
