@@ -44,6 +44,8 @@ export default defineConfig(({ mode }) => {
       extensions,
     },
     optimizeDeps: {
+      // Under the `source` condition, React Navigation's entries are .tsx files.
+      extensions: ['.tsx'],
       rolldownOptions: {
         moduleTypes,
         resolve: { extensions },

@@ -6,7 +6,7 @@ import {
   type MessageReceipt,
 } from '@noonwatt/core/contract';
 
-const TRY_AGAIN_STATUSES = [404, 429, 502, 503];
+const TRY_AGAIN_STATUSES = [429, 502, 503];
 
 export type Acknowledgement = BodyOf<'acknowledgeCommand'>;
 
