@@ -6,7 +6,9 @@ import { batteryReasonSchema } from './reasons.ts';
 import type { RouteTable } from './route.ts';
 
 export const MIN_RESERVE_SOC = 10;
-export const batteryLevelSchema = wholeNumberBetween(MIN_RESERVE_SOC, 100);
+/** Many batteries never report the last percent. */
+export const FULL_SOC = 99;
+const batteryLevelSchema = wholeNumberBetween(MIN_RESERVE_SOC, 100);
 
 /** What a gateway does not report, and only an owner may enter. */
 export const batterySizeSchema = z.object({
@@ -15,7 +17,6 @@ export const batterySizeSchema = z.object({
 });
 
 const batterySettingsSchema = z.object({
-  /** Until both are entered the battery is not planned: it only stores surplus. */
   capacityKwh: z.number().nullable(),
   maxPowerW: z.number().nullable(),
   reserveSoc: batteryLevelSchema,
@@ -28,7 +29,14 @@ export const DEFAULT_BATTERY_SETTINGS: BatterySettings = {
   reserveSoc: MIN_RESERVE_SOC,
 };
 
-export const batteryChangeSchema = batterySizeSchema
+/** Until it is, the battery is not planned: it only stores surplus. */
+export function isSized(
+  battery: BatterySettings,
+): battery is BatterySettings & z.infer<typeof batterySizeSchema> {
+  return battery.capacityKwh !== null && battery.maxPowerW !== null;
+}
+
+const batteryChangeSchema = batterySizeSchema
   .extend({
     reserveSoc: batteryLevelSchema,
     /** Goes to the gateway as a command, and lasts only if that succeeds. */

@@ -12,6 +12,7 @@ import { deviceActionSchema } from './gateway-protocol.ts';
 import type { RouteTable } from './route.ts';
 
 export const MAX_RULES_A_DEVICE = 20;
+export const MAX_RULES_A_SITE = 400;
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 const ruleTriggerSchema = z.enum(
@@ -36,7 +37,7 @@ const ruleTermsSchema = z.object({
 });
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;
 
-/** The fields that each trigger needs. It keeps none of the others'. */
+/** The fields that each trigger needs. */
 const TRIGGER_FIELDS = {
   surplus: ['thresholdW'],
   price: ['priceBelow'],
@@ -54,6 +55,18 @@ function checkTrigger(rule: RuleTerms, context: z.RefinementCtx): void {
   }
 }
 
+export function withoutOtherTriggers<Terms extends Partial<RuleTerms>>(
+  rule: Terms,
+): Terms {
+  return {
+    ...rule,
+    thresholdW: rule.trigger === 'surplus' ? rule.thresholdW : null,
+    priceBelow: rule.trigger === 'price' ? rule.priceBelow : null,
+    startTime: rule.trigger === 'time' ? rule.startTime : null,
+    endTime: rule.trigger === 'time' ? rule.endTime : null,
+  };
+}
+
 const terms = ruleTermsSchema.shape;
 
 export const ruleDraftSchema = ruleTermsSchema
@@ -68,11 +81,7 @@ export const ruleDraftSchema = ruleTermsSchema
     enabled: terms.enabled.default(true),
   })
   .overwrite(rule => ({
-    ...rule,
-    thresholdW: rule.trigger === 'surplus' ? rule.thresholdW : null,
-    priceBelow: rule.trigger === 'price' ? rule.priceBelow : null,
-    startTime: rule.trigger === 'time' ? rule.startTime : null,
-    endTime: rule.trigger === 'time' ? rule.endTime : null,
+    ...withoutOtherTriggers(rule),
     days: [...new Set(rule.days)].sort(),
   }))
   .superRefine(checkTrigger);
@@ -94,7 +103,7 @@ export const ruleErrors = {
     new ApiError(
       409,
       'too_many_rules',
-      `A device can have ${MAX_RULES_A_DEVICE} rules. Delete one first.`,
+      `A device can have ${MAX_RULES_A_DEVICE} rules, and a site ${MAX_RULES_A_SITE}. Delete one first.`,
     ),
   wrongAction: () =>
     new ApiError(400, 'wrong_action', 'This kind of device cannot do that.'),

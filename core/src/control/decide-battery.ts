@@ -1,4 +1,8 @@
-import type { BatteryMode, BatteryReason } from '../contract/index.ts';
+import {
+  type BatteryMode,
+  type BatteryReason,
+  FULL_SOC,
+} from '../contract/index.ts';
 import { netLoadW } from '../forecast/index.ts';
 import { overridesOf, runningAt } from '../planning/index.ts';
 import { toIso } from '../time/index.ts';
@@ -6,8 +10,6 @@ import { steadyPowerW } from './setpoint.ts';
 import type { BatteryMemory } from './state.ts';
 import type { BatteryVerdict, DecideInput } from './types.ts';
 
-/** Many batteries never report the last percent. */
-const FULL_SOC = 99;
 /** How far above the reserve a battery must rise before it gives again. */
 const RESERVE_RELEASE_SOC = 1;
 const LEAST_GRID_CHARGE_W = 200;

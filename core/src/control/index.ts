@@ -1,3 +1,4 @@
 export * from './decide.ts';
+export * from './replies.ts';
 export { type ControlState, INITIAL_CONTROL_STATE } from './state.ts';
 export * from './types.ts';

@@ -1,7 +1,9 @@
 import type { PlanBlock } from '../contract/index.ts';
 import { type Interval, toIso } from '../time/index.ts';
 
-const ID_TIME_DIGITS = 12;
+const ID_TAIL_DIGITS = 12;
+/** The charger and the battery both go by their site's id. */
+const TARGET_DIGITS = { charger: 'c', battery: 'b', device: 'd' };
 
 /** A block as its planner knows it. */
 export interface BlockDraft
@@ -12,18 +14,19 @@ export interface BlockDraft
   overrideId?: string;
 }
 
+type Owner = Pick<PlanBlock, 'siteId' | 'target' | 'targetId'>;
+
 /** Made of the target's id and the start, so that it outlives replanning. */
-function blockId(targetId: string, { start }: Interval): string {
-  const time = start.toString(16).padStart(ID_TIME_DIGITS, '0');
-  return targetId.slice(0, -ID_TIME_DIGITS) + time;
+function blockId({ target, targetId }: Owner, { start }: Interval): string {
+  const tail = start
+    .toString(16)
+    .padStart(ID_TAIL_DIGITS, TARGET_DIGITS[target]);
+  return targetId.slice(0, -ID_TAIL_DIGITS) + tail;
 }
 
-export function toBlocks(
-  drafts: BlockDraft[],
-  owner: Pick<PlanBlock, 'siteId' | 'target' | 'targetId'>,
-): PlanBlock[] {
+export function toBlocks(drafts: BlockDraft[], owner: Owner): PlanBlock[] {
   return drafts.map(draft => ({
-    id: draft.overrideId ?? blockId(owner.targetId, draft),
+    id: draft.overrideId ?? blockId(owner, draft),
     ...owner,
     start: toIso(draft.start),
     end: toIso(draft.end),

@@ -1,4 +1,5 @@
 export * from './car/targets.ts';
+export * from './devices/rule-edits.ts';
 export * from './devices/rule-order.ts';
 export * from './devices/rule-times.ts';
 export { runningAt } from './intervals.ts';

@@ -1,5 +1,5 @@
 import { group, sum } from 'd3-array';
-import type { BatteryMode } from '../../contract/index.ts';
+import { type BatteryMode, isSized } from '../../contract/index.ts';
 import { HORIZON_MS } from '../../forecast/index.ts';
 import { overlapOf } from '../../time/index.ts';
 import type { BlockDraft } from '../blocks.ts';
@@ -38,9 +38,8 @@ export interface Shift {
 
 /** Null until the battery's size and level are known. */
 export function storageOf({ setup, report }: PlanInput): Storage | null {
+  if (!isSized(setup.battery) || report?.soc === undefined) return null;
   const { capacityKwh, maxPowerW, reserveSoc } = setup.battery;
-  if (capacityKwh === null || maxPowerW === null || report?.soc === undefined)
-    return null;
   const capacityWh = capacityKwh * 1000;
   return {
     capacityWh,

@@ -1,5 +1,12 @@
+import { BatteryScreen } from './BatteryScreen';
+import { BatterySizeScreen } from './BatterySizeScreen';
+
 export type BatteryParams = {
   Battery: undefined;
+  BatterySize: undefined;
 };
 
-export const batteryScreens = {};
+export const batteryScreens = {
+  Battery: BatteryScreen,
+  BatterySize: BatterySizeScreen,
+};

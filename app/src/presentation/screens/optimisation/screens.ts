@@ -1,5 +1,7 @@
+import { OptimisationScreen } from './OptimisationScreen';
+
 export type OptimisationParams = {
   Optimisation: undefined;
 };
 
-export const optimisationScreens = {};
+export const optimisationScreens = { Optimisation: OptimisationScreen };

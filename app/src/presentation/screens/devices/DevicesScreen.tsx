@@ -1,0 +1,102 @@
+import type { Device } from '@noonwatt/core/contract';
+import { DEVICE_KINDS } from '@noonwatt/core/energy';
+import type { ReactNode } from 'react';
+import {
+  Button,
+  ControlsNotice,
+  Empty,
+  Hero,
+  ListRow,
+  Loaded,
+  RowGroup,
+  Screen,
+  Toggle,
+} from '../../components';
+import { useAppNavigation, useControls, useRemote, useSite } from '../../hooks';
+import { devicesStore } from '../../store/devices.store';
+import { describeDevice, DEVICE_LOOKS, summariseDevices } from './device-words';
+import { useDeviceSwitch } from './useDeviceSwitch';
+
+function DeviceRow({ device }: { device: Device }): ReactNode {
+  const { format } = useSite();
+  const { navigate } = useAppNavigation();
+  const { position, isPending, isDisabled, switchTo } = useDeviceSwitch(device);
+  const state = isPending ? 'Pending…' : describeDevice(device, format);
+  return (
+    <ListRow
+      icon={DEVICE_LOOKS[device.kind].icon}
+      tone={device.isOn && device.powerW ? 'good' : 'neutral'}
+      title={device.name}
+      detail={
+        device.todayWh === null
+          ? state
+          : `${state}\n${format.energy(device.todayWh)} today`
+      }
+      onPress={() => navigate('Device', { deviceId: device.id })}
+      control={
+        device.controllable && (
+          <Toggle
+            label={`Switch ${device.name}`}
+            isOn={position !== null && position !== 'off'}
+            disabled={isDisabled}
+            onChange={isOn => switchTo(isOn ? 'on' : 'off')}
+          />
+        )
+      }
+    />
+  );
+}
+
+function DeviceList({ devices }: { devices: Device[] }): ReactNode {
+  const { format } = useSite();
+  const kinds = DEVICE_KINDS.filter(kind =>
+    devices.some(device => device.kind === kind),
+  );
+  return (
+    <>
+      <Hero
+        icon="power-plug-outline"
+        {...summariseDevices(devices, format)}
+        isStale={!useControls().isUsable}
+      />
+      {kinds.map(kind => (
+        <RowGroup key={kind} label={`${DEVICE_LOOKS[kind].label}s`}>
+          {devices
+            .filter(device => device.kind === kind)
+            .map(device => (
+              <DeviceRow key={device.id} device={device} />
+            ))}
+        </RowGroup>
+      ))}
+    </>
+  );
+}
+
+export function DevicesScreen(): ReactNode {
+  const { siteId } = useSite();
+  const { navigate } = useAppNavigation();
+  const remote = useRemote(devicesStore, { siteId });
+  const add = { label: 'Add device', onPress: () => navigate('AddDevice') };
+  return (
+    <Screen title="Devices" updatedAt={remote.updatedAt}>
+      <ControlsNotice />
+      <Loaded remote={remote}>
+        {devices =>
+          devices.length === 0 ? (
+            <Empty
+              icon="power-plug-outline"
+              title="No devices yet"
+              message="See what each appliance uses, and run sockets and heat pumps on sun or cheap power."
+              action={add}
+            />
+          ) : (
+            <>
+              <DeviceList devices={devices} />
+              <Button {...add} icon="plus" variant="secondary" />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

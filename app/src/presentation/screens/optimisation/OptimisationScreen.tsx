@@ -1,0 +1,111 @@
+import type { SitePlan } from '@noonwatt/core/contract';
+import { addDays, startOfDay } from '@noonwatt/core/time';
+import { type ReactNode, useState } from 'react';
+import {
+  type Choice,
+  ControlsNotice,
+  Hero,
+  Loaded,
+  RowGroup,
+  Screen,
+  Section,
+  Segmented,
+  ToggleRow,
+} from '../../components';
+import { useToday } from '../../components/calendar';
+import {
+  useAction,
+  useControls,
+  useNow,
+  useRemote,
+  useSite,
+} from '../../hooks';
+import { devicesStore, rulesStore } from '../../store/devices.store';
+import { planStore, setOptimisationMode } from '../../store/plan.store';
+import { explainBlock, nameBlock, type Wording } from './block-words';
+import { ForecastCard } from './ForecastCard';
+import { PlannedBlocks } from './PlannedBlocks';
+
+type Day = 'today' | 'tomorrow';
+const DAYS: Choice<Day>[] = [
+  { value: 'today', label: 'Today' },
+  { value: 'tomorrow', label: 'Tomorrow' },
+];
+
+function headlineOf(
+  { optimisationMode, blocks }: SitePlan,
+  wording: Wording,
+): { eyebrow: string; title: string; detail?: string } {
+  const { format, now } = wording;
+  if (optimisationMode === 'manual') {
+    return {
+      eyebrow: 'Manual',
+      title: 'The plan is shown, not run',
+      detail:
+        "Charging schedules wait too. Rules, overrides and the charger's priority still apply.",
+    };
+  }
+  const next = blocks.find(({ start }) => Date.parse(start) > now);
+  if (!next) return { eyebrow: 'Automatic', title: 'No change is planned' };
+  return {
+    eyebrow: 'Up next',
+    title: `${nameBlock(next, wording)} from ${format.dayTime(next.start, now)}`,
+    detail: `${explainBlock(next, wording)}.`,
+  };
+}
+
+function PlanView({ plan }: { plan: SitePlan }): ReactNode {
+  const { siteId, site, format } = useSite();
+  const now = useNow();
+  const today = useToday();
+  const [day, setDay] = useState<Day>('today');
+  const devices = useRemote(devicesStore, { siteId }).data ?? [];
+  const rules = useRemote(rulesStore, { siteId }).data ?? [];
+  const setMode = useAction((isOn: boolean) =>
+    setOptimisationMode(siteId, isOn ? 'auto' : 'manual'),
+  );
+
+  const wording = { format, now, devices, rules };
+  const tomorrow = addDays(today, 1);
+  const midnight = startOfDay(tomorrow, site.timezone);
+  const blocks = plan.blocks.filter(
+    ({ start, end }) =>
+      Date.parse(end) > now &&
+      (Date.parse(start) < midnight ? 'today' : 'tomorrow') === day,
+  );
+
+  return (
+    <>
+      <Hero
+        icon="auto-fix"
+        {...headlineOf(plan, wording)}
+        isStale={!useControls().isUsable}
+      />
+      <RowGroup>
+        <ToggleRow
+          title="Automatic"
+          detail="Runs the plan for the car and the battery"
+          isOn={plan.optimisationMode === 'auto'}
+          disabled={setMode.isPending}
+          onChange={setMode.run}
+        />
+      </RowGroup>
+      <Segmented label="Day" options={DAYS} value={day} onChange={setDay} />
+      <ForecastCard date={day === 'today' ? today : tomorrow} />
+      <Section title="Planned">
+        <PlannedBlocks blocks={blocks} wording={wording} />
+      </Section>
+    </>
+  );
+}
+
+export function OptimisationScreen(): ReactNode {
+  const { siteId } = useSite();
+  const plan = useRemote(planStore, { siteId });
+  return (
+    <Screen title="Optimisation" updatedAt={plan.updatedAt}>
+      <ControlsNotice />
+      <Loaded remote={plan}>{data => <PlanView plan={data} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import {
+  ACTIONS_BY_KIND,
+  type Device,
+  type OverrideDraft,
+  type PlanBlock,
+  type Rule,
+} from '@noonwatt/core/contract';
+import type { Formats } from '@noonwatt/core/format';
+import type { Instant } from '@noonwatt/core/time';
+import type { IconName } from '../../components';
+import { DEVICE_LOOKS, quoteRule } from '../devices/device-words';
+
+/** What it takes to put a block into words. */
+export interface Wording {
+  format: Formats;
+  now: Instant;
+  devices: Device[];
+  rules: Rule[];
+}
+
+export const BLOCK_ACTIONS: Record<
+  PlanBlock['action'],
+  { does: string; order: string; icon: IconName }
+> = {
+  charge: {
+    does: 'charges',
+    order: 'Charge at full power',
+    icon: 'lightning-bolt',
+  },
+  pause: { does: 'does not charge', order: 'Do not charge', icon: 'pause' },
+  auto: {
+    does: 'follows your use',
+    order: 'Store solar and cover your use',
+    icon: 'home-battery-outline',
+  },
+  hold: { does: 'holds its charge', order: 'Hold its charge', icon: 'pause' },
+  grid_charge: {
+    does: 'charges from the grid',
+    order: 'Fill up from the grid',
+    icon: 'transmission-tower-export',
+  },
+  on: { does: 'is on', order: 'Keep on', icon: 'power-plug-outline' },
+  off: { does: 'is off', order: 'Keep off', icon: 'power-plug-off-outline' },
+  boost: { does: 'is boosted', order: 'Boost', icon: 'fire' },
+  normal: {
+    does: 'runs as normal',
+    order: 'Run as normal',
+    icon: 'thermostat',
+  },
+};
+
+export function subjectOf(
+  { target, targetId }: PlanBlock,
+  { devices }: Wording,
+): { name: string; icon: IconName } {
+  if (target === 'charger')
+    return { name: 'Car', icon: 'car-electric-outline' };
+  if (target === 'battery')
+    return { name: 'Battery', icon: 'home-battery-outline' };
+  const device = devices.find(({ id }) => id === targetId);
+  return {
+    name: device?.name ?? 'Device',
+    icon: DEVICE_LOOKS[device?.kind ?? 'socket'].icon,
+  };
+}
+
+/** `Battery stores solar` */
+export function nameBlock(block: PlanBlock, wording: Wording): string {
+  const { name } = subjectOf(block, wording);
+  if (block.action === 'auto' && block.reason === 'surplus')
+    return `${name} stores solar`;
+  if (block.reason === 'own_use') return `${name} covers your use`;
+  return `${name} ${BLOCK_ACTIONS[block.action].does}`;
+}
+
+/** `Now–15:30`, or `22:00–06:00 tomorrow` when it runs into another day. */
+export function timeBlock(
+  { start, end }: PlanBlock,
+  { format, now }: Wording,
+): string {
+  const from = Math.max(Date.parse(start), now);
+  const endsSameDay = format.date(from) === format.date(Date.parse(end) - 1);
+  return `${from === now ? 'Now' : format.time(from)}–${endsSameDay ? format.time(end) : format.dayTime(end, now)}`;
+}
+
+/** `4.2 kWh, to 85%` */
+export function measureBlock(
+  { energyWh, endSoc }: PlanBlock,
+  { format }: Wording,
+): string | null {
+  if (!energyWh) return null;
+  return (
+    format.energy(energyWh) +
+    (endSoc === null ? '' : `, to ${format.percent(endSoc)}`)
+  );
+}
+
+export function explainBlock(
+  { reason, ruleId }: PlanBlock,
+  { rules, format }: Wording,
+): string {
+  const explanations: Record<PlanBlock['reason'], string> = {
+    override: 'Your override',
+    cheapest: 'The cheapest time before the car is due',
+    last_chance: 'No time to wait before the car is due',
+    surplus: 'Spare solar is expected',
+    cheap_time: 'Power is cheap',
+    own_use: 'Saves buying from the grid',
+    dearer_later: 'Power is dearer later',
+    car_charging: 'So that it does not empty into the car',
+    user_command: 'Started by hand',
+    rule: `Follows ${quoteRule(ruleId, rules, format)}`,
+  };
+  return explanations[reason];
+}
+
+/** All that a user may have a block's target do during it. */
+export function overridesFor(
+  { target, targetId, start, end }: PlanBlock,
+  devices: Device[],
+): OverrideDraft[] {
+  switch (target) {
+    case 'charger':
+      return (['pause', 'charge'] as const).map(action => ({
+        target,
+        start,
+        end,
+        action,
+      }));
+    case 'battery':
+      return (['auto', 'hold', 'grid_charge'] as const).map(action => ({
+        target,
+        start,
+        end,
+        action,
+      }));
+    case 'device': {
+      const kind = devices.find(({ id }) => id === targetId)?.kind ?? 'socket';
+      return ACTIONS_BY_KIND[kind].map(action => ({
+        target,
+        targetId,
+        start,
+        end,
+        action,
+      }));
+    }
+  }
+}
