@@ -1,4 +1,27 @@
-import type { batteryRoutes } from '@noonwatt/core/contract';
+import {
+  type Battery,
+  type batteryRoutes,
+  siteErrors,
+} from '@noonwatt/core/contract';
+import { batteryOf, commandForMode } from '@noonwatt/core/control';
+import type { Instant } from '@noonwatt/core/time';
+import { postCommand, setupOf, statusOf } from '../control.ts';
 import type { HandlersOf } from '../handler.ts';
+import type { MemorySite } from '../memory-site.ts';
 
-export const batteryHandlers: Partial<HandlersOf<typeof batteryRoutes>> = {};
+const batteryAt = (site: MemorySite, now: Instant): Battery =>
+  batteryOf(setupOf(site), statusOf(site, now));
+
+export const batteryHandlers: HandlersOf<typeof batteryRoutes> = {
+  getBattery: ({ site, now }) => batteryAt(site, now),
+
+  updateBattery({ site, role, now, body: { mode, targetSoc, ...settings } }) {
+    const changesSize = settings.capacityKwh ?? settings.maxPowerW;
+    if (changesSize && role !== 'owner') throw siteErrors.ownersOnly();
+    const command = commandForMode(batteryAt(site, now), { mode, targetSoc });
+    if (command) postCommand(site, command, now);
+    const setup = setupOf(site);
+    setup.battery = { ...setup.battery, ...settings };
+    return batteryAt(site, now);
+  },
+};
