@@ -1,5 +1,5 @@
 import type { RequestOf } from '@noonwatt/core/contract';
-import type { Demo } from '../demo.ts';
+import type { Demo, DemoSite } from '../demo.ts';
 
 type Terms = Omit<RequestOf<'addRule'>['body'], 'deviceId'>;
 const WEEKDAYS = [1, 2, 3, 4, 5];
@@ -31,15 +31,25 @@ const RULES: Record<string, Terms[]> = {
   'Forklift bay 1': [{ trigger: 'surplus', thresholdW: 3000, action: 'on' }],
 };
 
-/** The devices themselves came with their history. */
-export async function seedDevices({ newSites }: Demo): Promise<void> {
-  for (const { siteId, owner } of newSites) {
-    for (const { id: deviceId, name } of await owner.api.listDevices({
-      siteId,
-    })) {
-      for (const terms of RULES[name] ?? []) {
-        await owner.api.addRule({ siteId, body: { deviceId, ...terms } });
-      }
+/** So that "Add device" has something to find. */
+const LEFT_TO_ADD = 'Dishwasher';
+
+async function addDevices({
+  siteId,
+  owner: { api },
+  spec,
+}: DemoSite): Promise<void> {
+  for (const { id, key } of await api.discoverDevices({ siteId })) {
+    const device = spec.devices.find(each => each.key === key);
+    if (!device || device.name === LEFT_TO_ADD) continue;
+    const { kind, name } = device;
+    await api.addDevice({ siteId, body: { id, kind, name } });
+    for (const terms of RULES[name] ?? []) {
+      await api.addRule({ siteId, body: { deviceId: id, ...terms } });
     }
   }
+}
+
+export async function seedDevices({ newSites }: Demo): Promise<void> {
+  await Promise.all(newSites.map(addDevices));
 }

@@ -25,23 +25,13 @@ export const devicesScenes: Scenes = {
   },
   'add-device': {
     async play({ phone, shoot }) {
-      for (const step of [
-        'Devices',
-        'Dryer',
-        'Edit device',
-        'Remove device',
-        'Remove',
-      ])
-        await phone.tap(step);
-      await phone.relaunch();
       await phone.tap('Devices');
       await phone.tap('Add device');
       await shoot('add-device');
-      await phone.tap('dryer');
-      await phone.page.getByLabel('Name', { exact: true }).fill('Dryer');
+      await phone.tap('dishwasher');
+      await phone.page.getByLabel('Name', { exact: true }).fill('Dishwasher');
       await phone.page.getByLabel('Kind').selectOption('Metered appliance');
       await shoot('name-device');
-      await phone.tap('Add device');
     },
   },
   'no-devices': {
