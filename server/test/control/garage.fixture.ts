@@ -1,15 +1,17 @@
+import { createFormats } from '@noonwatt/core/format';
+import { ceilTo, DAY, HOUR } from '@noonwatt/core/time';
 import type { TestServer } from '@noonwatt/dev/harness/index';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-/** Cheap from 02:00 to 05:00. */
+/** Cheap from 02:00 to 04:00. */
 export const NIGHT_TARIFF = {
   validFrom: '2026-01-01',
   kind: 'time_of_use',
   importPrice: 0.4,
   exportPrice: 0.05,
   bands: [
-    { days: EVERY_DAY, startTime: '02:00', endTime: '05:00', importPrice: 0.1 },
+    { days: EVERY_DAY, startTime: '02:00', endTime: '04:00', importPrice: 0.1 },
   ],
 };
 
@@ -21,6 +23,20 @@ export const BY_SEVEN = {
   targetKwh: 20,
   mode: 'cheap',
 };
+
+const format = createFormats({ timezone: 'Europe/Brussels', currency: 'EUR' });
+
+export const chargingTimes = ({ blocks }) =>
+  blocks
+    .filter(({ action }) => action === 'charge')
+    .map(({ start, end }) => format.timeRange(start, end));
+
+/** To 20:00 on a later summer day, with no sites left over to plan for. */
+export async function moveToEvening(server: TestServer) {
+  await server.runJobs('renew-plans');
+  await server.sql('DELETE FROM sites');
+  server.clock.set(ceilTo(server.clock.now(), DAY) + 18 * HOUR);
+}
 
 /** A sunless site whose 10 kW charger is on solar only, with a scripted gateway. */
 export async function openGarage(server: TestServer, state = 'paused') {
