@@ -44,14 +44,21 @@ export function planExport(
   const interval = resolveRange(range, zone);
   if (interval.end <= interval.start) throw historyErrors.emptyRange();
   return {
-    dates: {
-      from: localDateAt(interval.start, zone),
-      to: addDays(localDateAt(interval.end - 1, zone), 1),
-    },
+    dates: datesTouchedBy(interval, zone),
     timelines:
       range.resolution === 'quarter'
         ? recordedPieces(interval, recorded, zone)
         : [timelineOf(range, zone, now)],
+  };
+}
+
+export function datesTouchedBy(
+  { start, end }: Interval,
+  zone: TimeZone,
+): RecordedSpan {
+  return {
+    from: localDateAt(start, zone),
+    to: addDays(localDateAt(end - 1, zone), 1),
   };
 }
 

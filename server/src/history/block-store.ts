@@ -2,15 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { MeteredFlow } from '@noonwatt/core/energy';
 import {
   type Block,
-  emptyBlock,
-  type ImportedBlock,
   joinBlocks,
-  overwrite,
   type RecordCorrection,
   type RecordSources,
   splitBlock,
 } from '@noonwatt/core/history';
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '@noonwatt/core/time';
+import { groups, max, min } from 'd3-array';
 import type { EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import { type BlockRow, decodeBlock, encodeBlock } from './block-codec.ts';
@@ -37,7 +35,8 @@ export interface ReadOptions {
 }
 
 interface QuarterRow extends BlockRow, OfStretch {
-  /** Null in the gateway's blocks. */
+  /** The import's, and not above zero in the gateway's blocks. */
+  sequence: number;
   absentFlows: MeteredFlow[] | null;
 }
 
@@ -94,22 +93,11 @@ export class BlockStore {
         manager,
       ),
     );
-    return stretches.map((stretch, index) => {
-      const gateway = emptyBlock(stretch, QUARTER_HOUR);
-      const imports: ImportedBlock[] = [];
-      for (const row of blocksOf(index)) {
-        const block = decodeBlock(row, QUARTER_HOUR, withLoads);
-        if (row.absentFlows)
-          imports.push({ ...block, absentFlows: row.absentFlows });
-        else overwrite(gateway, block);
-      }
-      return {
-        ...stretch,
-        gateway,
-        imports,
-        corrections: correctionsOf(index),
-      };
-    });
+    return stretches.map((stretch, index) => ({
+      ...stretch,
+      ...joinBySource(stretch, blocksOf(index), withLoads),
+      corrections: correctionsOf(index),
+    }));
   }
 
   /** Replaces what is stored. Blocks start and end on the table's spans. */
@@ -136,6 +124,32 @@ export class BlockStore {
       manager,
     );
   }
+}
+
+function joinBySource(
+  stretch: Stretch,
+  rows: QuarterRow[],
+  withLoads: boolean,
+): Pick<RecordSources, 'gateway' | 'imports'> {
+  const decode = (row: QuarterRow): Block =>
+    decodeBlock(row, QUARTER_HOUR, withLoads);
+  const imported = groups(
+    rows.filter(row => row.sequence > 0),
+    row => row.sequence,
+  );
+  const measured = rows.filter(row => row.sequence <= 0).map(decode);
+  return {
+    gateway: joinBlocks(stretch, QUARTER_HOUR, measured),
+    imports: imported.map(([, ofImport]) => {
+      const pieces = ofImport.map(decode);
+      const extent = {
+        start: Math.max(stretch.start, min(pieces, piece => piece.start) ?? 0),
+        end: Math.min(stretch.end, max(pieces, piece => piece.end) ?? 0),
+      };
+      const absentFlows = ofImport[0]?.absentFlows ?? [];
+      return { ...joinBlocks(extent, QUARTER_HOUR, pieces), absentFlows };
+    }),
+  };
 }
 
 function blockValues(blocks: SiteBlock[], spanMs: number): unknown[][] {

@@ -37,7 +37,7 @@ export const READ_MINUTES = prepared(
  */
 export const READ_QUARTERS = prepared(
   'read-quarter-blocks',
-  `SELECT ${BLOCK_HEAD}, block.absent_flows AS "absentFlows",
+  `SELECT ${BLOCK_HEAD}, block.sequence, block.absent_flows AS "absentFlows",
      CASE WHEN $4 THEN block.data
        ELSE substr(block.data, 1, block.length * 8 * ${SITE_SERIES.length})
      END AS data

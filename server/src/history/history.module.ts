@@ -20,6 +20,7 @@ import { ZoneChangeJob } from './zone-change.job.ts';
 
 const SHARED = [
   DayCache,
+  ExportService,
   ImportStore,
   MergedRecord,
   RecordEditor,
@@ -36,7 +37,6 @@ const SHARED = [
   providers: [
     ...SHARED,
     BlockStore,
-    ExportService,
     PurgeJob,
     ReadingsService,
     RollUp,

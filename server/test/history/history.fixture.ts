@@ -23,16 +23,16 @@ type SiteDetails = Parameters<TestServer['pairSite']>[1];
 
 /** One server for a test file, whose clock is back at `NOW` for each test. */
 export function useHistoryServer() {
+  let owner: TestUser;
   const world = {
     server: undefined as unknown as TestServer,
-    async newSite(details?: SiteDetails) {
+    async newSite(details?: SiteDetails, user = owner) {
       return withHistoryCalls(
         world.server,
-        await world.server.pairSite(owner, details),
+        await world.server.pairSite(user, details),
       );
     },
   };
-  let owner: TestUser;
   beforeAll(async () => {
     world.server = await startTestServer({ now: NOW });
     owner = await world.server.signUp();
@@ -41,6 +41,8 @@ export function useHistoryServer() {
   afterAll(() => world.server.stop());
   return world;
 }
+
+export type HistorySite = ReturnType<typeof withHistoryCalls>;
 
 function withHistoryCalls(server: TestServer, paired: PairedSite) {
   const { siteId, site, owner, gateway } = paired;
