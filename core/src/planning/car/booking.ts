@@ -1,10 +1,18 @@
 import { least } from 'd3-array';
-import { cheapestOffers, meritOrder, thriftiestW } from './merit-order.ts';
+import {
+  cheapestOffers,
+  leastCost,
+  meritOrder,
+  thriftiestW,
+} from './merit-order.ts';
 import { capacityWh, gentlestW, type Opening, priceAt } from './openings.ts';
 import { TRACE_WH } from './targets.ts';
 
 /** What a further start must save: a cent. */
 export const START_COST = 0.01;
+/** The most that fewer starts may cost in all: two cents, or else this share. */
+const TIDYING_BUDGET = 0.02;
+const TIDYING_SHARE = 0.01;
 /** Of paths that have about as much left to charge, only the best goes on. */
 const PROGRESS_STEPS = 48;
 const NO_DIFFERENCE = 1e-9;
@@ -22,7 +30,9 @@ interface Path {
   wh: number;
   leftWh: number;
   isCharging: boolean;
-  /** Its starts, and what it pays beyond the merit order. */
+  /** What it pays beyond the merit order. */
+  regret: number;
+  /** That, and the cost of its starts. */
   loss: number;
 }
 
@@ -52,6 +62,7 @@ function extend(path: Path, step: Step, offeredWh: number): Path {
     wh,
     leftWh: path.leftWh - wh > TRACE_WH ? path.leftWh - wh : 0,
     isCharging: wh > 0 && (starts || !isBrief),
+    regret: path.regret + regret,
     loss: path.loss + regret + (starts ? START_COST : 0),
   };
 }
@@ -63,11 +74,17 @@ function choicesAt({ opening, cheapestWh }: Step, oddWh: number): Set<number> {
   return new Set([fullWh, thriftyWh, cheapestWh, Math.min(oddWh, fullWh), 0]);
 }
 
+interface Search {
+  lossToBeat: number;
+  budget: number;
+  oddWh: number;
+}
+
 /** The path that loses least, if any loses less than `lossToBeat`. */
 function bestPath(
   origin: Path,
   steps: Step[],
-  { lossToBeat, oddWh }: { lossToBeat: number; oddWh: number },
+  { lossToBeat, budget, oddWh }: Search,
 ): Path | undefined {
   let paths = [origin];
   let laterWh = capacityWh(steps.map(({ opening }) => opening));
@@ -75,7 +92,7 @@ function bestPath(
     laterWh -= step.opening.maxW * step.opening.hours;
     const best = new Map<number, Path>();
     const consider = (path: Path): void => {
-      if (path.leftWh > laterWh + TRACE_WH) return;
+      if (path.leftWh > laterWh + TRACE_WH || path.regret > budget) return;
       const toGo = Math.ceil((path.leftWh / origin.leftWh) * PROGRESS_STEPS);
       const key = 2 * toGo + Number(path.isCharging);
       const rivalLoss = best.get(key)?.loss ?? lossToBeat;
@@ -109,14 +126,26 @@ export function book(openings: Opening[], need: Need): number[] {
   }
 
   const { wh: leftWh, isCharging } = need;
-  const origin: Path = { before: null, wh: 0, leftWh, isCharging, loss: 0 };
+  const origin: Path = {
+    before: null,
+    wh: 0,
+    leftWh,
+    isCharging,
+    regret: 0,
+    loss: 0,
+  };
   const cheapest = steps.reduce(
     (path, step) => extend(path, step, step.cheapestWh),
     origin,
   );
+  const budget = Math.max(
+    TIDYING_BUDGET,
+    TIDYING_SHARE * Math.abs(leastCost(taken, need.wh)),
+  );
   const amounts: number[] = [];
   let path =
-    bestPath(origin, steps, { lossToBeat: cheapest.loss, oddWh }) ?? cheapest;
+    bestPath(origin, steps, { lossToBeat: cheapest.loss, budget, oddWh }) ??
+    cheapest;
   for (; path.before; path = path.before) amounts.push(path.wh);
   return amounts.reverse();
 }

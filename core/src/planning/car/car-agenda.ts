@@ -42,11 +42,11 @@ function exportTimes(
   runs: Run[],
 ): Interval[] {
   if (mode !== 'either') return [];
-  const dearest = Math.max(...runs.map(run => (1000 * costOf([run])) / run.wh));
+  const bookedPrice = (1000 * costOf(runs)) / whOf(runs);
   return joined(
     openingsIn(input, { start: input.now, end: finishBy }).filter(
       ({ sunW, minW, exportPrice }) =>
-        sunW >= minW && exportPrice > dearest + LEAST_EXPORT_GAIN,
+        sunW >= minW && exportPrice > bookedPrice + LEAST_EXPORT_GAIN,
     ),
   );
 }

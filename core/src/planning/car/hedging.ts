@@ -6,6 +6,11 @@ import type { Opening } from './openings.ts';
 
 /** Less than this is no reason to leave the booking for the expected sun. */
 const LEAST_GAIN = 0.001;
+/** A stop and the start after it share the cost of that start. */
+const SWITCH_COST = START_COST / 2;
+
+const sunOn = (day: Column, { index }: Opening): number =>
+  Math.max(0, valueAt(day, index));
 
 /**
  * Books for the least cost over all the ways the sun may go, and not just for
@@ -19,7 +24,7 @@ export function bookHedged(
 ): number[] {
   const forMeanSun = book(openings, need);
   const dawn = openings.findIndex(
-    ({ index }) => index > 0 && scenarios.some(day => valueAt(day, index) > 0),
+    opening => new Set(scenarios.map(day => sunOn(day, opening))).size > 1,
   );
   if (dawn <= 0) return forMeanSun;
 
@@ -27,14 +32,14 @@ export function bookHedged(
   const unsure = openings.slice(dawn);
   const sureOffers = cheapestOffers(meritOrder(sure), need.wh);
   const outcomes = scenarios.map(day =>
-    meritOrder(unsure, ({ index }) => Math.max(0, valueAt(day, index))),
+    meritOrder(unsure, opening => sunOn(day, opening)),
   );
   const expectedCost = (sureWh: number): number =>
     leastCost(sureOffers, sureWh) +
     (mean(outcomes, offers => leastCost(offers, need.wh - sureWh)) ?? 0);
   const costOfChanging = (sureWh: number): number =>
     expectedCost(sureWh) +
-    (sureWh > 0 === need.isCharging ? LEAST_GAIN : START_COST);
+    (sureWh > 0 === need.isCharging ? LEAST_GAIN : SWITCH_COST);
 
   const sureWh =
     least([0, ...cumsum(sureOffers, ({ wh }) => wh)], costOfChanging) ?? 0;

@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { HOUR, localTimeAt, MINUTE, QUARTER_HOUR } from '../time/index.ts';
+import { daily, Trial, ZONE } from './trial.fixture.ts';
+
+/** Seven values in turn never line up with a day, so the past misleads the forecast. */
+const erratic = (min: number, max: number, unit = 1) =>
+  fc
+    .array(fc.integer({ min, max }), { minLength: 7, maxLength: 7 })
+    .map(values =>
+      Object.assign(
+        (at: number) => values[Math.floor(at / QUARTER_HOUR) % 7]! * unit,
+        { toString: () => `${values}` },
+      ),
+    );
+
+const worlds = fc.record({
+  importPrice: erratic(-5, 60, 0.01),
+  exportPrice: erratic(-10, 20, 0.01),
+  solarW: erratic(0, 6000),
+  houseW: erratic(0, 3000),
+});
+const modes = fc.constantFrom('cheap', 'solar', 'either');
+
+it('meets every target that can be met, whatever the forecast did', () => {
+  const stays = fc.record({
+    minutes: fc.integer({ min: 20, max: 240 }),
+    fill: fc.integer({ min: 10, max: 100 }),
+    drawRatio: fc.constantFrom(0.95, 1, 1.02),
+  });
+  fc.assert(
+    fc.property(
+      worlds,
+      modes,
+      stays,
+      (world, mode, { minutes, fill, drawRatio }) => {
+        const trial = new Trial({ ...world, stepMs: MINUTE });
+        const targetWh = Math.floor(
+          (10_000 * drawRatio * minutes * fill) / 6000,
+        );
+        trial.carDrawW = offerW => offerW * drawRatio;
+        trial
+          .plugIn()
+          .schedule(
+            targetWh / 1000,
+            localTimeAt(trial.now + minutes * MINUTE, ZONE),
+            { mode },
+          );
+        expect(trial.runFor(minutes * MINUTE).chargedWh).toBeGreaterThan(
+          targetWh - 1,
+        );
+      },
+    ),
+    { numRuns: 25 },
+  );
+});
+
+it('passes no limit of the grid, the charger or the battery', () => {
+  const settings = fc.record({
+    gridLimitW: fc.integer({ min: 3000, max: 12_000 }),
+    priority: fc.constantFrom('solar_only', 'solar_cheap', 'fastest'),
+    soc: fc.integer({ min: 0, max: 100 }),
+    reserveSoc: fc.integer({ min: 10, max: 100 }),
+    carHold: fc.constantFrom(null, 'start'),
+    batteryHold: fc.constantFrom(null, {
+      action: 'grid_charge',
+      targetSoc: 100,
+    }),
+  });
+  fc.assert(
+    fc.property(worlds, modes, settings, (world, mode, setting) => {
+      const { gridLimitW, priority, soc, reserveSoc } = setting;
+      const trial = new Trial({
+        ...world,
+        stepMs: MINUTE,
+        charger: { gridLimitW, priority },
+        battery: { soc, reserveSoc },
+      });
+      trial.holds = {
+        charger: setting.carHold,
+        battery: setting.batteryHold,
+        devices: {},
+      };
+      trial
+        .plugIn()
+        .schedule(8, '00:00', { mode })
+        .runFor(2 * HOUR);
+
+      expect(trial.peakGridW).toBeLessThanOrEqual(gridLimitW);
+      expect(trial.lowestSoc).toBeGreaterThan(Math.min(soc, reserveSoc) - 1e-6);
+      for (const { target, payload } of trial.commands) {
+        if (target !== 'charger' || payload.action !== 'start') continue;
+        expect(payload.powerW).toBeGreaterThanOrEqual(1380);
+        expect(payload.powerW).toBeLessThanOrEqual(10_000);
+      }
+    }),
+    { numRuns: 25 },
+  );
+});
+
+it('keeps its state as it is while nothing happens', () => {
+  const trial = new Trial({
+    solarW: daily(12_000),
+    battery: { soc: 100 },
+  }).plugIn();
+  trial.addRule(trial.addDevice(1000), {
+    trigger: 'surplus',
+    thresholdW: 500,
+    maxRuntimeMin: 600,
+  });
+  const { state } = trial.runFor(5 * MINUTE);
+  expect(trial.runFor(HOUR).state).toEqual(state);
+});
