@@ -1,0 +1,31 @@
+import type { Charger } from '@noonwatt/core/contract';
+import type { ReactNode } from 'react';
+import { Section } from '../../../components';
+import { useAppNavigation } from '../../../hooks';
+import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
+import { PlanCard } from './PlanCard';
+
+/** A plan that is not being followed says what it waits for. */
+function titleOf({ plan, hold, optimisationMode, state }: Charger): string {
+  if (!plan.outlook) return 'Next 24 hours';
+  if (hold === 'stop' || optimisationMode === 'manual')
+    return 'Plan, if automatic';
+  if (state === 'fault') return 'Plan, once the fault clears';
+  return state === 'idle' ? 'Plan, once plugged in' : 'Plan';
+}
+
+export function PlanSection({ charger }: { charger: Charger }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { plan } = charger;
+  const hasPrices = plan.timeline.importPrice.some(price => price !== null);
+  const adjust = { label: 'Adjust', onPress: () => navigate('Optimisation') };
+  return (
+    <Section
+      title={titleOf(charger)}
+      action={plan.blocks.length > 0 ? adjust : undefined}
+    >
+      <PlanCard plan={plan} />
+      {!hasPrices && <AddTariffPrompt toSee="what charging costs" />}
+    </Section>
+  );
+}

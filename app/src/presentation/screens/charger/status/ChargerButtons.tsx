@@ -1,0 +1,99 @@
+import type { ChargeOutlook, Charger } from '@noonwatt/core/contract';
+import type { Formats } from '@noonwatt/core/format';
+import type { Instant } from '@noonwatt/core/time';
+import type { ReactNode } from 'react';
+import { Button, Column, Row, Text } from '../../../components';
+import { useControls, useSite } from '../../../hooks';
+import type { Commander } from '../../../hooks/useCommand';
+import { confirm, serverNow } from '../../../store';
+
+const RESULTS = {
+  start: { done: 'Charger started', failed: 'Could not start the charger' },
+  stop: { done: 'Charger stopped', failed: 'Could not stop the charger' },
+  auto: {
+    done: 'The charger is automatic again',
+    failed: 'Could not go back to automatic',
+  },
+};
+
+function confirmStop(
+  outlook: ChargeOutlook,
+  format: Formats,
+  now: Instant,
+): Promise<boolean> {
+  const { remainingWh, dueAt, latestStartAt } = outlook;
+  const consequence =
+    Date.parse(latestStartAt) > now
+      ? `It stays stopped, and will not be ready unless you go back to automatic by ${format.dayTime(latestStartAt, now)}.`
+      : 'There is no time to spare, so it will not be ready.';
+  return confirm({
+    title: 'Stop, and put the target at risk?',
+    message: `The car still needs ${format.energy(remainingWh)} by ${format.dayTime(dueAt, now)}. ${consequence}`,
+    confirmLabel: 'Stop anyway',
+    cancelLabel: 'Keep to the plan',
+  });
+}
+
+interface Props {
+  charger: Charger;
+  commander: Commander;
+}
+
+export function ChargerButtons({ charger, commander }: Props): ReactNode {
+  const { format } = useSite();
+  const { reason: whyDisabled } = useControls();
+  const { state, hold, plan, optimisationMode } = charger;
+  const isCharging = state === 'charging';
+  const hasCar = isCharging || state === 'plugged' || state === 'paused';
+  const isDisabled = commander.isDisabled || !hasCar;
+  const pending = commander.pending?.payload.action;
+
+  const send = (action: keyof typeof RESULTS): Promise<boolean> =>
+    commander.send({ target: 'charger', payload: { action } }, RESULTS[action]);
+
+  async function stop(): Promise<void> {
+    const atRisk = optimisationMode === 'auto' && plan.outlook;
+    if (atRisk && !(await confirmStop(atRisk, format, serverNow()))) return;
+    await send('stop');
+  }
+
+  return (
+    <Column>
+      <Row>
+        <Button
+          grow
+          label="Start"
+          icon="play"
+          variant={isCharging ? 'onHero' : 'primary'}
+          disabled={isDisabled || (hold === 'start' && isCharging)}
+          isPending={pending === 'start'}
+          onPress={() => send('start')}
+        />
+        <Button
+          grow
+          label="Stop"
+          icon="stop"
+          variant={isCharging ? 'primary' : 'onHero'}
+          disabled={isDisabled || (hold === 'stop' && !isCharging)}
+          isPending={pending === 'stop'}
+          onPress={stop}
+        />
+      </Row>
+      {(hold !== null || pending === 'auto') && (
+        <Button
+          label="Back to automatic"
+          icon="autorenew"
+          variant="onHero"
+          disabled={isDisabled}
+          isPending={pending === 'auto'}
+          onPress={() => send('auto')}
+        />
+      )}
+      {whyDisabled && (
+        <Text variant="detail" tone="inverseMuted" align="center">
+          {whyDisabled}: commands cannot be sent.
+        </Text>
+      )}
+    </Column>
+  );
+}
