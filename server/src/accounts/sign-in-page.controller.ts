@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { Controller, Get, Header } from '@nestjs/common';
-import { ApiExcludeController } from '@nestjs/swagger';
+import { ApiOperation } from '@nestjs/swagger';
 import { APP_SIGN_IN_LINK } from '@noonwatt/core/contract';
 import { RequiresAccess } from '../http/index.ts';
 
@@ -38,9 +38,9 @@ const PAGE = `<!doctype html>
  * the server, so a mail scanner that opens the link spends nothing.
  */
 @Controller()
-@ApiExcludeController()
 export class SignInPageController {
   @Get('sign-in')
+  @ApiOperation({ operationId: 'showSignInPage', tags: ['Anyone'] })
   @RequiresAccess('public')
   @Header('content-type', 'text/html; charset=utf-8')
   @Header('content-security-policy', POLICY)

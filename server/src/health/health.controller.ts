@@ -1,4 +1,5 @@
 import { Controller, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { Database } from '../database/database.ts';
 import { RequiresAccess } from '../http/index.ts';
 
@@ -8,6 +9,7 @@ export class HealthController {
 
   /** Answers 503, as every route does, while the database is away. */
   @Get('health')
+  @ApiOperation({ operationId: 'checkHealth', tags: ['Anyone'] })
   @RequiresAccess('public')
   async check(): Promise<{ status: 'ready' }> {
     await this.db.query('SELECT 1');

@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module.ts';
 import { SitesModule } from '../sites/sites.module.ts';
 import { AccountEraser } from './account-eraser.ts';
+import { DataExport } from './data-export.ts';
 import { PrivacyController } from './privacy.controller.ts';
 
 @Module({
-  imports: [SitesModule],
+  imports: [HistoryModule, SitesModule],
   controllers: [PrivacyController],
-  providers: [AccountEraser],
+  providers: [AccountEraser, DataExport],
 })
 export class PrivacyModule {}

@@ -1,5 +1,10 @@
-import { Body, Controller, Ip } from '@nestjs/common';
-import type { BodyOf, Site, SiteListItem } from '@noonwatt/core/contract';
+import { Body, Controller, Ip, Query } from '@nestjs/common';
+import type {
+  BodyOf,
+  QueryOf,
+  Site,
+  SiteListItem,
+} from '@noonwatt/core/contract';
 import {
   type Caller,
   CurrentSite,
@@ -7,6 +12,7 @@ import {
   Handles,
   type MemberSite,
 } from '../http/index.ts';
+import { MonthTotals } from './month-totals.ts';
 import { SiteDirectory } from './site-directory.ts';
 import { SiteEraser } from './site-eraser.ts';
 import { SitesService } from './sites.service.ts';
@@ -17,11 +23,16 @@ export class SitesController {
     private readonly sites: SitesService,
     private readonly directory: SiteDirectory,
     private readonly eraser: SiteEraser,
+    private readonly totals: MonthTotals,
   ) {}
 
   @Handles('listSites')
-  list(@CurrentUser() user: Caller): Promise<SiteListItem[]> {
-    return this.directory.list(user.id);
+  async list(
+    @CurrentUser() user: Caller,
+    @Query() { month }: QueryOf<'listSites'>,
+  ): Promise<SiteListItem[]> {
+    const sites = await this.directory.list(user.id);
+    return month ? this.totals.addTo(sites, month) : sites;
   }
 
   @Handles('pairSite')

@@ -1,7 +1,9 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { GatewaysModule } from '../gateways/gateways.module.ts';
+import { HistoryModule } from '../history/history.module.ts';
 import { MembershipEntity } from '../members/membership.entity.ts';
+import { MonthTotals } from './month-totals.ts';
 import { SiteDirectory } from './site-directory.ts';
 import { SiteEraser } from './site-eraser.ts';
 import { SiteEntity } from './site.entity.ts';
@@ -12,9 +14,10 @@ import { SitesService } from './sites.service.ts';
   imports: [
     TypeOrmModule.forFeature([SiteEntity, MembershipEntity]),
     GatewaysModule,
+    HistoryModule,
   ],
   controllers: [SitesController],
-  providers: [SitesService, SiteDirectory, SiteEraser],
+  providers: [MonthTotals, SitesService, SiteDirectory, SiteEraser],
   exports: [SiteDirectory, SiteEraser],
 })
 export class SitesModule {}

@@ -5,6 +5,7 @@ import {
   type TestServer,
   type TestUser,
 } from '@noonwatt/dev/harness/index';
+import { fillRecord } from '@noonwatt/dev/harness/record';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { SiteEvents } from '../../src/events/site-events.ts';
 import { GatewayFleet } from '../../src/gateways/gateway-fleet.ts';
@@ -171,6 +172,26 @@ describe('the list of sites', () => {
     expect(await sitesOf(owner)).toMatchObject([
       { name: 'shop 2', online: true, gridW: -1500 },
       { name: 'Shop 10', online: false, gridW: null },
+    ]);
+  });
+});
+
+describe("a month's totals in the list", () => {
+  it("go by each site's own zone, and are unknown without readings", async () => {
+    const { owner, site } = await server.pairSite(undefined, { name: 'A' });
+    await server.pairSite(owner, { name: 'B' });
+    // Midnight in Brussels comes one hour into these three.
+    const start = Date.parse('2026-04-30T21:00:00Z');
+    await fillRecord(server, site, { start, end: start + 3 * HOUR }, () => ({
+      importWh: 100,
+      solarWh: 50,
+      exportWh: 10,
+    }));
+
+    const sites = await owner.api.listSites({ query: { month: '2026-05-20' } });
+    expect(sites.map(({ totals }) => totals)).toEqual([
+      { consumptionWh: 1120, solarWh: 400, importWh: 800, exportWh: 80 },
+      { consumptionWh: null, solarWh: null, importWh: null, exportWh: null },
     ]);
   });
 });
