@@ -1,10 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import { sessionRows } from '@noonwatt/core/charging';
 import type { Site } from '@noonwatt/core/contract';
+import type { Interval } from '@noonwatt/core/time';
+import { ChargeSessions } from '../charger/charge-sessions.ts';
 import { Database } from '../database/database.ts';
 import { ExportService } from '../history/export.service.ts';
 import type { CsvCell, CsvRow, CsvRows } from '../http/index.ts';
 import { SiteDirectory } from '../sites/site-directory.ts';
 import { SITE_SECTIONS, USER_SECTIONS } from './export-sections.ts';
+
+const ALL_TIME: Interval = { start: 0, end: Date.UTC(2200, 0) };
 
 /** Everything held for a user, as titled tables in one CSV file. */
 @Injectable()
@@ -13,6 +18,7 @@ export class DataExport {
     private readonly db: Database,
     private readonly sites: SiteDirectory,
     private readonly readings: ExportService,
+    private readonly sessions: ChargeSessions,
   ) {}
 
   /** Covers all the user's sites, unless one is named. */
@@ -31,6 +37,9 @@ export class DataExport {
       for (const { title, sql } of SITE_SECTIONS) {
         yield* table([title, site.name], await this.db.query(sql, [site.id]));
       }
+      yield ['Charging sessions', site.name];
+      yield* sessionRows(site, await this.sessions.list(site, ALL_TIME));
+      yield [];
     }
     // Readings come last, where their length hides nothing.
     for (const site of sites) {

@@ -48,7 +48,6 @@ export const SITE_SECTIONS: Section[] = [
   ofSite('Battery', 'batteries', 'site_id'),
   ofSite('Charger', 'chargers', 'site_id'),
   ofSite('Charging schedules', 'charge_schedules', 'ready_by'),
-  ofSite('Charging sessions', 'charge_sessions', 'plugged_in_at'),
   ofSite('Devices', 'devices', 'slot'),
   ofSite('Rules', 'rules', 'created_at'),
   ofSite('Overridden blocks', 'plan_overrides', 'starts_at'),

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ChargerModule } from '../charger/charger.module.ts';
 import { HistoryModule } from '../history/history.module.ts';
 import { SitesModule } from '../sites/sites.module.ts';
 import { AccountEraser } from './account-eraser.ts';
@@ -6,7 +7,7 @@ import { DataExport } from './data-export.ts';
 import { PrivacyController } from './privacy.controller.ts';
 
 @Module({
-  imports: [HistoryModule, SitesModule],
+  imports: [ChargerModule, HistoryModule, SitesModule],
   controllers: [PrivacyController],
   providers: [AccountEraser, DataExport],
 })

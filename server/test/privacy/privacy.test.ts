@@ -134,7 +134,7 @@ describe("exporting one's data", () => {
         { 'terms.importPrice': '0.3125', 'terms.exportPrice': '-0.01' },
       ],
       'Charging schedules': [{ ready_by: '06:45', days: '[1,2]' }],
-      'Charging sessions': [{ energy_wh: '321' }],
+      'Charging sessions': [{ 'Energy (kWh)': '0.321' }],
       Rules: [{ threshold_w: '1550' }],
       Corrections: [{ note: 'A spike' }],
     });

@@ -27,7 +27,7 @@ const WHO_MAY_CALL = {
     listImports listCorrections listSilentDevices
     listTariffs listPriceZones listPricePoints getCurrentPrice getSavings
     getCommand postCommand getBattery updateBattery getCharger updateCharger
-    listSchedules addSchedule updateSchedule deleteSchedule
+    listSchedules previewSchedule addSchedule updateSchedule deleteSchedule
     listChargeSessions exportChargeSessions
     getPlan getForecast setOptimisationMode undoOverride overrideBlock
     listRules addRule updateRule deleteRule

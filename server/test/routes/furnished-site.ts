@@ -154,15 +154,13 @@ export async function furnishSite(server: TestServer) {
     siteId,
     body: { subject: 'Private', body: 'Only mine' },
   });
-  await server
-    .get(Notifier)
-    .raise({
-      siteId,
-      kind: 'charger_fault',
-      key: 'first',
-      title: 'Charger fault',
-      body: 'Check it.',
-    });
+  await server.get(Notifier).raise({
+    siteId,
+    kind: 'charger_fault',
+    key: 'first',
+    title: 'Charger fault',
+    body: 'Check it.',
+  });
   await server.runJobs();
 
   const spareCode = async () => {
@@ -208,6 +206,7 @@ export async function furnishSite(server: TestServer) {
       body: { mode: 'grid_charge', targetSoc: 80, reserveSoc: 30 },
     },
     updateCharger: { siteId, body: { priority: 'solar_cheap' } },
+    previewSchedule: { siteId, body: schedule },
     addSchedule: { siteId, body: schedule },
     updateSchedule: {
       siteId,
