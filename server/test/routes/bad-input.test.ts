@@ -62,8 +62,10 @@ function* damaged(
   }
 }
 
-/** Not every value can be written into a URL. */
+/** Not every value can be written into a URL or a file. */
 function canBeSent(name: RouteName, request: unknown) {
+  if (routes[name].body === CSV_FILE && request.body instanceof Object)
+    return false;
   try {
     // Long polls rightly take their time, and dots would lead to another route.
     return !/wait=(?!0$)\d|\/\.+(\/|$)/.test(pathOf(name, request));
