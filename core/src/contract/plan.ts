@@ -55,7 +55,7 @@ export const chargeOutlookSchema = z.object({
   onTime: z.boolean(),
   /** What will be in by `dueAt`, counted from plug-in. */
   expectedWh: z.number(),
-  /** Both are null when the grid limit leaves the car no room at all. */
+  /** Each is null when it lies beyond the plan, as under a tight grid limit. */
   startAt: instantSchema.nullable(),
   doneAt: instantSchema.nullable(),
   /** Left paused beyond this, the car is no longer sure to be ready. */

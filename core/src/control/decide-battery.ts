@@ -6,6 +6,7 @@ import {
 import { netLoadW } from '../forecast/index.ts';
 import { overridesOf, runningAt } from '../planning/index.ts';
 import { toIso } from '../time/index.ts';
+import { firstWish } from './first-wish.ts';
 import { steadyPowerW } from './setpoint.ts';
 import type { BatteryMemory } from './state.ts';
 import type { BatteryVerdict, DecideInput } from './types.ts';
@@ -86,13 +87,7 @@ const PRECEDENCE: Claim[] = [
   carCharging,
 ];
 
-function wishFor(context: BatteryContext): Wish {
-  for (const claim of PRECEDENCE) {
-    const wish = claim(context);
-    if (wish) return wish;
-  }
-  return { action: 'auto', reason: { kind: 'self_use' } };
-}
+const SELF_USE: Wish = { action: 'auto', reason: { kind: 'self_use' } };
 
 function withinGridLimit(wish: Wish, { input, car }: BatteryContext): Wish {
   const { setup, report, state } = input;
@@ -126,8 +121,9 @@ export function decideBattery(context: BatteryContext): {
   verdict: BatteryVerdict;
   memory: BatteryMemory;
 } {
+  const wish = firstWish(PRECEDENCE, context) ?? SELF_USE;
   const { reason, ...order } = aboveReserve(
-    withinGridLimit(wishFor(context), context),
+    withinGridLimit(wish, context),
     context,
   );
   const { reserveSoc } = context.input.setup.battery;

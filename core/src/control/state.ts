@@ -6,7 +6,7 @@ import type { Instant } from '../time/index.ts';
 export type Drive = 'surplus' | 'plan' | 'deadline' | 'setting';
 
 export interface ChargerMemory {
-  /** Null while the car is paused. `since` is when its power was last set. */
+  /** Null while the car is paused. `since` is when it began to answer this power. */
   offer: { drive: Drive; powerW: number; since: Instant } | null;
   /** Since when the surplus has spoken for a start or a stop. */
   turningSince: Instant | null;

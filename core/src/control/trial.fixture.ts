@@ -275,6 +275,7 @@ export class Trial {
         solarWh: sample(record, at => this.solarW(at) / 4),
         consumptionWh: sample(record, at => this.houseW(at) / 4),
         chargerWh: sample(record, () => 0),
+        deviceWh: new Map<string, Float64Array>(),
       },
       prices: { ...prices, isCheap: cheapQuarters(prices, ZONE) },
       report: this.report(),

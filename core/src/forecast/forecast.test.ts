@@ -96,6 +96,21 @@ describe('with a record', () => {
     expect(new Set(forecast(input).houseW)).toEqual(new Set([300]));
   });
 
+  it('counts the sun that a surplus rule took as surplus, but not what it bought', () => {
+    const boilerW = daily(0, { '03:00-04:00': 2000, '12:00-13:00': 2000 });
+    const input = inputOf({
+      now: '2026-01-14 00:00',
+      houseW: boilerW,
+      solarW: daily(0, { '10:00-15:00': 3000 }),
+    });
+    input.record.deviceWh.set('boiler', input.record.consumptionWh);
+    const { houseW } = forecast({
+      ...input,
+      surplusLoads: [{ id: 'boiler', key: '1' }],
+    });
+    expect([houseW[3 * 4], houseW[12 * 4]]).toEqual([2000, 0]);
+  });
+
   it('knows a weekend from a working day, and keeps to the clock when it changes', () => {
     const opening = daily(1000, { '08:00-17:00': 20_000 });
     const houseW = (at: number) =>

@@ -1,4 +1,4 @@
-import { mean, range } from 'd3-array';
+import { mean, range, sum } from 'd3-array';
 import {
   type Column,
   columnOf,
@@ -41,23 +41,57 @@ export function houseWhOf({ consumptionWh, chargerWh }: RecentRecord): Column {
   );
 }
 
+function withoutSurplusLoads(
+  house: number,
+  solar: number,
+  loads: number,
+): number {
+  return Math.max(0, house <= solar ? house - loads : house);
+}
+
+function pastOwnUseW({ record, surplusLoads = [] }: ForecastInput): Column {
+  const loads = surplusLoads.flatMap(({ id }) => record.deviceWh.get(id) ?? []);
+  return houseWhOf(record).map((houseWh, index) => {
+    const loadsWh = sum(loads, wh => wh[index]);
+    const ownWh = withoutSurplusLoads(
+      houseWh,
+      valueAt(record.solarWh, index),
+      loadsWh,
+    );
+    return meanPowerW(ownWh, QUARTER_HOUR);
+  });
+}
+
+function presentOwnUseW(
+  report: Report,
+  { surplusLoads = [] }: ForecastInput,
+): number {
+  const solarW = Math.max(0, report.solarW ?? 0);
+  const loads = report.devices.filter(({ id }) =>
+    surplusLoads.some(({ key }) => key === id),
+  );
+  return withoutSurplusLoads(
+    netLoadW(report) + solarW,
+    solarW,
+    sum(loads, ({ powerW }) => powerW),
+  );
+}
+
 /** How the site's own use may go: one course for each recent day. */
-export function houseCourses(
-  { site, record, report }: ForecastInput,
-  ahead: Quarters,
-): Column[] {
+export function houseCourses(input: ForecastInput, ahead: Quarters): Column[] {
+  const { site, record, report } = input;
   const wallClockAt = wallClockReader(site.timezone);
   const likenessOf = (at: Instant): number => {
     const clock = wallClockAt(at);
     return quarterOfDay(clock) + (isWeekend(clock) ? QUARTERS_A_DAY : 0);
   };
-  const pastW = houseWhOf(record).map(wh => meanPowerW(wh, QUARTER_HOUR));
+  const pastW = pastOwnUseW(input);
   const recentW = groupAlike(
     { start: record.start, values: pastW },
     likenessOf,
   );
   const present = report && {
-    powerW: Math.max(0, netLoadW(report) + Math.max(0, report.solarW ?? 0)),
+    powerW: presentOwnUseW(report, input),
     carryOver: columnOf(
       ahead.length,
       index =>

@@ -17,8 +17,8 @@ const TYPICAL_CLEARNESS = [0.55, 0.2, 0.9];
 /** Below this share of the day's peak, the light says little about the sky. */
 const TWILIGHT_SHARE = 0.1;
 /** The part of a brighter or duller sky that is not just a passing cloud. */
-const LASTING_SHARE = 0.8;
-const WEATHER_LASTS_MS = 8 * HOUR;
+const LASTING_SHARE = 0.9;
+const WEATHER_LASTS_MS = 10 * HOUR;
 
 /** Recent yield at one time of day, moved to where the sun stands at `at`. */
 function yieldsAt(at: Instant, recentWh: number[], panels: Panels): number[] {

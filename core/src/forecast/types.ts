@@ -17,7 +17,7 @@ export type Report = Omit<GatewayMessage, 'serial' | 'ts' | 'bootId'>;
 
 export type RecentRecord = Pick<
   QuarterSeriesWithLoads,
-  'start' | 'solarWh' | 'consumptionWh' | 'chargerWh'
+  'start' | 'solarWh' | 'consumptionWh' | 'chargerWh' | 'deviceWh'
 >;
 
 export interface ForecastInput {
@@ -29,6 +29,8 @@ export interface ForecastInput {
   prices: PricesWithCheapTime;
   /** Null while the installation is offline. */
   report: Report | null;
+  /** Devices that give way to other loads. The sun that they took is surplus. */
+  surplusLoads?: { id: string; key: string }[];
 }
 
 export interface PriceForecast extends PricesWithCheapTime {

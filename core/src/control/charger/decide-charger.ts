@@ -13,7 +13,7 @@ import {
 } from './context.ts';
 import { roomForCarW, squeeze } from './grid-limit.ts';
 import { wishFor } from './precedence.ts';
-import { isNotDrawing, watchCar } from './watch-car.ts';
+import { type Habits, isNotDrawing, watchCar } from './watch-car.ts';
 
 // A fallback moves in coarse steps, since each change of it is a new command.
 const FALLBACK_STEP_MS = 5 * MINUTE;
@@ -47,12 +47,16 @@ function unlimitedWish(context: ChargerContext): Wish {
 
 function offerFor(
   context: ChargerContext,
-  { powerW: wantedW, drive }: NonNullable<Wish['charge']>,
+  { powerW: wishedW, drive }: NonNullable<Wish['charge']>,
+  habits: Habits,
 ): ChargerMemory['offer'] {
   const { now, setup, state } = context.input;
   const { minPowerW, maxPowerW } = setup.charger;
   const last = state.charger.offer;
   const roomW = roomForCarW(context);
+  // Following the sun for a full car would only send a stream of commands.
+  const wantedW =
+    drive === 'surplus' && isNotDrawing(habits, now) ? minPowerW : wishedW;
   const powerW =
     Math.min(wantedW, roomW) >= maxPowerW
       ? maxPowerW
@@ -64,11 +68,9 @@ function offerFor(
             Math.min(roomW, maxPowerW),
           ),
         );
-  const isAnswered =
-    powerW === last?.powerW && state.charger.idleSince === null;
-  const isSame =
-    isAnswered ||
-    (powerW === last?.powerW && context.charger.state !== 'charging');
+  const isWakingUp =
+    state.charger.idleSince !== null && habits.idleSince === null;
+  const isSame = powerW === last?.powerW && !isWakingUp;
   return { drive, powerW, since: isSame ? last.since : now };
 }
 
@@ -126,15 +128,17 @@ export function decideCharger(
   const isAway = charger.state === 'idle';
   const squeezed = wish.charge && !isAway ? squeeze(context) : null;
   const offer =
-    wish.charge && !squeezed ? offerFor(context, wish.charge) : null;
-  const isRefusing = offer !== null && isNotDrawing(habits, input.now);
+    wish.charge && !squeezed ? offerFor(context, wish.charge, habits) : null;
+  const isRefusing = isNotDrawing(habits, input.now);
   const isTaking = offer !== null && !isAway && !isRefusing;
 
   let reason: ChargerReason = wish.reason;
   if (squeezed) reason = { kind: 'grid_limit', limitW: gridLimitW ?? 0 };
-  if (isRefusing) reason = { kind: 'car_not_drawing' };
+  if (offer && isRefusing) reason = { kind: 'car_not_drawing' };
   const awaitedW =
-    reason.kind === 'surplus_starting' ? Math.min(context.sunW, maxPowerW) : 0;
+    reason.kind === 'surplus_starting' && !isRefusing
+      ? Math.min(context.sunW, maxPowerW)
+      : 0;
   const payload = payloadFor(context, offer);
   return {
     verdict: {

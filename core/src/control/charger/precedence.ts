@@ -2,6 +2,7 @@ import type { ChargerReason } from '../../contract/index.ts';
 import { energyWh } from '../../energy/index.ts';
 import { isUnmet, overridesOf, runningAt } from '../../planning/index.ts';
 import { MINUTE, toIso } from '../../time/index.ts';
+import { firstWish } from '../first-wish.ts';
 import { type ChargerContext, flatOut, pause, type Wish } from './context.ts';
 import { followSurplus } from './follow-surplus.ts';
 
@@ -106,11 +107,7 @@ function reasonToWait(context: ChargerContext): ChargerReason | null {
 }
 
 export function wishFor(context: ChargerContext): Wish {
-  for (const claim of PRECEDENCE) {
-    const wish = claim(context);
-    if (wish) return wish;
-  }
-  const wish = followSurplus(context);
+  const wish = firstWish(PRECEDENCE, context) ?? followSurplus(context);
   if (wish.reason.kind !== 'too_little_surplus') return wish;
   return pause(reasonToWait(context) ?? wish.reason);
 }

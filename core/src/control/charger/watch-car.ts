@@ -1,4 +1,4 @@
-import { MINUTE } from '../../time/index.ts';
+import { type Instant, MINUTE } from '../../time/index.ts';
 import type { ChargerMemory } from '../state.ts';
 import type { ChargerContext } from './context.ts';
 
@@ -12,7 +12,7 @@ const HELD_BACK_SHARE = 0.8;
 /** A smaller change in the rate is the meter's noise. */
 const NOTABLE_CHANGE = 0.02;
 
-type Habits = Pick<ChargerMemory, 'idleSince' | 'rateW' | 'bestRateW'>;
+export type Habits = Pick<ChargerMemory, 'idleSince' | 'rateW' | 'bestRateW'>;
 
 /** The most that the car takes, if the present offer shows that. */
 function shownRateW({ input, charger }: ChargerContext): number | null {
@@ -31,7 +31,10 @@ export function watchCar(context: ChargerContext): Habits {
     // A car slows down as it fills, and comes back as fast as it was at its best.
     return { idleSince: null, rateW: bestRateW ?? rateW, bestRateW: null };
   }
-  const isIdle = offer !== null && charger.powerW < LEAST_DRAW_W;
+  // A car that has refused is taken to be full, through pauses too, until it draws.
+  const isAsked =
+    offer !== null || isNotDrawing(input.state.charger, input.now);
+  const isIdle = isAsked && charger.powerW < LEAST_DRAW_W;
   const habits = {
     idleSince: isIdle ? (idleSince ?? input.now) : null,
     rateW,
@@ -47,6 +50,6 @@ export function watchCar(context: ChargerContext): Habits {
     : habits;
 }
 
-export function isNotDrawing({ idleSince }: Habits, now: number): boolean {
+export function isNotDrawing({ idleSince }: Habits, now: Instant): boolean {
   return idleSince !== null && now - idleSince >= NOT_DRAWING_AFTER_MS;
 }

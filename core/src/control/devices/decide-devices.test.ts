@@ -58,6 +58,17 @@ describe('a surplus rule', () => {
     expect(trial.report().charger?.powerW).toBe(2000);
   });
 
+  it('gets what a full car leaves, without a stream of commands to that car', () => {
+    const { trial, device } = withSocket(
+      at => 4000 + 1000 * Math.sin(at / MINUTE),
+    );
+    trial.carDrawW = () => 0;
+    trial.addRule(device, ON_SURPLUS);
+    const sent = trial.plugIn().runUntil('12:10').commands.length;
+    expect(trial.switches(device)).toEqual(['12:04 on']);
+    expect(trial.runUntil('13:00').commands).toHaveLength(sent);
+  });
+
   it.each([
     ['socket', ['12:00 on', '12:05 off', '12:10 on']],
     ['heat_pump', ['12:00 on']],

@@ -31,7 +31,9 @@ interface Move extends Interval {
   endWh: number;
 }
 
-export interface BatteryPlan {
+type BatteryBlock = BlockDraft & Choice & { energyWh: number; endSoc: number };
+
+interface BatteryPlan {
   slots: BatterySlot[];
   blocks: BlockDraft[];
   moves: Pick<Move, 'index' | 'takenWh' | 'start' | 'end'>[];
@@ -107,7 +109,7 @@ function isSameBlock(first: Move, { choice, takenWh }: Move): boolean {
 function blockOf(
   storage: Storage,
   { start, end, links }: Chain<Move>,
-): BlockDraft & Choice & { energyWh: number; endSoc: number } {
+): BatteryBlock {
   return {
     start,
     end,

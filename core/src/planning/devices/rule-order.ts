@@ -31,6 +31,15 @@ export function surplusQueue(
   return sort(queue, ({ rule }) => rule.createdAt);
 }
 
+/** The sockets that run on surplus. A heat pump would run without it too. */
+export function surplusLoadsOf(devices: DeviceSetup[]): DeviceSetup[] {
+  return devices.filter(
+    device =>
+      device.kind === 'socket' &&
+      surplusQueue([device]).some(({ rule }) => drawsPower(rule.action)),
+  );
+}
+
 function hoursOfWeek(rule: SavedRule): number[] {
   const { fromMs, toMs } = dailyWindow(rule);
   const hours = range(Math.floor(fromMs / HOUR), Math.ceil(toMs / HOUR));

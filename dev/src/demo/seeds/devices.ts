@@ -17,7 +17,7 @@ const RULES: Record<string, Terms[]> = {
     },
   ],
   'Heat pump': [
-    { trigger: 'price', priceBelow: 0.18, action: 'boost', maxRuntimeMin: 90 },
+    { trigger: 'price', priceBelow: 0.2, action: 'boost', maxRuntimeMin: 90 },
   ],
   'Towel rail': [
     {

@@ -40,7 +40,7 @@ export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
       value: 'hold',
       icon: 'pause',
       label: 'Hold',
-      detail: 'Keeps its charge, and still stores spare solar',
+      detail: 'Stores solar, and gives nothing',
     },
     {
       value: 'grid_charge',

@@ -30,7 +30,7 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
       detail={
         device.todayWh === null
           ? state
-          : `${state}\n${format.energy(device.todayWh)} today`
+          : `${state} · ${format.energy(device.todayWh)} today`
       }
       onPress={() => navigate('Device', { deviceId: device.id })}
       control={

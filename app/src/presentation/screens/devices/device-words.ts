@@ -55,14 +55,14 @@ export function presentActionOf({
   return action === 'boost' ? 'boost' : 'normal';
 }
 
-/** `On, using 1.8 kW` */
+/** `On at 1.8 kW` */
 export function describeDevice(device: Device, format: Formats): string {
   const action = presentActionOf(device);
   if (action === null) return 'Not reporting';
   const using = format.power(device.powerW);
   if (!device.controllable) return device.powerW ? `Using ${using}` : 'Idle';
   const { state } = ACTION_WORDS[action];
-  return action === 'off' ? state : `${state}, using ${using}`;
+  return action === 'off' ? state : `${state} at ${using}`;
 }
 
 /** `On when surplus is above 1.5 kW` */

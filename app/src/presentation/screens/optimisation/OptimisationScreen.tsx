@@ -45,11 +45,16 @@ function headlineOf(
         "Charging schedules wait too. Rules, overrides and the charger's priority still apply.",
     };
   }
-  const next = blocks.find(({ start }) => Date.parse(start) > now);
-  if (!next) return { eyebrow: 'Automatic', title: 'No change is planned' };
+  const ahead = blocks.filter(({ end }) => Date.parse(end) > now);
+  const next = ahead.find(({ target }) => target !== 'device') ?? ahead[0];
+  if (!next) return { eyebrow: 'Automatic', title: 'Nothing is planned' };
+  const isRunning = Date.parse(next.start) <= now;
+  const when = isRunning
+    ? `until ${format.dayTime(next.end, now)}`
+    : `from ${format.dayTime(next.start, now)}`;
   return {
-    eyebrow: 'Up next',
-    title: `${nameBlock(next, wording)} from ${format.dayTime(next.start, now)}`,
+    eyebrow: isRunning ? 'Right now' : 'Up next',
+    title: `${nameBlock(next, wording)} ${when}`,
     detail: `${explainBlock(next, wording)}.`,
   };
 }

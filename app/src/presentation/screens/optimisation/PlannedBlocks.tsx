@@ -4,14 +4,7 @@ import { groups } from 'd3-array';
 import { type ReactNode, useState } from 'react';
 import { Card, ListRow, Pill, RowGroup, Text } from '../../components';
 import { useTheme } from '../../hooks';
-import {
-  explainBlock,
-  measureBlock,
-  nameBlock,
-  subjectOf,
-  timeBlock,
-  type Wording,
-} from './block-words';
+import { detailBlock, nameBlock, subjectOf, type Wording } from './block-words';
 import { BlockSheet } from './BlockSheet';
 
 interface Props {
@@ -48,11 +41,11 @@ export function PlannedBlocks({ blocks, wording }: Props): ReactNode {
         <RowGroup key={day} label={capitalise(day)}>
           {ofDay.map(block => (
             <ListRow
-              key={`${block.target} ${block.id}`}
+              key={block.id}
               icon={subjectOf(block, wording).icon}
               color={colors[block.target]}
               title={nameBlock(block, wording)}
-              detail={`${[timeBlock(block, wording), measureBlock(block, wording)].filter(Boolean).join(' · ')}\n${explainBlock(block, wording)}`}
+              detail={detailBlock(block, wording)}
               trailing={
                 block.overridden && <Pill label="Yours" tone="warning" />
               }

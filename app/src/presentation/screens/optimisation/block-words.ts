@@ -6,9 +6,9 @@ import {
   type Rule,
 } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
-import type { Instant } from '@noonwatt/core/time';
+import { DAY, type Instant } from '@noonwatt/core/time';
 import type { IconName } from '../../components';
-import { DEVICE_LOOKS, quoteRule } from '../devices/device-words';
+import { DEVICE_LOOKS } from '../devices/device-words';
 
 /** What it takes to put a block into words. */
 export interface Wording {
@@ -73,18 +73,19 @@ export function nameBlock(block: PlanBlock, wording: Wording): string {
   return `${name} ${BLOCK_ACTIONS[block.action].does}`;
 }
 
-/** `Now–15:30`, or `22:00–06:00 tomorrow` when it runs into another day. */
+/** `Now–15:30`, or `22:00–23:00 tomorrow` for a block of a day or more. */
 export function timeBlock(
   { start, end }: PlanBlock,
   { format, now }: Wording,
 ): string {
   const from = Math.max(Date.parse(start), now);
-  const endsSameDay = format.date(from) === format.date(Date.parse(end) - 1);
-  return `${from === now ? 'Now' : format.time(from)}–${endsSameDay ? format.time(end) : format.dayTime(end, now)}`;
+  const until =
+    Date.parse(end) - from < DAY ? format.time(end) : format.dayTime(end, now);
+  return `${from === now ? 'Now' : format.time(from)}–${until}`;
 }
 
 /** `4.2 kWh, to 85%` */
-export function measureBlock(
+function measureBlock(
   { energyWh, endSoc }: PlanBlock,
   { format }: Wording,
 ): string | null {
@@ -93,6 +94,14 @@ export function measureBlock(
     format.energy(energyWh) +
     (endSoc === null ? '' : `, to ${format.percent(endSoc)}`)
   );
+}
+
+function explainRule(rule: Rule | undefined, format: Formats): string {
+  if (rule?.trigger === 'surplus')
+    return `Your rule: surplus above ${format.power(rule.thresholdW)}`;
+  if (rule?.trigger === 'price')
+    return `Your rule: price below ${format.price(rule.priceBelow)}`;
+  return 'Your rule for this time';
 }
 
 export function explainBlock(
@@ -109,9 +118,18 @@ export function explainBlock(
     dearer_later: 'Power is dearer later',
     car_charging: 'So that it does not empty into the car',
     user_command: 'Started by hand',
-    rule: `Follows ${quoteRule(ruleId, rules, format)}`,
+    rule: explainRule(
+      rules.find(({ id }) => id === ruleId),
+      format,
+    ),
   };
   return explanations[reason];
+}
+
+/** When and how much on one line, and why on the next. */
+export function detailBlock(block: PlanBlock, wording: Wording): string {
+  const facts = [timeBlock(block, wording), measureBlock(block, wording)];
+  return `${facts.filter(Boolean).join(' · ')}\n${explainBlock(block, wording)}`;
 }
 
 /** All that a user may have a block's target do during it. */
