@@ -74,6 +74,11 @@ function choicesAt({ opening, cheapestWh }: Step, oddWh: number): Set<number> {
   return new Set([fullWh, thriftyWh, cheapestWh, Math.min(oddWh, fullWh), 0]);
 }
 
+/** Away from zero, so that a path level with the merit order has its own place. */
+function stepsOf(wh: number, stepWh: number): number {
+  return Math.sign(wh) * Math.ceil((Math.abs(wh) - TRACE_WH) / stepWh);
+}
+
 interface Search {
   lossToBeat: number;
   budget: number;
@@ -87,14 +92,19 @@ function bestPath(
   { lossToBeat, budget, oddWh }: Search,
 ): Path | undefined {
   let paths = [origin];
+  let cheapestLeftWh = origin.leftWh;
   let laterWh = capacityWh(steps.map(({ opening }) => opening));
   for (const step of steps) {
     laterWh -= step.opening.maxW * step.opening.hours;
+    cheapestLeftWh -= step.cheapestWh;
     const best = new Map<number, Path>();
     const consider = (path: Path): void => {
       if (path.leftWh > laterWh + TRACE_WH || path.regret > budget) return;
-      const toGo = Math.ceil((path.leftWh / origin.leftWh) * PROGRESS_STEPS);
-      const key = 2 * toGo + Number(path.isCharging);
+      const lag = stepsOf(
+        path.leftWh - cheapestLeftWh,
+        origin.leftWh / PROGRESS_STEPS,
+      );
+      const key = 2 * lag + Number(path.isCharging);
       const rivalLoss = best.get(key)?.loss ?? lossToBeat;
       if (path.loss < rivalLoss - NO_DIFFERENCE) best.set(key, path);
     };
@@ -113,6 +123,7 @@ function bestPath(
  * that has already lost more than those starts cost.
  */
 export function book(openings: Opening[], need: Need): number[] {
+  if (need.wh <= TRACE_WH) return openings.map(() => 0);
   const taken = cheapestOffers(meritOrder(openings), need.wh);
   const { price: marginalPrice = 0, wh: oddWh = 0 } = taken.at(-1) ?? {};
   const steps = openings.map(opening => ({
