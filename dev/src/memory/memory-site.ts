@@ -27,7 +27,8 @@ export class MemorySite {
   readonly details: Omit<Site, Derived>;
   /** Where its history starts. */
   recordedFrom: Instant;
-  private readonly deviceIds = new Map<string, string>();
+  /** By the gateway's keys. */
+  readonly deviceIds = new Map<string, string>();
 
   constructor(
     { pairingCode, timezone, currency, ...entered }: BodyOf<'pairSite'>,
