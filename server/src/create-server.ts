@@ -1,7 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { type Clock, SystemClock } from './clock/clock.ts';
-import { createHttpAdapter } from './http/http-adapter.ts';
+import { createHttpAdapter, SECURITY_HEADERS } from './http/http-adapter.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { Jobs } from './jobs/jobs.ts';
 import { JsonLogger } from './logging/json-logger.ts';
@@ -36,6 +36,7 @@ export async function createServer({
       return503OnClosing: true,
     },
   );
+  server.useSecurityHeaders(SECURITY_HEADERS);
   serveOpenApi(server);
   try {
     const { host, port } = settings;

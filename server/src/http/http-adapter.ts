@@ -1,5 +1,4 @@
-import helmet from '@fastify/helmet';
-import { Logger } from '@nestjs/common';
+import { Logger, type SecurityHeadersOptions } from '@nestjs/common';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { MINUTE } from '@noonwatt/core/time';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -11,6 +10,24 @@ import { shedBacklogs } from './load-shedding.ts';
 /** Enough for the largest import over a slow mobile link. */
 const MAX_UPLOAD_TIME_MS = 15 * MINUTE;
 
+/** Every reply to every gateway carries these, so only what matters is sent. */
+export const SECURITY_HEADERS: SecurityHeadersOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      imgSrc: ["'self'", 'data:'],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+    },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 function refuseUnreadableUrl(
   _error: unknown,
   _request: unknown,
@@ -18,17 +35,6 @@ function refuseUnreadableUrl(
 ): void {
   const { status, code, message } = notFound();
   void reply.status(status).send({ code, message });
-}
-
-function addSecurityHeaders(fastify: FastifyInstance): void {
-  // They speak to browsers, and would triple the size of a gateway's replies.
-  fastify.addHook('onRoute', route => {
-    if (route.url.startsWith('/v1/gateway/')) route.helmet = false;
-  });
-  void fastify.register(helmet, {
-    // The proxy in front brings HTTPS; without one, pages must still load.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
 }
 
 /** Logs a route's pattern and not the URL, which can hold a postcode. */
@@ -50,7 +56,6 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
     skipMiddie: true,
   });
   const fastify = adapter.getInstance<FastifyInstance>();
-  addSecurityHeaders(fastify);
   readBodies(fastify);
   shedBacklogs(fastify);
   if (logLevel === 'debug') logRequests(fastify);

@@ -18,7 +18,7 @@ export class IngestService {
   private readonly live = new Batcher<Delivery, void>({
     gatherMs: 3,
     maxBatchSize: 250,
-    maxBatchesAtOnce: 3,
+    maxBatchesAtOnce: 2,
     maxWaiting: 10_000,
     run: deliveries => this.commit(deliveries),
   });
