@@ -35,10 +35,10 @@ export interface ChartLayout extends PlotSize {
   markers: PlacedLabel[];
 }
 
-const POINTS_A_TICK = 42;
+const POINTS_A_TICK = 34;
 /** The second axis has no grid lines, so it takes fewer ticks. */
 const SECOND_AXIS_TICKS = 3;
-const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_CHARACTER_WIDTH = 6;
 const LABEL_GAP = 5;
 
 export function labelWidth(label: string): number {
@@ -82,9 +82,11 @@ export function layOutChart(
     height,
     Math.max(2, height / POINTS_A_TICK),
   );
+  // Both axes start from one zero line, unless that leaves too little room.
+  const secondHeight = scale.y(0) >= height / 3 ? scale.y(0) : height;
   const secondScale =
     secondAxis && onSecond.length > 0
-      ? scaleToFit(onSecond, secondAxis, height, SECOND_AXIS_TICKS)
+      ? scaleToFit(onSecond, secondAxis, secondHeight, SECOND_AXIS_TICKS)
       : undefined;
 
   const groups = [

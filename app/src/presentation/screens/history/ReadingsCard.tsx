@@ -31,6 +31,7 @@ const LENSES: Choice<Lens>[] = [
   { value: 'devices', label: 'By device' },
 ];
 
+const PLOT_HEIGHT = 220;
 const WAITING: Answer = { headline: 'Loading…', detail: '' };
 
 /** The answer and the graph. It keeps its place while a period loads. */
@@ -77,6 +78,7 @@ export function ReadingsCard({
       </Column>
       <Chart
         data={chart}
+        height={PLOT_HEIGHT}
         summary={`Graph of ${title}. ${headline}. ${detail}`}
         onOpen={
           onOpen && data && (index => onOpen(intervalAt(data, index).start))
