@@ -6,6 +6,7 @@ import { ComparisonModule } from './comparison/comparison.module.ts';
 import { ControlModule } from './control/control.module.ts';
 import { CorrectionsModule } from './corrections/corrections.module.ts';
 import { DevicesModule } from './devices/devices.module.ts';
+import { GatewayReplacementModule } from './gateway-replacement/gateway-replacement.module.ts';
 import { GatewaysModule } from './gateways/gateways.module.ts';
 import { HistoryModule } from './history/history.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
@@ -32,6 +33,7 @@ export const FEATURE_MODULES = [
   ControlModule,
   CorrectionsModule,
   DevicesModule,
+  GatewayReplacementModule,
   GatewaysModule,
   HistoryModule,
   ImportsModule,
