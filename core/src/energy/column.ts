@@ -16,7 +16,8 @@ export function unknownColumn(length: number): Column {
 
 /** Outside the column nothing is known. */
 export function valueAt(column: Column, index: number): number {
-  return column[index] ?? UNKNOWN;
+  // One read past an end would put every caller's loop on the engine's slow path.
+  return index >= 0 && index < column.length ? (column[index] ?? NaN) : NaN;
 }
 
 export function knownOrNull(value: number): number | null {
@@ -39,11 +40,15 @@ export function addColumns(a: Column, b: Column): Column {
 
 /** Adds what is known from `from` up to `to`; unknown when nothing is. */
 export function sumKnown(column: Column, from = 0, to = column.length): number {
-  let sum = UNKNOWN;
+  let sum = 0;
+  let isAnyKnown = false;
   for (let index = from; index < to; index++) {
-    sum = addKnown(sum, valueAt(column, index));
+    const value = valueAt(column, index);
+    if (!isKnown(value)) continue;
+    sum += value;
+    isAnyKnown = true;
   }
-  return sum;
+  return isAnyKnown ? sum : UNKNOWN;
 }
 
 export function columnOf(

@@ -1,9 +1,11 @@
 import { HOUR, SECOND } from '../time/index.ts';
 import {
+  addKnown,
   byName,
   type Column,
   knownOr,
   sumKnown,
+  UNKNOWN,
   unknownColumn,
   valueAt,
 } from './column.ts';
@@ -25,44 +27,37 @@ export type SourceSplit = Record<SourcePart, number>;
 const LONGEST_SIMULTANEOUS_SECONDS = HOUR / SECOND;
 
 /**
- * Solar serves consumption, then the battery, then export. So what leaves while
- * the battery discharges is the battery's, unless the step is so long that the
- * export was the day's and the discharge the night's.
+ * Solar serves consumption, then the battery, then export, so what leaves while
+ * the battery discharges is the battery's. A step as long as a day is read as
+ * one: the sun filled the battery and exported, and the battery served the night.
  */
 export function splitSources(
   energy: MeteredEnergy,
   stepSeconds = QUARTER_SECONDS,
 ): SourceSplit {
-  const { solarWh, exportWh, batteryDischargeWh } = energy;
-  const batteryFirstWh =
-    stepSeconds > LONGEST_SIMULTANEOUS_SECONDS
-      ? 0
-      : knownOr(batteryDischargeWh, 0);
+  const { solarWh, exportWh, batteryChargeWh, batteryDischargeWh } = energy;
+  const isLong = stepSeconds > LONGEST_SIMULTANEOUS_SECONDS;
+  const batteryFirstWh = isLong ? 0 : knownOr(batteryDischargeWh, 0);
   const solarExportWh = upTo(solarWh, exportWh - batteryFirstWh);
   const solarKeptWh = solarWh - solarExportWh;
   const batteryKeptWh = batteryDischargeWh - (exportWh - solarExportWh);
 
   const usedWh = Math.max(0, consumptionOf(energy));
-  const fromSolarWh = upTo(usedWh, solarKeptWh);
+  const fromSolarWh = upTo(
+    usedWh,
+    solarKeptWh - (isLong ? batteryChargeWh : 0),
+  );
   const fromBatteryWh = upTo(usedWh - fromSolarWh, batteryKeptWh);
   const fromGridWh = usedWh - fromSolarWh - fromBatteryWh;
   return { solarKeptWh, solarExportWh, fromSolarWh, fromBatteryWh, fromGridWh };
 }
 
-/**
- * `splitSources` for each quarter-hour. Energy that was spread evenly is split
- * over its whole step, since nothing is known of the timing within it.
- */
+/** `splitSources` for each quarter-hour. */
 export function sourceColumns(
   series: QuarterSeries,
 ): Record<SourcePart, Column> {
   const columns = byName(SOURCE_PARTS, () => unknownColumn(series.length));
-  for (let from = 0, to; from < series.length; from = to) {
-    to = endOfStep(series, from);
-    const split = splitSources(
-      energyBetween(series, from, to),
-      valueAt(series.stepSeconds, from),
-    );
+  splitEachStep(series, (split, from, to) => {
     const share = 1 / (to - from);
     for (let index = from; index < to; index++) {
       columns.solarKeptWh[index] = split.solarKeptWh * share;
@@ -71,8 +66,21 @@ export function sourceColumns(
       columns.fromBatteryWh[index] = split.fromBatteryWh * share;
       columns.fromGridWh[index] = split.fromGridWh * share;
     }
-  }
+  });
   return columns;
+}
+
+/** The sums of `sourceColumns`, without the columns. */
+export function sourceTotals(series: QuarterSeries): SourceSplit {
+  const sums = byName(SOURCE_PARTS, () => UNKNOWN);
+  splitEachStep(series, split => {
+    sums.solarKeptWh = addKnown(sums.solarKeptWh, split.solarKeptWh);
+    sums.solarExportWh = addKnown(sums.solarExportWh, split.solarExportWh);
+    sums.fromSolarWh = addKnown(sums.fromSolarWh, split.fromSolarWh);
+    sums.fromBatteryWh = addKnown(sums.fromBatteryWh, split.fromBatteryWh);
+    sums.fromGridWh = addKnown(sums.fromGridWh, split.fromGridWh);
+  });
+  return sums;
 }
 
 /** The share of solar that stayed on the site, 0 to 100; unknown without any. */
@@ -85,6 +93,18 @@ export function selfConsumptionPercent({
 
 function upTo(limit: number, value: number): number {
   return Math.min(limit, Math.max(0, value));
+}
+
+/** Energy that was spread evenly is split over its whole step: it has no timing. */
+function splitEachStep(
+  series: QuarterSeries,
+  take: (split: SourceSplit, from: number, to: number) => void,
+): void {
+  for (let from = 0, to; from < series.length; from = to) {
+    to = endOfStep(series, from);
+    const energy = energyBetween(series, from, to);
+    take(splitSources(energy, valueAt(series.stepSeconds, from)), from, to);
+  }
 }
 
 function endOfStep(series: QuarterSeries, from: number): number {

@@ -21,7 +21,7 @@ import {
   type QuarterSeries,
   sliceQuarters,
 } from './quarter-series.ts';
-import { SOURCE_PARTS, sourceColumns } from './sources.ts';
+import { SOURCE_PARTS, sourceTotals } from './sources.ts';
 
 /** The figures of a summary that add up from days to months and years. */
 export const SUMMED_FIGURES = [
@@ -67,14 +67,12 @@ export function summariseDay(
     (start - series.start) / QUARTER_HOUR,
     (end - series.start) / QUARTER_HOUR,
   );
-  const sources = sourceColumns(day);
-  return {
-    ...byName(FLOWS, flow => sumKnown(day[flow])),
-    ...byName(SOURCE_PARTS, part => sumKnown(sources[part])),
-    measuredSeconds: sumKnown(day.measuredSeconds),
-    ...alwaysOnOf(day),
-    peak: peakOf(day),
-  };
+  return Object.assign(
+    byName(FLOWS, flow => sumKnown(day[flow])),
+    sourceTotals(day),
+    { measuredSeconds: sumKnown(day.measuredSeconds), peak: peakOf(day) },
+    alwaysOnOf(day),
+  );
 }
 
 /** Of equal peaks, the one that is handed in first stands. */
@@ -108,19 +106,18 @@ export function peakOf(series: QuarterSeries): Peak | null {
 function alwaysOnOf(
   day: QuarterSeries,
 ): Pick<EnergySummary, 'alwaysOnWh' | 'alwaysOnSeconds'> {
-  const quartersWh = day.consumptionWh
-    .filter(
-      (wh, index) =>
-        isKnown(wh) &&
-        day.measuredSeconds[index] === QUARTER_SECONDS &&
-        !isSpread(day, index),
-    )
-    .sort();
+  const quartersWh: number[] = [];
+  for (let index = 0; index < day.length; index++) {
+    const wh = valueAt(day.consumptionWh, index);
+    const isWhole = day.measuredSeconds[index] === QUARTER_SECONDS;
+    if (isKnown(wh) && isWhole && !isSpread(day, index)) quartersWh.push(wh);
+  }
   const count = quartersWh.length;
   if (count < ALWAYS_ON_LEAST_QUARTERS) {
     return { alwaysOnWh: UNKNOWN, alwaysOnSeconds: UNKNOWN };
   }
-  const lowWh = valueAt(quartersWh, Math.floor(count * ALWAYS_ON_QUANTILE));
+  const ascending = new Float64Array(quartersWh).sort();
+  const lowWh = valueAt(ascending, Math.floor(count * ALWAYS_ON_QUANTILE));
   return {
     alwaysOnWh: Math.max(0, lowWh) * count,
     alwaysOnSeconds: count * QUARTER_SECONDS,

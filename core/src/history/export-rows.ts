@@ -1,15 +1,10 @@
 import { deviceHeading, EXPORT_COLUMNS } from '../contract/index.ts';
 import { isKnown, UNKNOWN, valueAt } from '../energy/index.ts';
-import {
-  type Instant,
-  type TimeZone,
-  toIso,
-  wallClockReader,
-} from '../time/index.ts';
 import { listOf, toFigure } from './figures.ts';
 import type { PeriodFigures } from './period-figures.ts';
 import type { RecordedDevice } from './readings.ts';
 import { CHARGER } from './series-names.ts';
+import { siteStampWriter } from './stamps.ts';
 import { TABLE_COLUMNS } from './table.ts';
 
 /** An interval's start and end, and then its figures. Null is left blank. */
@@ -32,7 +27,7 @@ export function exportRows(
     name => table.loads.get(name)?.wh,
   );
   const columns = [...TABLE_COLUMNS.map(name => table.site[name]), ...loads];
-  const stamps = Array.from(edges, siteTimeWriter(zone));
+  const stamps = Array.from(edges, siteStampWriter(zone));
   return listOf(edges.length - 1, index => {
     const hasReading =
       valueAt(table.site.measuredSeconds, index) > 0 ||
@@ -47,15 +42,4 @@ export function exportRows(
 
 export function isGap(row: ExportRow): boolean {
   return !row.some(cell => typeof cell === 'number');
-}
-
-/** Writes `2026-01-01T00:00:00+01:00`, which tells a repeated hour apart. */
-function siteTimeWriter(zone: TimeZone): (instant: Instant) => string {
-  const wallClockAt = wallClockReader(zone);
-  return instant => {
-    const wallClock = wallClockAt(instant);
-    const sign = wallClock < instant ? '-' : '+';
-    const offset = toIso(Math.abs(wallClock - instant)).slice(11, 16);
-    return `${toIso(wallClock).slice(0, 19)}${sign}${offset}`;
-  };
 }

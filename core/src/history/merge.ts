@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import {
   byName,
   type Column,
@@ -25,7 +24,7 @@ import {
   markAbsent,
   type SourcedSeries,
 } from './merged-series.ts';
-import { addConsumption } from './record.ts';
+import { addConsumption, recordOfGateway } from './record.ts';
 import { isLoad } from './series-names.ts';
 
 export const ALL_SERIES = 'all';
@@ -61,6 +60,9 @@ type Flows = Record<MeteredFlow, SourcedSeries>;
  * gives way to one that measured more of it.
  */
 export function mergeRecord(sources: RecordSources): Block {
+  if (sources.imports.length === 0 && sources.corrections.length === 0) {
+    return recordOfGateway(sources.gateway);
+  }
   const record = emptyBlock(sources.gateway, QUARTER_HOUR);
   const flows = mergeFlows(sources);
   for (const flow of METERED_FLOWS)
@@ -99,14 +101,21 @@ function mergeFlows(sources: RecordSources): Flows {
   const { gateway, imports, corrections } = sources;
   const flows = byName(METERED_FLOWS, flow => mergeSeries(flow, sources));
   for (const block of imports) {
-    zeroAbsent(flows, block.absentFlows, indexesCoveredBy(block, gateway));
+    const at = indexIn(gateway, block.start);
+    zeroAbsent(
+      flows,
+      block.absentFlows,
+      at,
+      seriesOf(block, 'measuredSeconds'),
+    );
   }
   for (const correction of corrections) {
     for (const flow of METERED_FLOWS) {
       applyCorrection(flows[flow], flow, correction, gateway);
     }
-    const indexes = range(...indexRangeIn(gateway, correction));
-    zeroAbsent(flows, correction.absentFlows, indexes);
+    const [from, to] = indexRangeIn(gateway, correction);
+    const seconds = new Float64Array(to - from).fill(QUARTER_SECONDS);
+    zeroAbsent(flows, correction.absentFlows, from, seconds);
   }
   return flows;
 }
@@ -163,24 +172,24 @@ function applyCorrection(
   );
 }
 
-/** A gap stays a gap: only a quarter-hour with some reading gets the zeros. */
+/**
+ * Gives the zeros to the quarter-hours that a source covers, from index `at` on.
+ * One without any flow stays a gap.
+ */
 function zeroAbsent(
   flows: Flows,
   absentFlows: MeteredFlow[],
-  indexes: number[],
+  at: number,
+  coveredSeconds: Column,
 ): void {
+  if (absentFlows.length === 0) return;
   const all = Object.values(flows);
   const absent = absentFlows.map(flow => flows[flow]);
-  for (const index of indexes) {
+  for (let index = at; index < at + coveredSeconds.length; index++) {
+    if (!isKnown(valueAt(coveredSeconds, index - at))) continue;
     if (!all.some(flow => isMeasured(flow, index))) continue;
     for (const flow of absent) markAbsent(flow, index);
   }
-}
-
-function indexesCoveredBy(block: Block, stretch: Block): number[] {
-  const [from, to] = indexRangeIn(stretch, block);
-  const seconds = seriesOf(block, 'measuredSeconds');
-  return range(from, to).filter(index => valueAt(seconds, index - from) > 0);
 }
 
 /** A quarter-hour is as well measured, and as fine, as the worst of its flows. */

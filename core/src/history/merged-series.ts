@@ -26,14 +26,34 @@ export interface ImportedSeries extends SourcedSeries {
  * and the rest is spread over the quarter-hours that they left open.
  */
 export function fillFrom(merged: SourcedSeries, file: ImportedSeries): void {
-  for (let from = 0, to; from < file.values.length; from = to) {
+  const { at, values, measuredSeconds, rowOffsets } = file;
+  for (let from = 0, to; from < values.length; from = to) {
     to = from + 1;
-    while (file.rowOffsets && valueAt(file.rowOffsets, to) > 0) to++;
-    if (isKnown(valueAt(file.values, from))) fillRow(merged, file, from, to);
+    while (rowOffsets && valueAt(rowOffsets, to) > 0) to++;
+    const value = valueAt(values, from);
+    if (!isKnown(value)) continue;
+    if (to - from > 1) fillLongRow(merged, file, from, to);
+    else if (isOpen(merged, at + from, valueAt(measuredSeconds, from))) {
+      take(merged, file, from, value);
+    }
   }
 }
 
-function fillRow(
+function take(
+  merged: SourcedSeries,
+  file: ImportedSeries,
+  index: number,
+  value: number,
+): void {
+  merged.values[file.at + index] = value;
+  merged.measuredSeconds[file.at + index] = valueAt(
+    file.measuredSeconds,
+    index,
+  );
+  merged.stepSeconds[file.at + index] = valueAt(file.stepSeconds, index);
+}
+
+function fillLongRow(
   merged: SourcedSeries,
   file: ImportedSeries,
   from: number,
@@ -53,11 +73,9 @@ function fillRow(
     Math.min(0, evenShare),
     evenShare + leftOver / openCount,
   );
-  for (let index = file.at + from; index < file.at + to; index++) {
-    if (!isOpen(merged, index, seconds)) continue;
-    merged.values[index] = share;
-    merged.measuredSeconds[index] = seconds;
-    merged.stepSeconds[index] = valueAt(file.stepSeconds, from);
+  for (let index = from; index < to; index++) {
+    if (isOpen(merged, file.at + index, seconds))
+      take(merged, file, index, share);
   }
 }
 

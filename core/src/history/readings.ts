@@ -23,6 +23,7 @@ import { type Instant, MINUTE, SECOND, toIso } from '../time/index.ts';
 import { listOf, rounded, toFigure, toFigures } from './figures.ts';
 import type { PeriodFigures } from './period-figures.ts';
 import { CHARGER, EVERYTHING_ELSE, MISMATCH } from './series-names.ts';
+import { utcStampWriter } from './stamps.ts';
 import type { Table } from './table.ts';
 import type { Timeline } from './timeline.ts';
 
@@ -43,10 +44,11 @@ export function toReadings(period: PeriodFigures, now: Instant): Readings {
     timeline,
     table: { site },
   } = period;
+  const stampOf = utcStampWriter();
   const count = timeline.edges.length - 1;
   return {
     resolution: timeline.resolution,
-    ts: listOf(count, index => toIso(valueAt(timeline.edges, index))),
+    ts: listOf(count, index => stampOf(valueAt(timeline.edges, index))),
     end: toIso(timeline.end),
     ...byName(FLOWS, flow => toFigures(site[flow])),
     batterySoc: toFigures(site.batterySoc),

@@ -1,12 +1,16 @@
 import {
   byName,
   type Column,
+  columnOf,
   consumptionColumn,
   FLOWS,
   isKnown,
+  knownOr,
   METERED_FLOWS,
+  QUARTER_SECONDS,
   type QuarterSeries,
   type QuarterSeriesWithLoads,
+  valueAt,
 } from '../energy/index.ts';
 import { ceilTo, floorTo, type Interval, QUARTER_HOUR } from '../time/index.ts';
 import { type Block, lengthOf, seriesOf } from './block.ts';
@@ -23,6 +27,21 @@ export function addConsumption(block: Block): void {
   const flows = byName(METERED_FLOWS, flow => seriesOf(block, flow));
   const consumptionWh = consumptionColumn(flows, lengthOf(block));
   block.columns.set('consumptionWh', consumptionWh);
+}
+
+/** What the merge comes to when the gateway is the only source, as it mostly is. */
+export function recordOfGateway(gateway: Block): Block {
+  const length = lengthOf(gateway);
+  const seconds = seriesOf(gateway, 'measuredSeconds');
+  const columns = new Map(gateway.columns)
+    .set(
+      'measuredSeconds',
+      columnOf(length, index => knownOr(valueAt(seconds, index), 0)),
+    )
+    .set('stepSeconds', new Float64Array(length).fill(QUARTER_SECONDS));
+  const record = { ...gateway, columns };
+  addConsumption(record);
+  return record;
 }
 
 /** The car and the devices that have a reading in the block. */

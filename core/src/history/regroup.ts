@@ -31,6 +31,8 @@ const NOT_SUMMED: Record<string, Reduce> = {
 
 /** A series in longer intervals: one from each index of `cuts` to the next. */
 export function regroup(name: string, column: Column, cuts: Column): Column {
+  const [first, last] = [valueAt(cuts, 0), valueAt(cuts, cuts.length - 1)];
+  if (last - first === cuts.length - 1) return column.subarray(first, last);
   const reduce = NOT_SUMMED[name] ?? sumKnown;
   return columnOf(cuts.length - 1, index =>
     reduce(column, valueAt(cuts, index), valueAt(cuts, index + 1)),

@@ -35,6 +35,19 @@ export interface Table {
 /** Adds up a record from each of the edges to the next. */
 export function tabulate(record: Block, edges: Float64Array): Table {
   const cuts = edges.map(edge => indexIn(record, edge));
+  let loads: Table['loads'] | undefined;
+  return {
+    site: byName(TABLE_COLUMNS, name =>
+      regroup(name, seriesOf(record, name), cuts),
+    ),
+    // Most replies never ask.
+    get loads() {
+      return (loads ??= tabulateLoads(record, cuts));
+    },
+  };
+}
+
+function tabulateLoads(record: Block, cuts: Column): Table['loads'] {
   const loads = new Map<string, LoadColumns>();
   for (const [name, wh] of allLoadsOf(record)) {
     loads.set(name, {
@@ -42,12 +55,7 @@ export function tabulate(record: Block, edges: Float64Array): Table {
       measuredSeconds: regroup('measuredSeconds', secondsOf(wh, record), cuts),
     });
   }
-  return {
-    site: byName(TABLE_COLUMNS, name =>
-      regroup(name, seriesOf(record, name), cuts),
-    ),
-    loads,
-  };
+  return loads;
 }
 
 function allLoadsOf(record: Block): [string, Column][] {

@@ -38,8 +38,7 @@ export function decodeBlock(
 ): Block {
   const { start, length } = row;
   const block = emptyBlock({ start, end: start + length * stepMs }, stepMs);
-  // A copy, since doubles must be aligned and the driver's buffer may not be.
-  const values = new Float64Array(new Uint8Array(row.data).buffer);
+  const values = doublesIn(row.data);
   row.series.split(',').forEach((name, position) => {
     if (!withLoads && isLoad(name)) return;
     const column = values.subarray(position * length, (position + 1) * length);
@@ -52,4 +51,14 @@ export function decodeBlock(
 
 function bytesOf({ buffer, byteOffset, byteLength }: Column): Uint8Array {
   return new Uint8Array(buffer, byteOffset, byteLength);
+}
+
+function doublesIn(bytes: Uint8Array): Float64Array {
+  const size = Float64Array.BYTES_PER_ELEMENT;
+  const aligned = bytes.byteOffset % size === 0 ? bytes : new Uint8Array(bytes);
+  return new Float64Array(
+    aligned.buffer,
+    aligned.byteOffset,
+    bytes.length / size,
+  );
 }

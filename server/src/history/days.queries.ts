@@ -19,12 +19,16 @@ const columnNameOf = (figure: string): string =>
 const eachFigure = (sql: (column: string, figure: string) => string): string =>
   SUMMED_FIGURES.map(figure => sql(columnNameOf(figure), figure)).join(', ');
 
+/** Arrays compare by their first element first, which spares sorting the days. */
+const FIRST_HIGHEST_PEAK = `
+  -(max(ARRAY[peak_w, -${instantOf('peak_start')}])
+    FILTER (WHERE peak_w IS NOT NULL))[2]`;
+
 const SUMS = `
   ${instantOf('min(start)')} AS start,
   ${eachFigure((column, figure) => `sum(${column}) AS "${figure}"`)},
   max(step_seconds) AS "stepSeconds", max(peak_w) AS "peakW",
-  ${instantOf('(array_agg(peak_start ORDER BY peak_w DESC NULLS LAST, date))[1]')}
-    AS "peakStart"`;
+  ${FIRST_HIGHEST_PEAK} AS "peakStart"`;
 
 const DAYS_OF_SITE = 'days WHERE site_id = $1 AND date >= $2 AND date < $3';
 
