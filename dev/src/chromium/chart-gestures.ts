@@ -31,10 +31,11 @@ export async function dragChart(
   phone: Phone,
   from: number,
   to: number,
+  steps = 5,
 ): Promise<void> {
   await moveOverChart(phone, from);
   await phone.page.mouse.down();
-  await moveOverChart(phone, to, 5);
+  await moveOverChart(phone, to, steps);
   await phone.page.mouse.up();
   await phone.settled();
 }
