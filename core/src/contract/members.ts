@@ -13,6 +13,8 @@ export const memberSchema = z.object({
   /** Null until the invitation is accepted. */
   userId: idSchema.nullable(),
   email: z.string(),
+  /** The same address, while its invitation is pending. */
+  invitedEmail: z.string().optional(),
   role: roleSchema,
   status: z.enum(['pending', 'active']),
 });

@@ -1,5 +1,6 @@
 import {
   applyDecorators,
+  Header,
   HttpCode,
   RequestMapping,
   RequestMethod,
@@ -40,6 +41,8 @@ export function Handles(
   return applyDecorators(
     RequestMapping({ method: RequestMethod[route.method], path: urlOf(route) }),
     HttpCode(status),
+    // A phone's HTTP cache would keep private data past a sign-out.
+    Header('cache-control', 'no-store'),
     RequiresAccess(route.access),
     UsePipes(new ContractPipe(route)),
     Documented(name, route, status),

@@ -15,7 +15,7 @@ export function partsIn(message: GatewayMessage | undefined): Parts {
 
 /** PostgreSQL's `real` refuses a number too near zero, instead of rounding it. */
 function real(value: number | undefined): number | undefined {
-  return value && Math.fround(value) && value;
+  return value !== undefined && Math.fround(value) === 0 ? 0 : value;
 }
 
 /** A row of `samples`. Holes in `device_w` become nulls in JSON. */

@@ -44,7 +44,8 @@ export class Jobs implements OnModuleDestroy {
 
   /** Asks for a run ahead of the timer, without waiting for it. */
   wake(name: string): void {
-    void this.runAndLog(this.entry(name));
+    const entry = this.entry(name);
+    if (!entry.waiting) void this.runAndLog(entry);
   }
 
   async onModuleDestroy(): Promise<void> {

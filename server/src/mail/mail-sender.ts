@@ -9,9 +9,9 @@ import { Mailer } from './mailer.ts';
 import { MAIL_CHANNEL } from './outbox.ts';
 
 const JOB = 'send-mail';
-const MAILS_AT_ONCE = 8;
+const MAILS_AT_ONCE = 5;
 /** After this, mail claimed by a process that died is another's to send. */
-const CLAIM_MS = 2 * MINUTE;
+const CLAIM_MS = 45 * SECOND;
 const RETRY_STEP_MS = 5 * SECOND;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE;
 

@@ -19,6 +19,8 @@ export class MembershipEntity {
 
 export function toMember(membership: MembershipEntity): Member {
   const { id, siteId, userId, email, role } = membership;
-  const status = userId ? 'active' : 'pending';
-  return { id, siteId, userId, email, role, status };
+  const member = { id, siteId, userId, email, role };
+  return userId
+    ? { ...member, status: 'active' }
+    : { ...member, status: 'pending', invitedEmail: email };
 }

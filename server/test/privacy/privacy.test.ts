@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { DAY } from '@noonwatt/core/time';
 import { startTestServer, type TestServer } from '@noonwatt/dev/harness/index';
 import { parse } from 'csv-parse/sync';
@@ -145,5 +146,15 @@ describe("exporting one's data", () => {
     expect(text).not.toMatch(
       new RegExp(`argon2|hash|Only mine|${gateway.pairingCode}`),
     );
+  });
+
+  it('fails in the usual form, not as a short file, if the data cannot be read', async () => {
+    const { owner } = await server.pairSite();
+    Logger.overrideLogger(false);
+    await server.sql('ALTER TABLE tickets RENAME TO out_of_reach');
+    await expect(owner.api.exportMyData({ query: {} })).rejects.toMatchObject({
+      status: 500,
+      code: 'server_error',
+    });
   });
 });
