@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { StreamableFile } from '@nestjs/common';
+import { Logger, StreamableFile } from '@nestjs/common';
 import { CSV_FILE } from '@noonwatt/core/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 
@@ -8,6 +8,8 @@ import { type Options, stringify } from 'csv-stringify/sync';
 export type CsvCell = string | number | boolean | null | undefined;
 export type CsvRow = readonly CsvCell[];
 export type CsvRows = Iterable<CsvRow> | AsyncIterable<CsvRow>;
+
+const logger = new Logger('Downloads');
 
 const ROWS_A_CHUNK = 500;
 
@@ -37,6 +39,8 @@ async function* chunksOf(rows: CsvRows): AsyncGenerator<string> {
 /** A download that reads `rows`, header first, as fast as the client takes them. */
 export function csvReply(fileName: string, rows: CsvRows): StreamableFile {
   const text = Readable.from(chunksOf(rows), { objectMode: false });
+  // Once a file has begun, a failure can only cut the connection.
+  text.on('error', error => logger.warn('A download broke off', error));
   return new StreamableFile(text, {
     type: `${CSV_FILE}; charset=utf-8`,
     disposition: `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
