@@ -46,7 +46,7 @@ const batteryChangeSchema = batterySizeSchema
   .partial();
 export type BatteryChange = z.infer<typeof batteryChangeSchema>;
 
-export const batterySchema = batterySettingsSchema.extend({
+const batterySchema = batterySettingsSchema.extend({
   siteId: idSchema,
   mode: batteryModeSchema,
   /** The level at which `grid_charge` goes back to `auto`. */

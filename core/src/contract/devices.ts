@@ -19,7 +19,7 @@ export const deviceDetailsSchema = z.object({
 export type DeviceDetails = z.infer<typeof deviceDetailsSchema>;
 
 /** Something that the gateway reports, added by a user or not. */
-export const reportedDeviceSchema = z.object({
+const reportedDeviceSchema = z.object({
   id: idSchema,
   /** The gateway's own name for it. */
   key: z.string(),
@@ -29,7 +29,7 @@ export const reportedDeviceSchema = z.object({
 });
 export type ReportedDevice = z.infer<typeof reportedDeviceSchema>;
 
-export const deviceSchema = deviceDetailsSchema.extend({
+const deviceSchema = deviceDetailsSchema.extend({
   id: idSchema,
   siteId: idSchema,
   /** Both are null while the gateway does not report the device. */

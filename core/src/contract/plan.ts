@@ -83,7 +83,7 @@ export const planTimelineSchema = z.object({
 });
 export type PlanTimeline = z.infer<typeof planTimelineSchema>;
 
-export const sitePlanSchema = z.object({
+const sitePlanSchema = z.object({
   madeAt: instantSchema,
   /** In manual mode the blocks are shown, and only rules and overrides run. */
   optimisationMode: optimisationModeSchema,
@@ -93,7 +93,7 @@ export const sitePlanSchema = z.object({
 export type SitePlan = z.infer<typeof sitePlanSchema>;
 
 /** An hour that is over holds what was measured, or null. */
-export const forecastHourSchema = z.object({
+const forecastHourSchema = z.object({
   hourStart: instantSchema,
   solarWh: z.number().nullable(),
   /** Without the car. */
@@ -110,7 +110,7 @@ const overriddenTimeSchema = z.object({
   end: instantSchema,
 });
 
-export const overrideDraftSchema = z.discriminatedUnion('target', [
+const overrideDraftSchema = z.discriminatedUnion('target', [
   overriddenTimeSchema.extend({
     target: z.literal('charger'),
     action: chargerActionSchema,

@@ -87,7 +87,7 @@ export const ruleDraftSchema = ruleTermsSchema
   .superRefine(checkTrigger);
 export type RuleDraft = z.infer<typeof ruleDraftSchema>;
 
-export const ruleSchema = ruleTermsSchema.extend({
+const ruleSchema = ruleTermsSchema.extend({
   id: idSchema,
   deviceId: idSchema,
   editedAt: instantSchema,

@@ -87,7 +87,7 @@ export interface Situation {
 }
 
 /** What live control has learned by watching. Its state is one of these. */
-export interface Observations {
+interface Observations {
   /** The most that this car takes, where that is known. */
   charger: { rateW: number | null };
   /** By device id: what each draws when it is switched on. */

@@ -27,7 +27,7 @@ export interface Wish {
 }
 
 /** The target that the automation is working toward. */
-export interface Duty {
+interface Duty {
   target: ChargeTarget;
   latestStartAt: Instant;
   /** Null until there is a plan for exactly these targets. */

@@ -19,7 +19,7 @@ import { type Habits, isNotDrawing, watchCar } from './watch-car.ts';
 const FALLBACK_STEP_MS = 5 * MINUTE;
 const FALLBACK_STEP_W = 250;
 
-export interface ChargerOutcome {
+interface ChargerOutcome {
   verdict: ChargerVerdict;
   memory: ChargerMemory;
   /** What the car takes or is about to, which nothing else can have. */

@@ -43,7 +43,7 @@ export function isTriggered(
   }
 }
 
-export function hasRuntimeLeft(
+function hasRuntimeLeft(
   { input, clock }: RuleContext,
   rule: SavedRule,
 ): boolean {

@@ -11,7 +11,7 @@ import { type Run, runThrough, solarWhOf, whOf } from './runs.ts';
 import { scheduleRuns } from './schedule-runs.ts';
 import { chargeTargets, latestStart, TRACE_WH } from './targets.ts';
 
-export interface CarPlan {
+interface CarPlan {
   /** What the schedules count on. */
   runs: Run[];
   agenda: Agenda['charger'];

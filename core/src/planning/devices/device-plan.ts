@@ -21,7 +21,7 @@ import { drawsPower, latestEditedFirst, surplusQueue } from './rule-order.ts';
 import { allowedMs, dailyWindow, usedMsOn } from './rule-times.ts';
 
 /** By rule id: when its surplus or its price is there. */
-export type TriggerTimes = Record<string, Interval[]>;
+type TriggerTimes = Record<string, Interval[]>;
 
 function instantShowing(clock: WallClock, zone: TimeZone): Instant {
   const text = toIso(clock);

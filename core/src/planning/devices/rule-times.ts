@@ -9,7 +9,7 @@ import {
   type WallClock,
 } from '../../time/index.ts';
 
-export type RuleTiming = Pick<RuleTerms, 'startTime' | 'endTime' | 'days'>;
+type RuleTiming = Pick<RuleTerms, 'startTime' | 'endTime' | 'days'>;
 
 /** How long a rule has had its way on one day. */
 export interface Runtime {
