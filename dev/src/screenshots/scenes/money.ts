@@ -9,7 +9,7 @@ async function openTariffs(phone: Phone): Promise<void> {
 export const moneyScenes: Scenes = {
   savings: {
     async play({ phone, shoot }) {
-      await phone.tap('Costs and savings');
+      await phone.tap('Savings');
       await shoot('savings');
     },
   },
@@ -32,7 +32,7 @@ export const moneyScenes: Scenes = {
   'first-tariff': {
     site: 'flat',
     async play({ phone, shoot }) {
-      await phone.tap('Costs and savings');
+      await phone.tap('Savings');
       await shoot('savings-no-tariff');
       await phone.tap('Add a tariff');
       await phone.page.getByLabel('Import price').fill('25,18');
