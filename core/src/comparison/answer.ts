@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type {
   ChangePart,
   ComparedFlow,
@@ -11,12 +12,11 @@ import {
 } from '../format/index.ts';
 import { dayCountOf, type Period } from '../time/index.ts';
 import { EVERYTHING_ELSE } from './parts.ts';
-import { shownChange, shownParts } from './shown.ts';
+import { LEAST_SHOWN_WH, shownChange, shownParts } from './shown.ts';
 import { type Both, forBoth } from './sides.ts';
-import { LEAST_DIFFERENCE_WH } from './timing.ts';
 
 /** Within this, two totals are called about the same. */
-const SAME_WITHIN_PERCENT = 0.5;
+export const SAME_WITHIN_PERCENT = 1;
 /** A second cause is named only if it is this large beside the first. */
 const LEAST_SHARE_OF_MAIN_CAUSE = 0.1;
 const LONGEST_MONTH_DAYS = 31;
@@ -68,7 +68,7 @@ export function answerOf(comparison: Comparison, format: Formats): Answer {
   const you = `You ${VERBS[basis.flow]}`;
   const then = `${base.unit === 'day' ? 'on' : 'in'} ${shortNames(comparison).base}`;
   const isSame =
-    Math.abs(wh) < LEAST_DIFFERENCE_WH ||
+    Math.abs(wh) < LEAST_SHOWN_WH ||
     Math.abs(percent ?? Infinity) < SAME_WITHIN_PERCENT;
   const share =
     percent === null ? '' : ` (${format.percent(Math.abs(percent))})`;
@@ -88,14 +88,16 @@ function causesOf(parts: ChangePart[], format: Formats): string | null {
   const [main] = parts;
   if (!main?.wh || parts.length === 1) return null;
   const least = LEAST_SHARE_OF_MAIN_CAUSE * Math.abs(main.wh);
-  const clauses = parts
-    .slice(0, 2)
-    .filter(part => Math.abs(part.wh) >= least)
-    .map(part => {
-      const size = format.energy(Math.abs(part.wh));
-      const did = part.wh > 0 ? `added ${size}` : `took ${size} less`;
-      return `${inSentence(part)} ${did}`;
-    });
+  const causes = parts.slice(0, 2).filter(part => Math.abs(part.wh) >= least);
+  const isRest = (part: ChangePart): boolean =>
+    part.key === EVERYTHING_ELSE.key;
+  if (causes.every(isRest)) return 'No metered device stands out.';
+  // "Everything else" makes sense only after something has been named.
+  const clauses = sort(causes, isRest).map(part => {
+    const size = format.energy(Math.abs(part.wh));
+    const did = part.wh > 0 ? `added ${size}` : `took ${size} less`;
+    return `${inSentence(part)} ${did}`;
+  });
   return `${capitalise(clauses.join('; '))}.`;
 }
 

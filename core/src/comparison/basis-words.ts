@@ -8,7 +8,7 @@ import {
   type Period,
 } from '../time/index.ts';
 import { SLOTS_PER_DAY } from './alignment.ts';
-import { shortNames } from './answer.ts';
+import { SAME_WITHIN_PERCENT, shortNames } from './answer.ts';
 
 /** With this much compared, what is missing is not worth a remark. */
 const NEARLY_ALL = 0.995;
@@ -30,9 +30,11 @@ export function basisNote(
     pairsMissingWithin <= MOST_MISSING_IN_A_STRETCH * countedPairs &&
     pairsMissingWithin <= missingAtTheEnds;
   if (isOneStretch) {
-    return period.unit === 'day'
-      ? hoursInWords(basis)
-      : daysInWords(basis, period);
+    const stretch =
+      period.unit === 'day' ? hoursInWords(basis) : daysInWords(basis, period);
+    const hasGaps =
+      countedPairs < NEARLY_ALL * (countedPairs + pairsMissingWithin);
+    return hasGaps ? `${stretch}, gaps left out` : stretch;
   }
   const days = countedPairs / SLOTS_PER_DAY;
   return Number.isInteger(days)
@@ -66,7 +68,7 @@ function daysInWords({ from, to }: Basis, period: Period): string {
     : `Until ${end} of each`;
 }
 
-/** "January has 3 more days. A day, the change is 0%." */
+/** "January has 3 more days. Per day it is 4% less." */
 export function lengthNote(
   comparison: Comparison,
   format: Formats,
@@ -80,6 +82,10 @@ export function lengthNote(
     extraDays === 0
       ? 'A clock change makes one of them longer.'
       : `${longer} has ${countOf(Math.abs(extraDays), 'more day')}.`;
-  if (perDay.percent === null) return why;
-  return `${why} Per day, the change is ${format.signed(perDay.percent, format.percent)}.`;
+  const { percent } = perDay;
+  if (percent === null) return why;
+  if (Math.abs(percent) < SAME_WITHIN_PERCENT)
+    return `${why} Per day it is about the same.`;
+  const direction = percent > 0 ? 'more' : 'less';
+  return `${why} Per day it is ${format.percent(Math.abs(percent))} ${direction}.`;
 }

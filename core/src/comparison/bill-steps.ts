@@ -19,8 +19,8 @@ const CAUSES: Record<BillStepName, { up: string; down: string }> = {
   amount: { up: 'you bought more power', down: 'you bought less power' },
   prices: { up: 'prices were higher', down: 'prices were lower' },
   timing: {
-    up: 'you bought at dearer times',
-    down: 'you bought at cheaper times',
+    up: 'your timing paid off less',
+    down: 'your timing paid off more',
   },
   exportRevenue: {
     up: 'your export earned less',

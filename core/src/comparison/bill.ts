@@ -112,7 +112,7 @@ function netCost(
 
 interface Purchases extends Pick<
   Bill,
-  'importWh' | 'averagePrice' | 'premiumPerKwh'
+  'importWh' | 'averagePrice' | 'savedByTiming'
 > {
   steps: Pick<Bill['steps'], 'amount' | 'prices' | 'timing'>;
 }
@@ -130,12 +130,11 @@ function explainPurchases(
     side => sumKnown(prices[side]) / countKnown(prices[side]),
   );
   const paid = totalsOf(counted);
-  // What was paid beyond buying the same energy evenly round the clock.
-  const premium = forBoth(
-    side => paid[side] - costOf(importWh[side], averagePrice[side]),
+  const savedByTiming = forBoth(
+    side => costOf(importWh[side], averagePrice[side]) - paid[side],
   );
   const byPrices = costOf(importWh.period, differenceOf(averagePrice));
-  const byTiming = differenceOf(premium);
+  const byTiming = savedByTiming.base - savedByTiming.period;
   const timed = resolvedTo(HOUR_SECONDS, stretches, purchases);
   const isTimed =
     countKnown(timed.period) >= LEAST_TIMED_SHARE * countKnown(counted.period);
@@ -147,8 +146,6 @@ function explainPurchases(
     },
     importWh,
     averagePrice,
-    premiumPerKwh: forBoth(side =>
-      importWh[side] > 0 ? premium[side] / costOf(importWh[side], 1) : null,
-    ),
+    savedByTiming,
   };
 }

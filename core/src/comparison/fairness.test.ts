@@ -32,7 +32,7 @@ describe('months of unequal length', () => {
     expect(perDay?.percent).toBeCloseTo(0, 6);
     expect(basisNote(comparison, format)).toBeNull();
     expect(lengthNote(comparison, format)).toBe(
-      'January has 3 more days. Per day, the change is 0%.',
+      'January has 3 more days. Per day it is about the same.',
     );
   });
 

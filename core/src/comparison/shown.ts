@@ -1,9 +1,12 @@
+import { sum } from 'd3-array';
 import type { ChangePart, Comparison, Measure } from '../contract/index.ts';
 import { roundParts, roundTo } from './rounding.ts';
-import { type Both, differenceOf, forBoth } from './sides.ts';
+import { type Both, differenceOf, forBoth, SIDES } from './sides.ts';
 
 // Figures as the screen gives them, so that every part of it shows the same.
 
+/** Less than this shows as no energy at all. */
+export const LEAST_SHOWN_WH = 5;
 const SIGNIFICANT_DIGITS = 3;
 /** A figure that stands on this much more or less time gets a note of its own. */
 const NOTABLE_DEVIATION = 0.02;
@@ -24,19 +27,27 @@ export function decimalsOf(currency: string): number {
   return /1\.(0+)/.exec(one.format(1))?.[1]?.length ?? 0;
 }
 
-/** The parts of the change, rounded alike so that they add up on screen. */
-export function shownParts({ parts, change }: Comparison): ShownParts {
-  const changes = parts.map(part => part.wh);
-  const total = change.consumption.wh ?? 0;
-  const largest = Math.max(...[total, ...changes].map(Math.abs));
+/** Rounds energies to one unit, so that on screen they add up to their total. */
+export function roundedAlike(partsWh: number[]): number[] {
+  const totalWh = sum(partsWh);
+  const largest = Math.max(...[totalWh, ...partsWh].map(Math.abs));
   // Energy shows in kWh with three digits, and with no more than two decimals.
   const digits = String(Math.round(largest)).length;
   const decimals = Math.max(-3, Math.min(-1, SIGNIFICANT_DIGITS - digits));
-  const rounded = roundParts(changes, total, decimals);
+  return roundParts(partsWh, totalWh, decimals);
+}
+
+export function shownParts({ parts }: Comparison): ShownParts {
+  const rounded = roundedAlike(parts.map(part => part.wh));
   return {
     parts: parts.map((part, index) => ({ ...part, wh: rounded[index] ?? 0 })),
-    totalWh: roundTo(total, decimals),
+    totalWh: sum(rounded),
   };
+}
+
+/** Whether either period has enough of an energy to show as more than zero. */
+export function isNoticeable(totalsWh: Both<number | null>): boolean {
+  return SIDES.some(side => Math.abs(totalsWh[side] ?? 0) >= LEAST_SHOWN_WH);
 }
 
 export function shownChange(

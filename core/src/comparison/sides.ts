@@ -3,7 +3,8 @@ export type Side = 'period' | 'base';
 /** One value for the period in question, and one for what it is held against. */
 export type Both<Value> = Record<Side, Value>;
 
-export const SIDES = ['period', 'base'] as const;
+/** In reading order: from the base to the period. */
+export const SIDES = ['base', 'period'] as const;
 export const OTHER_SIDE: Both<Side> = { period: 'base', base: 'period' };
 
 export function forBoth<Value>(valueOf: (side: Side) => Value): Both<Value> {

@@ -3,11 +3,11 @@ import type { Comparison } from '../contract/index.ts';
 import type { Formats } from '../format/index.ts';
 import { HOUR, localTimeAt } from '../time/index.ts';
 import { differenceOf, forBoth } from './sides.ts';
-import { LEAST_DIFFERENCE_WH } from './timing.ts';
+import { LEAST_SHOWN_WH } from './shown.ts';
 
 const STRETCH_HOURS = 3;
 
-/** "The days differ most from 17:00 to 20:00, by +1.2 kWh a day." */
+/** "The biggest change is between 17:00 and 20:00: 1.2 kWh more a day." */
 export function timingSentence(
   { timing, period }: Comparison,
   format: Formats,
@@ -23,7 +23,7 @@ export function timingSentence(
     wh: sum(changesWh.slice(from, from + STRETCH_HOURS)),
   }));
   const widest = greatest(stretches, stretch => Math.abs(stretch.wh));
-  if (!widest || Math.abs(widest.wh) < LEAST_DIFFERENCE_WH) {
+  if (!widest || Math.abs(widest.wh) < LEAST_SHOWN_WH) {
     return 'No time of day stands out.';
   }
   const [from, to] = [widest.from, widest.from + STRETCH_HOURS].map(hour =>

@@ -19,12 +19,11 @@ import {
   sumInto,
   toValues,
 } from './overlay.ts';
+import { LEAST_SHOWN_WH } from './shown.ts';
 import { type Both, differenceOf, forBoth } from './sides.ts';
 
 export const HOUR_SECONDS = HOUR / SECOND;
 const DAYS_LISTED = 4;
-/** Less than this shows as no difference at all. */
-export const LEAST_DIFFERENCE_WH = 5;
 
 export function timingOf(
   stretches: Stretches,
@@ -99,7 +98,7 @@ function daysThatDiffer(stretches: Stretches, figure: Figure): Timing['days'] {
   const days = stretches.days.flatMap(({ period, base }, row) => {
     const totals = forBoth(side => valueAt(sums[side], row));
     const wh = differenceOf(totals);
-    const differs = period && base && Math.abs(wh) >= LEAST_DIFFERENCE_WH;
+    const differs = period && base && Math.abs(wh) >= LEAST_SHOWN_WH;
     return differs ? [{ dates: { period, base }, ...totals, wh }] : [];
   });
   return sort(days, day => -Math.abs(day.wh)).slice(0, DAYS_LISTED);

@@ -168,8 +168,8 @@ const billSchema = z.object({
   importWh: ofBoth(z.number()),
   /** The time-average import price. */
   averagePrice: ofBoth(z.number()),
-  /** How much more than that average an imported kWh cost. */
-  premiumPerKwh: ofBoth(figure),
+  /** How much less the import cost than it would have at that average. */
+  savedByTiming: ofBoth(z.number()),
   exportRevenue: ofBoth(figure),
   standingCharges: ofBoth(z.number()),
 });

@@ -70,7 +70,11 @@ export function colorOfMeasure(measure: Measure, theme: Theme): string {
 export function measuresOf(comparison: Comparison): Measure[] {
   return MEASURES.filter(measure => {
     const totals = wholeTotals(comparison, measure);
-    return measure === leadOf(comparison) || SIDES.some(side => totals[side]);
+    const isBasic = measure === 'import' || measure === 'cost';
+    return (
+      measure === leadOf(comparison) ||
+      SIDES.some(side => (isBasic ? totals[side] !== null : totals[side]))
+    );
   });
 }
 

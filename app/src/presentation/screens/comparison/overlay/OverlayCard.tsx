@@ -13,6 +13,7 @@ import {
   FilterPills,
   Loaded,
   Segmented,
+  Text,
 } from '../../../components';
 import { useRemote, useSite, useTheme } from '../../../hooks';
 import { comparisonStore } from '../../../store/comparison.store';
@@ -89,12 +90,9 @@ export function OverlayCard({
   const view = views.find(each => each === wanted) ?? comparison.overlay.step;
   return (
     <Card role="group" aria-label="Overlay">
-      <FilterPills
-        label="Overlay of"
-        options={subjectChoices(comparison, subject)}
-        value={subject.key}
-        onChange={onSubjectChange}
-      />
+      <Text role="heading" variant="heading">
+        {subject.name}
+      </Text>
       <SubjectTotals comparison={comparison} subject={subject} />
       {view === 'total' || view === comparison.overlay.step ? (
         <OverlayChart {...chart} isRunningTotal={view === 'total'} />
@@ -106,6 +104,12 @@ export function OverlayCard({
         options={views.map(value => ({ value, label: VIEW_LABELS[value] }))}
         value={view}
         onChange={setWanted}
+      />
+      <FilterPills
+        label="Overlay of"
+        options={subjectChoices(comparison, subject)}
+        value={subject.key}
+        onChange={onSubjectChange}
       />
     </Card>
   );

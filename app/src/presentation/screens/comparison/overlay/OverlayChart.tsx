@@ -20,12 +20,12 @@ interface Props {
 function footnoteOf({ overlay: { step }, basis }: Comparison): string | null {
   if (!basis) return null;
   if (step === 'month' || step === 'day') {
-    return `Drag for values. Tap a ${step} to compare it.`;
+    return `Tap a ${step} to compare it, or drag for values.`;
   }
   const stepSeconds = step === 'hour' ? HOUR / SECOND : QUARTER_SECONDS;
   return basis.longestStepSeconds > stepSeconds
     ? 'Some of this comes from longer intervals, spread evenly.'
-    : 'Drag for values.';
+    : null;
 }
 
 export function OverlayChart({

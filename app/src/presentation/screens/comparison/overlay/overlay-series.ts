@@ -14,8 +14,22 @@ import type {
 } from '../../../components/chart';
 import type { Subject } from '../subjects';
 
-/** More pairs of bars than a month's would be too thin to read. */
-const MOST_BAR_PAIRS = 31;
+// Beyond these, bars would be too thin to read.
+const MOST_BAR_PAIRS = 14;
+const MOST_BARS = 62;
+
+const STYLES = {
+  sideBySide: { base: 'bar', period: 'bar' },
+  barsOnShadow: { base: 'area', period: 'bar' },
+  outlineOnShadow: { base: 'area', period: 'step' },
+  lines: { base: 'line', period: 'line' },
+} as const;
+type Style = keyof typeof STYLES;
+
+function styleFor(positions: number): Style {
+  if (positions <= MOST_BAR_PAIRS) return 'sideBySide';
+  return positions <= MOST_BARS ? 'barsOnShadow' : 'outlineOnShadow';
+}
 
 export interface Look {
   names: Both<string>;
@@ -24,17 +38,17 @@ export interface Look {
 
 /** The base comes first, so that it lies behind and to the left. */
 export function bothAs(
-  mark: ChartSeries['mark'],
+  style: Style,
   values: Both<ChartValues>,
   { names, colors }: Look,
 ): ChartSeries[] {
-  return (['base', 'period'] as const).map(side => ({
+  return SIDES.map(side => ({
     key: side,
     group: side,
     label: names[side],
     color: colors[side],
     muted: side === 'base',
-    mark,
+    mark: STYLES[style][side],
     values: values[side],
   }));
 }
@@ -72,9 +86,9 @@ export function marksByPosition(
   format: Formats,
 ): Marks {
   const { measured, counted } = subject.series;
-  const mark = measured.period.length > MOST_BAR_PAIRS ? 'line' : 'bar';
+  const style = styleFor(measured.period.length);
   return {
-    series: bothAs(mark, measured, look),
+    series: bothAs(style, measured, look),
     noteAt: index => {
       const change = changeAt(counted, index, subject, format);
       const isWhole = SIDES.every(
@@ -92,7 +106,7 @@ export function marksAsRunningTotal(
 ): Marks {
   const { counted, drawn } = runningTotals(subject.series);
   return {
-    series: bothAs('line', drawn, look),
+    series: bothAs('lines', drawn, look),
     noteAt: index => {
       const change = changeAt(counted, index, subject, format);
       return change && `${change} by then`;

@@ -79,7 +79,7 @@ export function PeriodsBar({ periods, recorded, onChange }: Props): ReactNode {
       <Card style={styles.bar}>
         {stepButton(-1)}
         <Column gap="none" grow>
-          {SIDES.map(side => (
+          {[...SIDES].reverse().map(side => (
             <Touchable
               key={side}
               aria-label={`${SIDE_LABELS[side]}: ${formatPeriod(periods[side])}`}

@@ -44,7 +44,7 @@ export function AverageDayChart({ comparison, flow }: Props): ReactNode {
           differenceOf(forBoth(side => powerW[side][hour] ?? null)),
           format.power,
         ),
-      series: bothAs('line', powerW, {
+      series: bothAs('outlineOnShadow', powerW, {
         names: shortNames(comparison),
         colors: {
           period: colorOfMeasure(flow, theme),

@@ -1,4 +1,5 @@
 import {
+  basisNote,
   type BillStepName,
   billWalkOf,
   type Both,
@@ -13,6 +14,9 @@ import { useSite } from '../../../hooks';
 import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
 import { ChangeRow, SumRow } from './ChangeRow';
 
+const FOOTNOTE =
+  'The bill is import cost, less export revenue, plus standing charges. Timing is measured against buying evenly round the clock.';
+
 /** The figures behind each step, from the base's to the period's. */
 function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
   const shift = (
@@ -20,14 +24,13 @@ function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
     figure: Formats['price'],
   ): string => `${figure(values.base)} → ${figure(values.period)}`;
   const prices = `Average price ${shift(bill.averagePrice, format.price)}`;
-  const premium: Formats['price'] = price => format.signed(price, format.price);
   return {
     amount: shift(bill.importWh, format.energy),
     prices:
       bill.steps.timing === null
         ? `${prices}, and any change in timing`
         : prices,
-    timing: `Your kWh against the average: ${shift(bill.premiumPerKwh, premium)}`,
+    timing: `Saved by timing ${shift(bill.savedByTiming, format.money)}`,
     exportRevenue: shift(bill.exportRevenue, format.money),
     standingCharges: shift(bill.standingCharges, format.money),
   };
@@ -46,13 +49,11 @@ function BillSteps({
   const evidence = evidenceOf(bill, format);
   const range = [period, ...steps.map(step => step.from)];
   const ownShare = ownShareOf(comparison, 'cost');
-  const footnote = [
-    'The bill is import cost, less export revenue, plus standing charges, for the time compared.',
-    ownShare &&
-      `Both have prices for ${format.percent(100 * ownShare)} of the time.`,
-  ];
+  const label = ownShare
+    ? `The ${format.percent(100 * ownShare)} of the time priced in both`
+    : basisNote(comparison, format);
   return (
-    <RowGroup footnote={footnote.filter(Boolean).join(' ')}>
+    <RowGroup label={label ?? undefined} footnote={FOOTNOTE}>
       <SumRow title={names.base} value={format.money(base)} />
       {steps.map(({ name, cause, amount, from }) => (
         <ChangeRow

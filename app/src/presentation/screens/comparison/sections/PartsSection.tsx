@@ -1,4 +1,4 @@
-import { shownParts } from '@noonwatt/core/comparison';
+import { isNoticeable, shownParts } from '@noonwatt/core/comparison';
 import type { Comparison, SetAsideLoad } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { ListRow, Pill, RowGroup, Section } from '../../../components';
@@ -18,7 +18,8 @@ interface Props {
 
 export function PartsSection({ comparison, onOverlay }: Props): ReactNode {
   const { format } = useSite();
-  const { parts, totalWh } = shownParts(comparison);
+  const shown = shownParts(comparison);
+  const parts = shown.parts.filter(part => part.wh !== 0 || isNoticeable(part));
   const { setAside } = comparison;
   if (parts.length + setAside.length <= 1) return null;
 
@@ -38,7 +39,7 @@ export function PartsSection({ comparison, onOverlay }: Props): ReactNode {
         ))}
         <SumRow
           title="Together"
-          value={format.signed(totalWh, format.energy)}
+          value={format.signed(shown.totalWh, format.energy)}
         />
       </RowGroup>
       {setAside.length > 0 && (

@@ -1,4 +1,9 @@
-import { shortNames, SIDES } from '@noonwatt/core/comparison';
+import {
+  isNoticeable,
+  roundedAlike,
+  shortNames,
+  SIDES,
+} from '@noonwatt/core/comparison';
 import type { Comparison } from '@noonwatt/core/contract';
 import { max, sum } from 'd3-array';
 import type { ReactNode } from 'react';
@@ -30,10 +35,11 @@ export function SourcesSection({
   const used = SOURCES.map(look => ({
     ...look,
     ...comparison.sources[look.source],
-  })).filter(source => SIDES.some(side => source[side]));
+  })).filter(isNoticeable);
   if (used.length <= 1) return null;
 
   const names = shortNames(comparison);
+  const changesWh = roundedAlike(used.map(source => source.wh ?? 0));
   const longestWh = max(SIDES, side => sum(used, source => source[side])) ?? 0;
   return (
     <Section title="Where it came from">
@@ -60,8 +66,8 @@ export function SourcesSection({
             </Column>
           ))}
         </Column>
-        {used.map(source => {
-          const change = format.signed(source.wh, format.energy);
+        {used.map((source, index) => {
+          const change = format.signed(changesWh[index], format.energy);
           return (
             <FigureRow
               key={source.label}

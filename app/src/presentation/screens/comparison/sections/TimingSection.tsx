@@ -34,7 +34,7 @@ function PowerRow({ label, powerW, when }: PowerRowProps): ReactNode {
   return (
     <FigureRow
       label={label}
-      detail={when ? `${period}\n${base}` : `${base} → ${period}`}
+      detail={when ? `${base} →\n${period}` : `${base} → ${period}`}
       value={change}
       tone={toneOfChange(change, 'less')}
     />

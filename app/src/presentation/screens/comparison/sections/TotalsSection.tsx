@@ -1,4 +1,4 @@
-import { type Both, shortNames } from '@noonwatt/core/comparison';
+import { basisNote, type Both, shortNames } from '@noonwatt/core/comparison';
 import type { Comparison } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,15 +27,15 @@ function Line({
   const variant = tone ? 'body' : 'detail';
   return (
     <Row gap="xs" align="flex-start">
+      <Text variant={variant} tone="muted" style={styles.cell}>
+        {line.base}
+      </Text>
       <Text
         variant={variant}
         tone={tone ? 'text' : 'muted'}
         style={styles.cell}
       >
         {line.period}
-      </Text>
-      <Text variant={variant} tone="muted" style={styles.cell}>
-        {line.base}
       </Text>
       <Text
         variant={variant}
@@ -104,7 +104,7 @@ export function TotalsSection({ comparison, onOverlay }: Props): ReactNode {
   const names = shortNames(comparison);
   return (
     <Section title="Totals">
-      <RowGroup>
+      <RowGroup label={basisNote(comparison, format) ?? undefined}>
         <View aria-hidden style={styles.row}>
           <Line line={{ ...names, change: 'Change' }} />
         </View>

@@ -1,0 +1,37 @@
+import { Injectable } from '@nestjs/common';
+import type { YearSavings } from '@noonwatt/core/contract';
+import { savingsOfYear, yearInterval } from '@noonwatt/core/tariffs';
+import { ChargeSessions } from '../charger/charge-sessions.ts';
+import { DayCache } from '../history/day-cache.ts';
+import { RecordReader } from '../history/record-reader.ts';
+import type { SiteEntity } from '../sites/site.entity.ts';
+import { SitePrices } from '../tariffs/site-prices.ts';
+
+@Injectable()
+export class SavingsService {
+  constructor(
+    private readonly reader: RecordReader,
+    private readonly days: DayCache,
+    private readonly prices: SitePrices,
+    private readonly sessions: ChargeSessions,
+  ) {}
+
+  async ofYear(site: SiteEntity, year: number): Promise<YearSavings> {
+    const interval = yearInterval(year, site.timezone);
+    const [record, recordedDays, pricing, chargingSavings] = await Promise.all([
+      this.reader.quarters(site, interval),
+      this.days.recordedSpans(site.id),
+      this.prices.pricing(site, interval),
+      this.sessions.savingsByMonth(site, year),
+    ]);
+    const { currency } = site;
+    return savingsOfYear({
+      year,
+      currency,
+      record,
+      recordedDays,
+      pricing,
+      chargingSavings,
+    });
+  }
+}
