@@ -17,6 +17,7 @@ import {
   plan,
   planTimeline,
   type SiteSetup,
+  surplusLoadsOf,
 } from '../planning/index.ts';
 import { DAY, type Instant, QUARTER_HOUR, toIso } from '../time/index.ts';
 import { type Ledger, situationOf } from './ledger.ts';
@@ -49,7 +50,10 @@ export interface MadePlan {
 export function makePlan(sources: PlanSources): MadePlan {
   const { setup, ledger, report, conditions } = sources;
   const { now, prices } = conditions;
-  const ahead = forecast(conditions);
+  const ahead = forecast({
+    ...conditions,
+    surplusLoads: surplusLoadsOf(setup.devices),
+  });
   const { agenda, outlook, blocks } = plan({
     ...situationOf(ledger, setup, now),
     forecast: ahead,
