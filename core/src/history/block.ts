@@ -64,15 +64,14 @@ export function sliceBlock(block: Block, interval: Interval): Block {
 export function overwrite(target: Block, source: Block): void {
   const [from, to] = indexRangeIn(target, source);
   const [sourceFrom, sourceTo] = indexRangeIn(source, target);
-  for (const [name, column] of target.columns) {
+  target.columns.forEach((column, name) => {
     if (!source.columns.has(name)) column.fill(UNKNOWN, from, to);
-  }
-  for (const [name, column] of source.columns) {
-    writableSeries(target, name).set(
-      column.subarray(sourceFrom, sourceTo),
-      from,
-    );
-  }
+  });
+  source.columns.forEach((column, name) => {
+    const fits = column.length === to - from;
+    const part = fits ? column : column.subarray(sourceFrom, sourceTo);
+    writableSeries(target, name).set(part, from);
+  });
 }
 
 /** One block from many. Where they overlap, the later in the list stands. */

@@ -3,8 +3,28 @@ import { instantOf } from '../database/columns.ts';
 import { prepared } from '../database/database.ts';
 import { STRETCHES } from './stretch.ts';
 
-export const LIST_CHANGED_SITES =
-  'SELECT DISTINCT site_id AS id FROM changed_minutes';
+/**
+ * A turn costs as much for one new sample as for four, so the sites of a large
+ * fleet wait longer between turns. The longest wait keeps History within a minute.
+ */
+const SITES_A_SECOND = 200;
+const LONGEST_WAIT_SECONDS = 42;
+
+/** Takes the present. Whichever process comes first gives a site its turn. */
+export const LIST_DUE_SITES = `
+  WITH changed AS (SELECT DISTINCT site_id FROM changed_minutes),
+  pace AS (
+    SELECT least(count(*) / ${SITES_A_SECOND}, ${LONGEST_WAIT_SECONDS}) AS seconds
+    FROM changed)
+  SELECT site_id AS id FROM pace, changed LEFT JOIN records USING (site_id)
+  WHERE rolled_up_at IS NULL
+    OR abs(date_part('epoch', $1 - rolled_up_at)) >= pace.seconds
+  ORDER BY rolled_up_at NULLS FIRST`;
+
+export const NOTE_TURN = prepared(
+  'note-roll-up',
+  'UPDATE records SET rolled_up_at = $2 WHERE site_id = ANY($1)',
+);
 
 export interface TakenMarks {
   siteId: string;

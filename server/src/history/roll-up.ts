@@ -50,6 +50,7 @@ export class RollUp {
       [sites.map(({ id }) => id), MARKS_A_TURN],
       manager,
     );
+    if (taken.length === 0) return [];
     await this.store(sites, await this.recompute(taken, manager), manager);
     return taken
       .filter(({ minutes }) => minutes.length === MARKS_A_TURN)

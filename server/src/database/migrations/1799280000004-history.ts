@@ -7,8 +7,9 @@ export class History1799280000004 implements MigrationInterface {
       CREATE TABLE records (
         site_id uuid PRIMARY KEY REFERENCES sites ON DELETE CASCADE,
         -- The zone in which the site's days were summed.
-        timezone text NOT NULL
-      );
+        timezone text NOT NULL,
+        rolled_up_at timestamptz
+      ) WITH (fillfactor = 50);
 
       -- A block holds a run of values for each series that it names.
       -- These have 15 minutes each, and are kept for eight days.

@@ -1,0 +1,160 @@
+import { cumsum, sum } from 'd3-array';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { FLOWS, sumKnown } from '../energy/index.ts';
+import { HOUR, QUARTER_HOUR, SECOND } from '../time/index.ts';
+import {
+  type Block,
+  fitToSite,
+  mergeRecord,
+  minutesFrom,
+  quartersFrom,
+  recordByMinute,
+  seriesOf,
+  spreadFile,
+} from './index.ts';
+
+const STRETCH = { start: 0, end: 6 * HOUR };
+const totalOf = (block: Block, name: string) =>
+  sumKnown(seriesOf(block, name)) || 0;
+
+/** Each quarter-hour is missed, measured in part, or measured in full. */
+const gatewayMinutes = fc
+  .array(
+    fc.record({
+      samples: fc.constantFrom(0, 7, 30),
+      gridW: fc.nat(400),
+      solarW: fc.nat(400),
+    }),
+    { maxLength: 24, size: 'max' },
+  )
+  .map(quarters =>
+    quarters.flatMap(({ samples, ...power }, quarter) =>
+      Array.from({ length: samples }, (_, index) => ({
+        ...power,
+        ts: quarter * QUARTER_HOUR + index * 30 * SECOND,
+        batteryW: null,
+        soc: null,
+        chargerW: 10,
+        devices: [],
+      })),
+    ),
+  )
+  .map(samples => minutesFrom(samples, STRETCH));
+
+/** Rows of any length, each above what the gateway can have measured in it. */
+const meterFile = fc
+  .array(
+    fc.record({
+      quarters: fc.constantFrom(1, 2, 4),
+      wh: fc.integer({ min: 400, max: 5000 }),
+    }),
+    { minLength: 1, maxLength: 6 },
+  )
+  .map(rows => {
+    const ends = cumsum(rows, row => row.quarters * QUARTER_HOUR);
+    const readings = {
+      starts: Float64Array.of(0, ...ends.slice(0, -1)),
+      ends,
+      flows: { importWh: Float64Array.from(rows, row => row.wh) },
+      devices: [],
+    };
+    const file = fitToSite(readings, { hasSolar: false, hasBattery: false });
+    return { block: spreadFile(file, [], STRETCH), rows };
+  });
+
+const correction = fc
+  .record({
+    first: fc.nat(20),
+    quarters: fc.integer({ min: 1, max: 8 }),
+    change: fc.oneof(
+      fc.constant({ series: 'all', wh: null }),
+      fc.record({
+        series: fc.constantFrom('importWh', 'solarWh', 'chargerWh'),
+        wh: fc.option(fc.nat(900)),
+      }),
+    ),
+  })
+  .map(({ first, quarters, change }) => ({
+    ...change,
+    start: first * QUARTER_HOUR,
+    end: (first + quarters) * QUARTER_HOUR,
+    absentFlows: [],
+  }));
+
+test('a correction elsewhere changes nothing', () => {
+  const elsewhere = {
+    start: 7 * HOUR,
+    end: 8 * HOUR,
+    series: 'all',
+    wh: null,
+    absentFlows: [],
+  };
+  fc.assert(
+    fc.property(gatewayMinutes, minutes => {
+      const sources = { gateway: quartersFrom(minutes), imports: [] };
+      const plain = mergeRecord({ ...sources, corrections: [] });
+      const merged = mergeRecord({ ...sources, corrections: [elsewhere] });
+      for (const [name, column] of merged.columns)
+        expect(seriesOf(plain, name)).toEqual(column);
+    }),
+  );
+});
+
+test('a file imported twice counts once', () => {
+  fc.assert(
+    fc.property(gatewayMinutes, meterFile, (minutes, { block }) => {
+      const sources = { gateway: quartersFrom(minutes), corrections: [] };
+      expect(mergeRecord({ ...sources, imports: [block, block] })).toEqual(
+        mergeRecord({ ...sources, imports: [block] }),
+      );
+    }),
+  );
+});
+
+test('a row keeps its total, unless the gateway measured all of it', () => {
+  fc.assert(
+    fc.property(gatewayMinutes, meterFile, (minutes, { block, rows }) => {
+      const gateway = quartersFrom(minutes);
+      const record = mergeRecord({
+        gateway,
+        imports: [block],
+        corrections: [],
+      });
+      let from = 0;
+      for (const { quarters, wh } of rows) {
+        const inRow = (source: Block, name: string) =>
+          sum(seriesOf(source, name).slice(from, from + quarters));
+        const isAllMeasured =
+          inRow(gateway, 'measuredSeconds') === quarters * 900;
+        expect(inRow(record, 'importWh')).toBeCloseTo(
+          isAllMeasured ? inRow(gateway, 'importWh') : wh,
+          6,
+        );
+        from += quarters;
+      }
+    }),
+  );
+});
+
+test('minutes add up to the quarter-hours, whatever was imported or corrected', () => {
+  fc.assert(
+    fc.property(
+      gatewayMinutes,
+      fc.array(meterFile, { maxLength: 2 }),
+      fc.array(correction, { maxLength: 3 }),
+      (minutes, files, corrections) => {
+        const imports = files.map(({ block }) => block);
+        const record = mergeRecord({
+          gateway: quartersFrom(minutes),
+          imports,
+          corrections,
+        });
+        const byMinute = recordByMinute(record, minutes);
+        for (const name of [...FLOWS, 'chargerWh', 'measuredSeconds']) {
+          expect(totalOf(byMinute, name)).toBeCloseTo(totalOf(record, name), 6);
+        }
+      },
+    ),
+  );
+});
