@@ -54,7 +54,7 @@ export function makePlan(sources: PlanSources): MadePlan {
     ...conditions,
     surplusLoads: surplusLoadsOf(setup.devices),
   });
-  const { agenda, outlook, blocks } = plan({
+  const { agenda, outlook, blocks, chargerWh } = plan({
     ...situationOf(ledger, setup, now),
     forecast: ahead,
     report,
@@ -66,7 +66,7 @@ export function makePlan(sources: PlanSources): MadePlan {
     display: {
       madeAt: now,
       blocks,
-      timeline: planTimeline(ahead, blocks),
+      timeline: planTimeline(ahead, { chargerWh }),
       hasCheapTime: prices.isCheap.includes(true, Math.max(0, recent)),
     },
   };

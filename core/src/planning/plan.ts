@@ -10,7 +10,12 @@ import {
 } from '../time/index.ts';
 import { planBattery } from './battery/battery-plan.ts';
 import { toBlocks } from './blocks.ts';
-import { carBlocks, planCar, priorityRuns } from './car/car-plan.ts';
+import {
+  carBlocks,
+  carWhByQuarter,
+  planCar,
+  priorityRuns,
+} from './car/car-plan.ts';
 import {
   deviceBlocks,
   lowPriceTimes,
@@ -84,6 +89,7 @@ export function plan(input: PlanInput): Plan {
       blocks.filter(({ end }) => end > toIso(now)),
       ({ start }) => start,
     ),
+    chargerWh: carWhByQuarter(input, runs),
     outlook: car.outlook,
   };
 }

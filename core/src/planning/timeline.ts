@@ -1,43 +1,23 @@
-import { range, sum } from 'd3-array';
-import type { PlanBlock, PlanTimeline } from '../contract/index.ts';
+import { range } from 'd3-array';
+import type { PlanTimeline } from '../contract/index.ts';
 import { energyWh, knownOrNull, valueAt } from '../energy/index.ts';
-import {
-  expectedSurplusW,
-  type Forecast,
-  quarterStart,
-} from '../forecast/index.ts';
-import { overlapOf, QUARTER_HOUR, toIso } from '../time/index.ts';
+import { expectedSurplusW, type Forecast } from '../forecast/index.ts';
+import { QUARTER_HOUR, toIso } from '../time/index.ts';
+import type { Plan } from './types.ts';
 
-/** The forecast beside the charger's blocks, each spread evenly over its time. */
+/** The forecast beside what the car is expected to take. */
 export function planTimeline(
   forecast: Forecast,
-  blocks: PlanBlock[],
+  { chargerWh }: Pick<Plan, 'chargerWh'>,
 ): PlanTimeline {
   const indexes = range(forecast.length);
   const whOf = (powerW: number): number =>
     Math.round(energyWh(Math.max(0, powerW), QUARTER_HOUR));
-  const charges = blocks
-    .filter(({ action }) => action === 'charge')
-    .map(block => ({
-      start: Date.parse(block.start),
-      end: Date.parse(block.end),
-      wh: block.energyWh ?? 0,
-    }));
   return {
     start: toIso(forecast.start),
     solarWh: indexes.map(index => whOf(valueAt(forecast.solarW, index))),
     surplusWh: indexes.map(index => whOf(expectedSurplusW(forecast, index))),
-    chargerWh: indexes.map(index => {
-      const start = quarterStart(forecast, index);
-      const quarter = { start, end: start + QUARTER_HOUR };
-      return Math.round(
-        sum(
-          charges,
-          each =>
-            (each.wh * overlapOf(each, quarter)) / (each.end - each.start),
-        ),
-      );
-    }),
+    chargerWh,
     importPrice: Array.from(forecast.importPrice, knownOrNull),
     isEstimate: forecast.isEstimate,
   };

@@ -136,6 +136,8 @@ export interface Agenda {
 export interface Plan {
   agenda: Agenda;
   blocks: PlanBlock[];
+  /** What the car is expected to take in each quarter-hour of the forecast. */
+  chargerWh: number[];
   /** Null unless a target that is not yet met is due. */
   outlook: ChargeOutlook | null;
 }

@@ -45,7 +45,7 @@ export function decideDevice(
 ): DeviceOutcome {
   const { now, holds, state } = rules.input;
   const memory = state.devices[device.id] ?? UNTOUCHED;
-  const context = { ...rules, device, reported, memory };
+  const context = { device, reported, memory, ...rules };
 
   const rule = rulingRule(rules, device);
   const ruled = rule?.action ?? null;

@@ -169,7 +169,7 @@ describe('the outlook', () => {
       .schedule(10, '07:00');
     const { chargerWh, importPrice } = planTimeline(
       forecast(trial.forecastInput()),
-      trial.plan().blocks,
+      trial.plan(),
     );
     expect(chargerWh.slice(11, 17)).toEqual([0, 2500, 2500, 2500, 2500, 0]);
     expect(importPrice.slice(11, 13)).toEqual([0.4, 0.1]);

@@ -1,13 +1,15 @@
+import { range, rollup } from 'd3-array';
 import type { ChargeOutlook } from '../../contract/index.ts';
 import { HORIZON_MS } from '../../forecast/index.ts';
+import type { Interval } from '../../time/index.ts';
 import type { BlockDraft } from '../blocks.ts';
 import { chain } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
 import type { Agenda, PlanInput } from '../types.ts';
 import { carAgenda } from './car-agenda.ts';
-import { capacityWh, openingsIn } from './openings.ts';
+import { openingsIn } from './openings.ts';
 import { outlookFor } from './outlook.ts';
-import { type Run, runThrough, solarWhOf, whOf } from './runs.ts';
+import { type Run, runsFlatOut, runThrough, solarWhOf, whOf } from './runs.ts';
 import { scheduleRuns } from './schedule-runs.ts';
 import { chargeTargets, latestStart, TRACE_WH } from './targets.ts';
 
@@ -51,9 +53,31 @@ export function priorityRuns(
   );
 }
 
+/** All that an override has the car take, which may be more than a target needs. */
+function runsOfOverride(input: PlanInput, { start, end }: Interval): Run[] {
+  const ahead = { start: Math.max(start, input.now), end };
+  return runsFlatOut(openingsIn(input, ahead), 'override');
+}
+
+const isPlanned = ({ opening }: Run): boolean => !opening.isForced;
+
+export function carWhByQuarter(input: PlanInput, runs: Run[]): number[] {
+  const forced = overridesOf(input.setup, 'charger').flatMap(override =>
+    runsOfOverride(input, override),
+  );
+  const wh = rollup(
+    [...runs.filter(isPlanned), ...forced],
+    whOf,
+    ({ opening }) => opening.index,
+  );
+  return range(input.forecast.length).map(index =>
+    Math.round(wh.get(index) ?? 0),
+  );
+}
+
 export function carBlocks(input: PlanInput, runs: Run[]): BlockDraft[] {
   const planned = chain(
-    runs.filter(({ opening }) => !opening.isForced),
+    runs.filter(isPlanned),
     (a, b) => a.reason === b.reason,
   ).map(({ start, end, links }): BlockDraft => {
     const { reason } = links[0];
@@ -75,11 +99,7 @@ export function carBlocks(input: PlanInput, runs: Run[]): BlockDraft[] {
       action,
       reason: 'override',
       overrideId: id,
-      energyWh: Math.round(
-        capacityWh(
-          openingsIn(input, { start: Math.max(start, input.now), end }),
-        ),
-      ),
+      energyWh: Math.round(whOf(runsOfOverride(input, { start, end }))),
     }),
   );
   return [...planned, ...overridden];
