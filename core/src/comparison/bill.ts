@@ -62,6 +62,8 @@ export function billOf(
   if (cost.countedPairs === 0) return { cost, bill: null };
 
   const earned = totalsOf(countedRevenue);
+  const exported = forBoth(side => records[side].exportWh);
+  const exportWh = totalsOf(keepWhere(exported, countedRevenue));
   const standingCharges = totalsOf(keepWhere(standing, purchases.counted));
   const { steps, ...facts } = explainPurchases(
     stretches,
@@ -75,8 +77,10 @@ export function billOf(
       standingCharges: differenceOf(standingCharges),
     },
     ...facts,
-    exportRevenue: forBoth(side => knownOrNull(earned[side])),
-    standingCharges,
+    exportWh: forBoth(side => knownOrNull(exportWh[side])),
+    exportPrice: forBoth(side =>
+      exportWh[side] > 0 ? earned[side] / costOf(exportWh[side], 1) : null,
+    ),
   };
   return { cost, bill };
 }
@@ -110,10 +114,7 @@ function netCost(
   });
 }
 
-interface Purchases extends Pick<
-  Bill,
-  'importWh' | 'averagePrice' | 'savedByTiming'
-> {
+interface Purchases extends Pick<Bill, 'importWh' | 'averagePrice'> {
   steps: Pick<Bill['steps'], 'amount' | 'prices' | 'timing'>;
 }
 
@@ -146,6 +147,5 @@ function explainPurchases(
     },
     importWh,
     averagePrice,
-    savedByTiming,
   };
 }

@@ -168,10 +168,9 @@ const billSchema = z.object({
   importWh: ofBoth(z.number()),
   /** The time-average import price. */
   averagePrice: ofBoth(z.number()),
-  /** How much less the import cost than it would have at that average. */
-  savedByTiming: ofBoth(z.number()),
-  exportRevenue: ofBoth(figure),
-  standingCharges: ofBoth(z.number()),
+  exportWh: ofBoth(figure),
+  /** What an exported kWh earned on average. */
+  exportPrice: ofBoth(figure),
 });
 export type Bill = z.infer<typeof billSchema>;
 

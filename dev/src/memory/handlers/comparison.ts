@@ -1,5 +1,41 @@
-import type { comparisonRoutes } from '@noonwatt/core/contract';
-import type { HandlersOf } from '../handler.ts';
+import {
+  compare,
+  comparisonTable,
+  forBoth,
+  matchupOf,
+} from '@noonwatt/core/comparison';
+import type { Comparison, comparisonRoutes } from '@noonwatt/core/contract';
+import { toQuarterSeriesWithLoads } from '@noonwatt/core/history';
+import { daysInterval } from '@noonwatt/core/time';
+import { stringify } from 'csv-stringify/sync';
+import type { Call, HandlersOf } from '../handler.ts';
+import { devicesOf, recordOf } from '../memory-record.ts';
+import { pricingOf } from './tariffs.ts';
 
-export const comparisonHandlers: Partial<HandlersOf<typeof comparisonRoutes>> =
-  {};
+function getComparison({
+  site,
+  query,
+  now,
+}: Call<'getComparison'>): Comparison {
+  const { timezone } = site.details;
+  const matchup = matchupOf(query, timezone);
+  const days = forBoth(side =>
+    daysInterval(matchup[side].from, matchup[side].to, timezone),
+  );
+  const added = devicesOf(site).filter(device => device.added);
+  return compare({
+    site: site.details,
+    matchup,
+    records: forBoth(side =>
+      toQuarterSeriesWithLoads(recordOf(site, days[side], now)),
+    ),
+    pricing: forBoth(side => pricingOf(site, days[side], now)),
+    deviceNames: new Map(added.map(({ id, name }) => [id, name])),
+    now,
+  });
+}
+
+export const comparisonHandlers: HandlersOf<typeof comparisonRoutes> = {
+  getComparison,
+  exportComparison: call => stringify(comparisonTable(getComparison(call))),
+};

@@ -1,4 +1,20 @@
 import type { savingsRoutes } from '@noonwatt/core/contract';
+import { toQuarterSeries } from '@noonwatt/core/history';
+import { savingsOfYear, yearInterval } from '@noonwatt/core/tariffs';
 import type { HandlersOf } from '../handler.ts';
+import { recordedSpansOf, recordOf } from '../memory-record.ts';
+import { pricingOf } from './tariffs.ts';
 
-export const savingsHandlers: Partial<HandlersOf<typeof savingsRoutes>> = {};
+export const savingsHandlers: HandlersOf<typeof savingsRoutes> = {
+  getSavings({ site, query: { year }, now }) {
+    const interval = yearInterval(year, site.details.timezone);
+    return savingsOfYear({
+      year,
+      currency: site.details.currency,
+      record: toQuarterSeries(recordOf(site, interval, now)),
+      recordedDays: recordedSpansOf(site, now),
+      pricing: pricingOf(site, interval, now),
+      chargingSavings: new Map(),
+    });
+  },
+};

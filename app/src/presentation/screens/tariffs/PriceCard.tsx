@@ -59,7 +59,10 @@ export function PriceCard(): ReactNode {
   const { data: price } = useRemote(currentPriceStore, { siteId });
   if (!price) return null;
   if (!price.tariffKind) {
-    return <AddTariffPrompt toSee="prices, costs and savings" />;
+    // The setup card asks owners already.
+    return isOwner ? null : (
+      <AddTariffPrompt toSee="prices, costs and savings" />
+    );
   }
 
   const { importPrice, exportPrice, serverTime } = price;

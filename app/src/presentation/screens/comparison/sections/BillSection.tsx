@@ -5,6 +5,7 @@ import {
   type Both,
   ownShareOf,
   shortNames,
+  SIDES,
 } from '@noonwatt/core/comparison';
 import type { Bill, Comparison } from '@noonwatt/core/contract';
 import { capitalise, type Formats } from '@noonwatt/core/format';
@@ -15,7 +16,7 @@ import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
 import { ChangeRow, SumRow } from './ChangeRow';
 
 const FOOTNOTE =
-  'The bill is import cost, less export revenue, plus standing charges. Timing is measured against buying evenly round the clock.';
+  'The bill is import cost, less export revenue, plus standing charges.';
 
 /** The figures behind each step, from the base's to the period's. */
 function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
@@ -24,15 +25,18 @@ function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
     figure: Formats['price'],
   ): string => `${figure(values.base)} → ${figure(values.period)}`;
   const prices = `Average price ${shift(bill.averagePrice, format.price)}`;
+  const exported = shift(bill.exportWh, format.energy);
   return {
     amount: shift(bill.importWh, format.energy),
     prices:
       bill.steps.timing === null
         ? `${prices}, and any change in timing`
         : prices,
-    timing: `Saved by timing ${shift(bill.savedByTiming, format.money)}`,
-    exportRevenue: shift(bill.exportRevenue, format.money),
-    standingCharges: shift(bill.standingCharges, format.money),
+    timing: 'How well your buying matched the cheap hours',
+    exportRevenue: SIDES.some(side => bill.exportPrice[side] === null)
+      ? exported
+      : `${exported}\nPrice ${shift(bill.exportPrice, format.price)}`,
+    standingCharges: 'Due each day, whatever you use',
   };
 }
 

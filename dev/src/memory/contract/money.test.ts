@@ -1,4 +1,4 @@
-import { tariffErrors } from '@noonwatt/core/contract';
+import { comparisonErrors, tariffErrors } from '@noonwatt/core/contract';
 import { expect } from 'vitest';
 import { FIXED_TARIFF, NIGHT_TARIFF } from '../../demo/tariffs.ts';
 import { contractTests } from './subjects.fixture.ts';
@@ -47,4 +47,35 @@ test('prices and cheap time follow from the tariff', async subject => {
   await expect(pointsTo('2028-01-01')).rejects.toEqual(
     tariffErrors.badPriceRange(),
   );
+});
+
+test('a year before the record has twelve unknown months', async subject => {
+  const { api, siteId } = await subject.addSite();
+  await api.addTariff({ siteId, body: FIXED_TARIFF });
+  const savings = await api.getSavings({ siteId, query: { year: 2025 } });
+  expect(savings.months).toHaveLength(12);
+  expect(savings).toMatchObject({
+    hasTariff: true,
+    total: { consumptionWh: null, savings: null, standingCharges: 0 },
+  });
+});
+
+test('empty days share no time, and unequal periods are refused', async subject => {
+  const { api, siteId } = await subject.addSite();
+  const query = {
+    from: '2026-05-05',
+    to: '2026-05-06',
+    baseFrom: '2026-05-04',
+    baseTo: '2026-05-05',
+  };
+  expect(await api.getComparison({ siteId, query })).toMatchObject({
+    basis: null,
+    change: { consumption: { wh: null, percent: null } },
+  });
+  expect(await api.exportComparison({ siteId, query })).toContain(
+    'Totals,Consumption,Wh',
+  );
+  await expect(
+    api.getComparison({ siteId, query: { ...query, to: '2026-05-07' } }),
+  ).rejects.toEqual(comparisonErrors.unequalLengths());
 });

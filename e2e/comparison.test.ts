@@ -1,0 +1,130 @@
+import { readFile } from 'node:fs/promises';
+import { HOUR, localDateAt } from '@noonwatt/core/time';
+import { dragChart, tapChart } from '@noonwatt/dev/chromium/chart-gestures';
+import { fillRecord } from '@noonwatt/dev/harness/record';
+import { expect, test } from './support/test.ts';
+
+const labelled = (phone, label: string | RegExp) =>
+  phone.page.getByLabel(label).filter({ visible: true }).first();
+
+/** A site that used 9.6 kWh a day, and 12 kWh yesterday, with that day open. */
+async function compareYesterday(stage) {
+  const { owner, site, siteId } = await stage.server.pairSite();
+  await fillRecord(
+    stage.server,
+    site,
+    { start: '2026-06-01', end: '2026-06-15' },
+    at => ({
+      importWh: localDateAt(at, site.timezone) === '2026-06-14' ? 125 : 100,
+    }),
+  );
+  await owner.api.addTariff({
+    siteId,
+    body: { kind: 'fixed', importPrice: 0.3, exportPrice: 0 },
+  });
+  const phone = await stage.openPhone({ user: owner, siteId });
+  for (const name of ['History', 'Hour', 'Previous day', 'Compare'])
+    await phone.tap(name);
+  return phone;
+}
+
+test('a day is overlaid on the one before, with totals and the difference', async ({
+  stage,
+}) => {
+  const phone = await compareYesterday(stage);
+  await expect(
+    phone.text('You used 2.4 kWh (25%) more than on Sat 13 Jun.'),
+  ).toBeVisible();
+  await expect(
+    phone.text('The bill was €0.72 higher because you bought more power.'),
+  ).toBeVisible();
+  await expect(
+    labelled(
+      phone,
+      'Consumption, Sun 14 Jun 12 kWh, Sat 13 Jun 9.6 kWh, +2.4 kWh, +25%',
+    ),
+  ).toBeVisible();
+  await expect(phone.page).toBeAccessible();
+
+  await dragChart(phone, 0.2, 0.52);
+  await expect(labelled(phone, /^Overlay$/).getByRole('status')).toContainText(
+    /12:00.*Sat 13 Jun.*0\.4 kWh.*Sun 14 Jun.*0\.5 kWh.*\+25%/,
+  );
+
+  await phone.tap('Swap the two');
+  await expect(
+    phone.text('You used 2.4 kWh (20%) less than on Sun 14 Jun.'),
+  ).toBeVisible();
+  await phone.tap('Both a day earlier');
+  await expect(
+    phone.text('You used about the same as on Sat 13 Jun.'),
+  ).toBeVisible();
+  await expect(phone.text('Last year')).not.toBeVisible();
+});
+
+test('a range of days is compared, shared, and still there offline', async ({
+  stage,
+}) => {
+  const phone = await compareYesterday(stage);
+  for (const name of [
+    /^Period: /,
+    'Range',
+    /^Fri 12 Jun/,
+    /^Sun 14 Jun 2026/,
+    'Other',
+    /^Tue 2 Jun/,
+  ])
+    await phone.tap(name);
+  const answer = 'You used 2.4 kWh (8%) more than in 2–4 Jun.';
+  await expect(phone.text(answer)).toBeVisible();
+
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Share as CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'Totals,Consumption,Wh,2026-06-12/2026-06-14,2026-06-02/2026-06-04,31200,28800,2400,8.3333',
+  );
+
+  await phone.setAirplaneMode(true);
+  await phone.relaunch();
+  for (const name of ['History', 'Compare', 'Open it']) await phone.tap(name);
+  await expect(phone.text(answer)).toBeVisible();
+});
+
+test("a year's comparison leads down to one device on one day", async ({
+  stage,
+}) => {
+  const { owner, site, siteId } = await stage.server.pairSite();
+  await fillRecord(
+    stage.server,
+    site,
+    { start: '2025-01-01', end: '2026-06-15', stepMs: HOUR },
+    at => {
+      const heatingWh =
+        localDateAt(at, site.timezone) === '2026-02-10' ? 2200 : 200;
+      return { importWh: 100 + heatingWh, devices: { 'Heat pump': heatingWh } };
+    },
+  );
+  const phone = await stage.openPhone({ user: owner, siteId });
+  for (const name of ['History', 'Month', 'Compare']) await phone.tap(name);
+  await expect(
+    phone.text('You used 48 kWh (4%) more than in 2025.'),
+  ).toBeVisible();
+  await expect(phone.text('The heat pump added 48 kWh.')).toBeVisible();
+  await expect(phone.text('First 165 days of each')).toBeVisible();
+
+  await tapChart(phone, 1.5 / 12);
+  await expect(
+    phone.text('You used 48 kWh (24%) more than in February 2025.'),
+  ).toBeVisible();
+  await phone.tap(/^Heat pump, \+48 kWh/);
+  await phone.tap(/^10 Feb, \+48 kWh/);
+  await expect(
+    labelled(phone, 'Heat pump, 10 Feb 2026 over 10 Feb 2025, by hour'),
+  ).toBeVisible();
+  await expect(labelled(phone, /^Overlay$/)).toContainText(
+    /4\.8 kWh.*52\.8 kWh.*\+48 kWh/,
+  );
+
+  await phone.tap('Back');
+  await expect(phone.text('February 2026 against February 2025')).toBeVisible();
+});
