@@ -4,7 +4,7 @@ import { CORNER, type Tone, withOpacity } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
-const SIDES = { sm: 36, md: 44, lg: 72 };
+const SIDES = { xs: 28, sm: 36, md: 44, lg: 72 };
 const TINT_OPACITY = 0.14;
 
 interface Props {
@@ -33,7 +33,11 @@ export function IconBadge({
   };
   return (
     <View style={[styles.badge, look]}>
-      <Icon name={icon} size={size} color={color ?? text} />
+      <Icon
+        name={icon}
+        size={size === 'xs' ? 'sm' : size}
+        color={color ?? text}
+      />
     </View>
   );
 }

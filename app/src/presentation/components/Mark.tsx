@@ -2,30 +2,18 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { SUN } from '../constants/theme';
 
-/** Noonwatt's mark: the sun at the top of its arc. */
-export function Mark({
-  size,
-  color,
-}: {
-  size: number;
-  color: string;
-}): ReactNode {
+/** Noonwatt's mark: the noon sun, with a bolt in it. */
+export function Mark({ size }: { size: number }): ReactNode {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
-      <Circle cx={48} cy={40} r={15} fill={SUN} />
+      <Circle cx={48} cy={48} r={24} fill={SUN} />
       <Path
-        d="M48 10v7M27 19l5 5M69 19l-5 5M18 40h7M71 40h7"
+        d="M48 7v8M48 81v8M7 48h8M81 48h8M19 19l5.7 5.7M77 77l-5.7-5.7M77 19l-5.7 5.7M19 77l5.7-5.7"
         stroke={SUN}
-        strokeWidth={5}
+        strokeWidth={6}
         strokeLinecap="round"
       />
-      <Path
-        d="M10 82a46 46 0 0 1 19-28M86 82a46 46 0 0 0-19-28M28 82h40"
-        fill="none"
-        stroke={color}
-        strokeWidth={5}
-        strokeLinecap="round"
-      />
+      <Path d="M51.5 32 38 51h9l-2.5 13L58 45h-9z" fill="white" />
     </Svg>
   );
 }

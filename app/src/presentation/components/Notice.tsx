@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER, GUTTER, type Tone, withOpacity } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -30,7 +30,8 @@ export function Notice({
   title,
   message,
   action,
-}: NoticeProps): ReactNode {
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
   const { tint, solid } = useTheme().tones[tone];
   const look = { backgroundColor: tint, borderColor: withOpacity(solid, 0.25) };
   return (
@@ -55,6 +56,7 @@ export function Notice({
           ) : null}
         </Column>
         {action && <TextLink {...action} tone={tone} />}
+        {children}
       </Column>
     </Row>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import PickerSelect from 'react-native-picker-select';
-import { GUTTER, SPACE } from '../constants/theme';
+import { GUTTER, SPACE, TYPEFACE } from '../constants/theme';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import type { ChoiceValue, ChooserProps } from './choice';
 import { inputBox, inputText } from './form/input-look';
@@ -55,6 +55,7 @@ const useStyles = themedStyles(theme => ({
   input: {
     ...inputBox(theme),
     ...inputText(theme),
+    ...TYPEFACE,
     paddingRight: SPACE.xl,
     // A browser would draw a second arrow.
     appearance: 'none',

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../constants/theme';
+import { GUTTER, SPACE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -40,23 +40,27 @@ export function Tile({
       onPress={onPress}
       style={styles.tile}
     >
-      <Row justify="space-between">
+      <Row wrap gap="xs">
         <IconBadge
           icon={icon}
-          size="sm"
+          size="xs"
           color={isStale ? colors.outline : color}
         />
-        {onPress && <Icon name="chevron-right" size="sm" />}
-      </Row>
-      <Column gap="none" style={styles.words}>
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.label}>
           {label}
         </Text>
-        <Settle on={value}>
-          <Text variant="title" tone={isStale ? 'muted' : 'text'}>
-            {value}
-          </Text>
-        </Settle>
+      </Row>
+      <Column gap="none" style={styles.words}>
+        <Row gap="none">
+          <Column grow>
+            <Settle on={value}>
+              <Text variant="title" tone={isStale ? 'muted' : 'text'}>
+                {value}
+              </Text>
+            </Settle>
+          </Column>
+          {onPress && <Icon name="chevron-right" size="sm" />}
+        </Row>
         {detail ? (
           <Text variant="detail" tone="muted">
             {detail}
@@ -78,6 +82,7 @@ export function TileGrid({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACE.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACE.xs, padding: GUTTER },
+  label: { flexShrink: 1 },
   words: { flexGrow: 1 },
 });

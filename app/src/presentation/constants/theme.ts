@@ -5,6 +5,9 @@ export const CORNER = { sm: 6, md: 12, lg: 16, xl: 24, pill: 999 };
 export const ICON = { sm: 18, md: 24, lg: 32, xl: 48 };
 export const MIN_TOUCH = 44;
 
+/** For text that a library draws, and would set in a typeface of its own. */
+export const TYPEFACE = { fontFamily: 'System' };
+
 export const TYPE = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700' },
   headline: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
@@ -70,7 +73,7 @@ export const LIGHT_THEME: Theme = {
   colors: LIGHT_COLORS,
   tones: {
     neutral: { text: '#475569', tint: '#E8EDF4', solid: '#64748B' },
-    primary: { text: '#1E40AF', tint: '#EFF6FF', solid: '#1E40AF' },
+    primary: { text: '#1E40AF', tint: '#EFF6FF', solid: '#2563EB' },
     good: { text: '#046C4E', tint: '#D1FAE5', solid: '#10B981' },
     warning: { text: '#92400E', tint: '#FEF3C7', solid: SUN },
     bad: { text: '#B91C1C', tint: '#FEE2E2', solid: '#EF4444' },

@@ -5,7 +5,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName, Loaded } from '../components';
-import { TYPE } from '../constants/theme';
+import { TYPE, TYPEFACE } from '../constants/theme';
 import { useRemote, useTheme } from '../hooks';
 import { SiteContext } from '../providers/SiteContext';
 import { useSession } from '../store/session.store';
@@ -86,7 +86,7 @@ export function SiteTabs(): ReactNode {
           headerShown: false,
           tabBarHideOnKeyboard: true,
           tabBarInactiveTintColor: colors.muted,
-          tabBarLabelStyle: TYPE.caption,
+          tabBarLabelStyle: [TYPE.caption, TYPEFACE],
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         }}
       >

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { NotifierWrapper } from 'react-native-notifier';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { CrashGuard } from '../components/CrashGuard';
+import { BannerLayer } from '../components/ResultBanner';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -27,10 +27,9 @@ export function Surroundings({ children }: PropsWithChildren): ReactNode {
     <ThemeProvider>
       <Page>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <NotifierWrapper>
-            <CrashGuard>{children}</CrashGuard>
-            <ConfirmSheet />
-          </NotifierWrapper>
+          <CrashGuard>{children}</CrashGuard>
+          <ConfirmSheet />
+          <BannerLayer />
         </SafeAreaProvider>
       </Page>
     </ThemeProvider>

@@ -5,6 +5,7 @@ import { ControlsNotice, Loaded, Notice, Screen } from '../../components';
 import { useControls, useLive, useRemote, useSite } from '../../hooks';
 import { liveStore } from '../../store';
 import { Invitations } from '../members/Invitations';
+import { SetupCard } from '../optimisation/SetupCard';
 import { PriceCard } from '../tariffs/PriceCard';
 import { LiveHero } from './LiveHero';
 import { LiveTiles } from './LiveTiles';
@@ -45,6 +46,7 @@ export function DashboardScreen(): ReactNode {
     <Screen title="Dashboard" updatedAt={live.updatedAt}>
       <ControlsNotice />
       <Loaded remote={live}>{data => <LiveView live={data} />}</Loaded>
+      <SetupCard />
       <PriceCard />
       <Shortcuts />
       <Invitations />

@@ -9,8 +9,12 @@ import { useTodaysTotals } from './useTodaysTotals';
 
 function batteryActivity(live: Live, format: Formats): string {
   const { chargeW, dischargeW } = flowsOf(live);
-  if (chargeW > 0) return `Charging ${format.power(chargeW)}`;
-  return dischargeW > 0 ? `Discharging ${format.power(dischargeW)}` : 'At rest';
+  if (chargeW + dischargeW === 0) return 'At rest';
+  const verb = chargeW > 0 ? 'Charging' : 'Discharging';
+  // With no level to show, the power is the tile's own figure.
+  return live.soc === null
+    ? verb
+    : `${verb} ${format.power(chargeW + dischargeW)}`;
 }
 
 export function LiveTiles({
@@ -63,16 +67,22 @@ export function LiveTiles({
           icon="home-battery-outline"
           color={flows.battery}
           label="Battery"
-          value={format.percent(soc)}
+          value={
+            soc === null
+              ? format.power(Math.abs(batteryW))
+              : format.percent(soc)
+          }
           detail={batteryActivity(live, format)}
           isStale={isStale}
           onPress={() => navigate('Battery')}
         >
-          <ProgressBar
-            label="Battery level"
-            fraction={(soc ?? 0) / 100}
-            color={isStale ? colors.outline : flows.battery}
-          />
+          {soc !== null && (
+            <ProgressBar
+              label="Battery level"
+              fraction={soc / 100}
+              color={isStale ? colors.outline : flows.battery}
+            />
+          )}
         </Tile>
       )}
       {charger && (

@@ -9,6 +9,7 @@ import {
   IconBadge,
   type IconName,
   Pill,
+  Row,
   Text,
   Touchable,
 } from '../../components';
@@ -71,13 +72,19 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
     >
       <IconBadge icon={icon} tone={tone} size="sm" shape="square" />
       <Column gap="xs" grow>
-        <Text variant="strong">{title}</Text>
-        <Text variant="detail">{body}</Text>
+        <Row align="flex-start">
+          <Column grow>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          {isNew && <Pill label="New" tone="primary" />}
+        </Row>
+        <Text variant="detail" numberOfLines={4}>
+          {body}
+        </Text>
         <Text variant="caption" tone="muted">
           {siteName} · {format.ago(createdAt, now)}
         </Text>
       </Column>
-      {isNew && <Pill label="New" tone="primary" />}
     </Touchable>
   );
 }

@@ -39,7 +39,7 @@ export function Doorway({
         contentContainerStyle={{ paddingBottom: bottom + SPACE.md }}
       >
         <Column gap="xs" align="center" style={styles.brand}>
-          <Mark size={84} color={colors.inverse} />
+          <Mark size={84} />
           <Text variant="display" tone="inverse">
             Noonwatt
           </Text>

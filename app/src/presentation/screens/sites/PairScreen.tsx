@@ -1,7 +1,14 @@
 import { ApiError } from '@noonwatt/core/contract';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Card, Form, Loaded, Screen, SubmitButton } from '../../components';
+import {
+  Card,
+  Form,
+  Hero,
+  Loaded,
+  Screen,
+  SubmitButton,
+} from '../../components';
 import { useRemote } from '../../hooks';
 import {
   type PairingForm,
@@ -61,6 +68,10 @@ export function PairScreen(): ReactNode {
         footer={<SubmitButton label="Pair" />}
       >
         <Invitations />
+        <Hero
+          title="Connect your gateway"
+          detail="Check that it is switched on and online. Your site is live within a minute."
+        />
         <Card>
           <PairingCodeField />
         </Card>

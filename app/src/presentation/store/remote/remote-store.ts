@@ -40,7 +40,8 @@ const entryAt = (key: string): Entry | undefined =>
 
 /**
  * The replies of one route, by request. Every feature's store is one of these,
- * and screens read it with `useRemote`. A route has one store.
+ * and screens read it with `useRemote`. Two stores of one route share its
+ * replies, so the smaller `keep` would hold for both.
  */
 export class RemoteStore<Name extends JsonRouteName> {
   readonly options: Options<ReplyOf<Name>>;
