@@ -1,5 +1,6 @@
 import { isKnown } from '@noonwatt/core/energy';
 import { FileError, quoted } from './file-error.ts';
+import { NumberList } from './number-list.ts';
 
 export interface Cell {
   text: string;
@@ -21,8 +22,8 @@ export class Convention {
   private settled?: { way: Way; by: Cell };
   private firstInDoubt?: Cell;
   private readonly waiting = new Map<
-    number[],
-    { rows: number[]; otherwise: number[] }
+    NumberList,
+    { rows: NumberList; otherwise: NumberList }
   >();
 
   /** Each name completes "this cell has …". */
@@ -35,13 +36,16 @@ export class Convention {
     return this.settled ? undefined : this.firstInDoubt;
   }
 
-  append(column: number[], meanings: Meanings, cell: Cell): void {
+  append(column: NumberList, meanings: Meanings, cell: Cell): void {
     const [first, second] = meanings;
     if (!isKnown(first)) this.settle(1, cell);
     else if (!isKnown(second)) this.settle(0, cell);
     else if (first !== second && !this.settled) {
       this.firstInDoubt ??= cell;
-      const waiting = this.waiting.get(column) ?? { rows: [], otherwise: [] };
+      const waiting = this.waiting.get(column) ?? {
+        rows: new NumberList(),
+        otherwise: new NumberList(),
+      };
       waiting.rows.push(column.length);
       waiting.otherwise.push(second);
       this.waiting.set(column, waiting);
@@ -59,11 +63,15 @@ export class Convention {
       );
     }
     this.settled = { way, by };
-    if (way === 1) {
-      for (const [column, { rows, otherwise }] of this.waiting) {
-        rows.forEach((row, index) => (column[row] = otherwise[index] ?? NaN));
+    if (way === 1) this.rereadWaiting();
+    this.waiting.clear();
+  }
+
+  private rereadWaiting(): void {
+    for (const [column, { rows, otherwise }] of this.waiting) {
+      for (let index = 0; index < rows.length; index++) {
+        column.set(rows.get(index), otherwise.get(index));
       }
     }
-    this.waiting.clear();
   }
 }

@@ -69,7 +69,10 @@ export async function readEnergyFile(
   if (readings.starts.length === 0) {
     throw new FileError('The file covers no time that has passed.');
   }
-  return { layout: table.layout.name, readings: inQuarterHours(readings) };
+  return {
+    layout: table.layout.name,
+    readings: await inQuarterHours(readings),
+  };
 }
 
 /** A report of the running month has empty rows for the days to come. */
@@ -84,10 +87,12 @@ function untilNow(table: EnergyTable, now: Instant): EnergyTable {
       table.lines[count + future],
     );
   });
+  const ends = table.ends.slice(0, count);
+  if (at(ends, count - 1) > limit) ends[count - 1] = limit;
   return {
     ...table,
     starts: table.starts.subarray(0, count),
-    ends: table.ends.subarray(0, count).map(end => Math.min(end, limit)),
+    ends,
     values: table.values.map(column => column.subarray(0, count)),
   };
 }

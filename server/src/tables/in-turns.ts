@@ -8,9 +8,20 @@ export async function inTurns(
   visit: (index: number) => void,
 ): Promise<void> {
   for (let index = 0; index < count; index++) {
-    if (index % ROWS_A_TURN === 0) await nextTurn();
+    if (index % ROWS_A_TURN === ROWS_A_TURN - 1) await nextTurn();
     visit(index);
   }
+}
+
+export async function columnInTurns(
+  count: number,
+  valueOf: (index: number) => number,
+): Promise<Float64Array> {
+  const column = new Float64Array(count);
+  await inTurns(count, index => {
+    column[index] = valueOf(index);
+  });
+  return column;
 }
 
 /** NaN outside the list. */

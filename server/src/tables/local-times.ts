@@ -12,9 +12,9 @@ function candidatesOf(
   row: number,
   zone: TimeZone,
 ): Instant[] {
-  return isKnown(at(offsets, row))
-    ? [at(wallClocks, row) - at(offsets, row)]
-    : instantsShowing(at(wallClocks, row), zone);
+  return isKnown(offsets.get(row))
+    ? [wallClocks.get(row) - offsets.get(row)]
+    : instantsShowing(wallClocks.get(row), zone);
 }
 
 /**
@@ -28,7 +28,7 @@ export async function placeStamps(
 ): Promise<Float64Array> {
   const { wallClocks } = table.stamps;
   const count = wallClocks.length;
-  const direction = at(wallClocks, 0) > at(wallClocks, count - 1) ? -1 : 1;
+  const direction = wallClocks.get(0) > wallClocks.get(count - 1) ? -1 : 1;
   const instants = new Float64Array(count);
   const repeats = new Map<string, number[]>();
 
@@ -37,7 +37,7 @@ export async function placeStamps(
     const candidates = candidatesOf(table.stamps, row, zone);
     instants[row] = at(candidates, 0);
     if (candidates.length < 2) return;
-    const key = `${at(table.registers, row)} ${at(wallClocks, row)}`;
+    const key = `${table.registers.get(row)} ${wallClocks.get(row)}`;
     const rows = repeats.get(key) ?? [];
     instants[row] = at(candidates, rows.length % 2);
     rows.push(row);
@@ -65,11 +65,11 @@ export function placeEnd(
   const candidates = candidatesOf(ends, row, zone);
   // Round a clock change, some publishers end a row on the clock that began it.
   if (
-    !isKnown(at(ends.offsets, row)) &&
+    !isKnown(ends.offsets.get(row)) &&
     (candidates.length === 0 || candidatesOf(stamps, row, zone).length > 1)
   ) {
     candidates.push(
-      start + at(ends.wallClocks, row) - at(stamps.wallClocks, row),
+      start + ends.wallClocks.get(row) - stamps.wallClocks.get(row),
     );
   }
   const later = candidates.filter(end => end > start);

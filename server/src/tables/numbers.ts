@@ -2,6 +2,8 @@ import type { Meanings } from './convention.ts';
 
 const NO_VALUE = /^(?:|[-–—]|n\/[ae]|nan?|null)$/i;
 const WHOLE = /^-?\d{1,15}$/;
+/** Only three digits after a point could be thousands. */
+const CLEAR_DECIMAL = /^-?\d+\.(?!\d{3}$)\d+$/;
 const WITH_UNIT = /^(.*\d)\s?(k?wh?)$/i;
 const WITH_POINT =
   /^[-+]?(?:\d*|[1-9]\d{0,2}([, '’])\d{3}(?:\1\d{3})*(?!e))(?:\.\d+)?(?:e[-+]?\d+)?$/i;
@@ -22,6 +24,7 @@ export function withoutUnit(text: string, heading: string): string {
 /** The number with a decimal point, and with a decimal comma. */
 export function meaningsOfNumber(text: string): Meanings {
   if (WHOLE.test(text)) return [Number(text), Number(text)];
+  if (CLEAR_DECIMAL.test(text)) return [Number(text), NaN];
   const plain = /^[\d.,]+$/.test(text)
     ? text
     : text.normalize('NFKC').replace('−', '-');

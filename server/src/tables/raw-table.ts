@@ -4,25 +4,26 @@ import { FileError, quoted } from './file-error.ts';
 import { findColumn, type Header, keyOf } from './header.ts';
 import type { Layout, ValueColumn } from './layout.ts';
 import { checkSpan, MAX_VALUES } from './limits.ts';
+import { NumberList } from './number-list.ts';
 import { holdsNoValue, meaningsOfNumber, withoutUnit } from './numbers.ts';
 import type { Row } from './rows.ts';
 import { parseStamp } from './stamps.ts';
 
 export interface StampColumn {
-  wallClocks: number[];
+  wallClocks: NumberList;
   /** NaN where the file gives none. */
-  offsets: number[];
+  offsets: NumberList;
 }
 
 /** A table's cells as numbers, in the order of the file. */
 export interface RawTable {
-  lines: number[];
+  lines: NumberList;
   stamps: StampColumn;
   /** Empty where rows do not say when they end. */
   ends: StampColumn;
   /** Which value column each row is for. Empty where a row is for them all. */
-  registers: number[];
-  values: number[][];
+  registers: NumberList;
+  values: NumberList[];
 }
 
 const TOTAL_ROW = /^(?:grand)?(?:total|totaal|sum|summe|gesamt)s?$/;
@@ -46,11 +47,11 @@ export class RawTableBuilder {
     private readonly columns: ValueColumn[],
   ) {
     this.table = {
-      lines: [],
-      stamps: { wallClocks: [], offsets: [] },
-      ends: { wallClocks: [], offsets: [] },
-      registers: [],
-      values: columns.map(() => []),
+      lines: new NumberList(),
+      stamps: { wallClocks: new NumberList(), offsets: new NumberList() },
+      ends: { wallClocks: new NumberList(), offsets: new NumberList() },
+      registers: new NumberList(),
+      values: columns.map(() => new NumberList()),
     };
     this.places = {
       stamp: findColumn(header, layout.stamp),
@@ -84,7 +85,8 @@ export class RawTableBuilder {
       if ((register ?? index) === index) this.addNumber(values, row, place);
       else values.push(UNKNOWN);
     });
-    if (table.lines.push(row.line) * table.values.length > MAX_VALUES) {
+    table.lines.push(row.line);
+    if (table.lines.length * table.values.length > MAX_VALUES) {
       throw new FileError(
         `The file has more than ${MAX_VALUES.toLocaleString('en')} values. Split it by year.`,
       );
@@ -174,12 +176,12 @@ export class RawTableBuilder {
     this.dates.append(wallClocks, stamp.wallClock, cell);
     offsets.push(stamp.offsetMs);
     if (!this.dates.inDoubt) {
-      const spanMs = (wallClocks.at(-1) ?? 0) - (wallClocks[0] ?? 0);
+      const spanMs = wallClocks.get(wallClocks.length - 1) - wallClocks.get(0);
       checkSpan(Math.abs(spanMs), cell.line);
     }
   }
 
-  private addNumber(values: number[], row: Row, place: number): void {
+  private addNumber(values: NumberList, row: Row, place: number): void {
     const text = textAt(row, place);
     if (holdsNoValue(text)) {
       values.push(UNKNOWN);

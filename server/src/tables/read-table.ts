@@ -1,7 +1,8 @@
-import { isKnown } from '@noonwatt/core/energy';
+import { isKnown, UNKNOWN } from '@noonwatt/core/energy';
 import type { TimeZone } from '@noonwatt/core/time';
 import { FileError, quoted } from './file-error.ts';
 import { findColumn, findTable, type Header, missingColumn } from './header.ts';
+import { inTurns } from './in-turns.ts';
 import type { Layout, ValueColumn } from './layout.ts';
 import { type RawTable, RawTableBuilder } from './raw-table.ts';
 import { forEachRow, type OpenText } from './rows.ts';
@@ -42,7 +43,7 @@ export async function readTable<
   const builder = new RawTableBuilder(header, match.layout, match.columns);
   await forEachRow(body, header.separator, row => builder.add(row));
   const table = builder.finish();
-  checkRanges(table, match.columns, header);
+  await checkRanges(table, match.columns, header);
 
   const timeline = await timelineOf(table, match.layout, siteZone);
   if (!timeline.values.some(column => column.some(isKnown))) {
@@ -61,20 +62,21 @@ function fits(header: Header, layout: Layout): boolean {
   return preamble?.test(header.preamble) ?? true;
 }
 
-function checkRanges(
+async function checkRanges(
   { values, lines }: RawTable,
   columns: ValueColumn[],
   { headings }: Header,
-): void {
-  columns.forEach(({ place, min, max }, index) => {
-    const column = values[index] ?? [];
-    const row = column.findIndex(value => value < min || value > max);
-    const value = column[row];
-    if (value === undefined) return;
-    const cause = value < 0 && min === 0 ? 'is below zero' : 'cannot be right';
-    throw new FileError(
-      `${value} under ${quoted(headings[place] ?? '')} ${cause}. Correct it, or leave the cell empty.`,
-      lines[row],
-    );
-  });
+): Promise<void> {
+  for (const [index, { place, min, max }] of columns.entries()) {
+    await inTurns(lines.length, row => {
+      const value = values[index]?.get(row) ?? UNKNOWN;
+      if (!isKnown(value) || (value >= min && value <= max)) return;
+      const cause =
+        value < 0 && min === 0 ? 'is below zero' : 'cannot be right';
+      throw new FileError(
+        `${value} under ${quoted(headings[place] ?? '')} ${cause}. Correct it, or leave the cell empty.`,
+        lines.get(row),
+      );
+    });
+  }
 }

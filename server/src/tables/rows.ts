@@ -4,10 +4,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
 import { FileError } from './file-error.ts';
-import { MAX_LINE_LENGTH, MAX_LINES } from './limits.ts';
+import { MAX_LINE_LENGTH, MAX_LINES, MAX_STRAY_ROWS } from './limits.ts';
 
-/** About 5 ms of parsing, after which other requests get their turn. */
-const SLICE_LENGTH = 16_384;
+/** A few milliseconds of parsing, after which other requests get their turn. */
+const SLICE_LENGTH = 8192;
 const HEAD_LENGTH = 2 * MAX_LINE_LENGTH;
 
 const DIALECT = {
@@ -81,6 +81,8 @@ export async function forEachRow(
   onRow: (row: Row) => void,
 ): Promise<void> {
   let lastLine = text.linesBefore;
+  let firstWidth = 0;
+  let strayRows = 0;
   const parser = parse({
     ...DIALECT,
     delimiter: separator,
@@ -88,7 +90,11 @@ export async function forEachRow(
     on_record(record, { lines }) {
       lastLine = text.linesBefore + lines;
       const cells = record.map(tidied);
+      firstWidth ||= cells.length;
       if (cells.some(Boolean)) onRow({ cells, line: lastLine });
+      else if (cells.length !== firstWidth && ++strayRows > MAX_STRAY_ROWS) {
+        throw new FileError('too many rows are empty. Remove them.', lastLine);
+      }
       return null;
     },
   });

@@ -7,7 +7,7 @@ import {
   type TimeZone,
   wallClockAt,
 } from '@noonwatt/core/time';
-import { at } from './in-turns.ts';
+import { at, columnInTurns } from './in-turns.ts';
 
 const COMMON_STEPS = [QUARTER_HOUR, 2 * QUARTER_HOUR, HOUR, DAY];
 /** So many equal spacings in a row are a new step, and no longer gaps. */
@@ -43,10 +43,10 @@ function isSteady(stamps: ArrayLike<number>, index: number): boolean {
 export function stepsAfter(
   stamps: ArrayLike<number>,
   usualStep: number,
-): Float64Array {
+): Promise<Float64Array> {
   const closest = closestSpacing(stamps);
   let step = COMMON_STEPS.includes(closest) ? closest : usualStep;
-  return new Float64Array(stamps.length).map((_, index) => {
+  return columnInTurns(stamps.length, index => {
     const spacing = spacingAfter(stamps, index);
     if (spacing < step || (spacing > step && isSteady(stamps, index))) {
       step = spacing;

@@ -89,6 +89,7 @@ test('a damaged price file is read into ordered rows, or refused in words', asyn
 test.each([
   ['an endless cell', 'x', /does not end/],
   ['endless empty cells', ',', /does not end/],
+  ['endless stray separators', ',\n,,\n', /too many rows are empty/],
   ['endless empty lines', '\n', /more than 1,500,000 lines/],
   [
     'more than twenty years',
