@@ -1,13 +1,13 @@
 import type { RequestOf } from '@noonwatt/core/contract';
 import { api } from './api';
+import { discoveredDevicesStore } from './devices.store';
 import { LIVE_POLL_MS, liveStore } from './live.store';
 import { RemoteStore } from './remote/remote-store';
 import { siteStore } from './sites.store';
 
-const POLLED = { pollMs: LIVE_POLL_MS };
-
-export const silentDevicesStore = new RemoteStore('listSilentDevices', POLLED);
-export const successorsStore = new RemoteStore('discoverDevices', POLLED);
+export const silentDevicesStore = new RemoteStore('listSilentDevices', {
+  pollMs: LIVE_POLL_MS,
+});
 
 /** Resolves to whether any device now waits to be matched. */
 export async function replaceGateway(
@@ -26,5 +26,8 @@ export async function carryOnDevice(
   request: RequestOf<'carryOnDevice'>,
 ): Promise<void> {
   await api.carryOnDevice(request);
-  await Promise.all([silentDevicesStore.refresh(), successorsStore.refresh()]);
+  await Promise.all([
+    silentDevicesStore.refresh(),
+    discoveredDevicesStore.refresh(),
+  ]);
 }

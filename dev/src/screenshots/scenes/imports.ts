@@ -46,7 +46,7 @@ export const importsScenes: Scenes = {
       await phone.tap('History');
       await phone.tap('Previous day');
       await dragChart(phone, 0.2, 0.56);
-      await phone.tap(/^Correct \d/);
+      await phone.tap(/^Correct \w+ \d/);
       await shoot('correction-from-history');
     },
   },
@@ -59,7 +59,7 @@ export const importsScenes: Scenes = {
       );
       await stage.pass();
       await phone.tap('Settings');
-      await phone.tap(/^Replace.* gateway/);
+      await phone.tap('Replace the gateway');
       await shoot('gateway-replace');
       await phone.tap('Match devices');
       await shoot('gateway-match');

@@ -29,7 +29,7 @@ export function CorrectionCard({
     <Card role="group" aria-label={`${name}, ${when}`}>
       <ListRow
         icon={wh === null ? 'eye-off-outline' : 'pencil-outline'}
-        title={name}
+        title={`${name} ${wh === null ? 'marked as unknown' : 'corrected'}`}
         detail={when}
       />
       <FigureRow
@@ -39,7 +39,7 @@ export function CorrectionCard({
       />
       <FigureRow label="Now" value={energyOrUnknown(wh, format)} />
       {note ? <Text tone="muted">“{note}”</Text> : null}
-      <UndoRow verb="Corrected" at={correction.createdAt} undo={undo} />
+      <UndoRow verb="Changed" at={correction.createdAt} undo={undo} />
     </Card>
   );
 }

@@ -41,7 +41,10 @@ function ChangeFields({
   readings: RecordedReading[];
 }): ReactNode {
   const { format } = useSite();
-  const recordedWh = readings.find(({ value }) => value === values.reading)?.wh;
+  const options = readings.map(({ value, label, wh }) => ({
+    value,
+    label: wh === null ? label : `${label} · now ${format.energy(wh)}`,
+  }));
   return (
     <Card>
       <ChoiceField
@@ -52,17 +55,13 @@ function ChangeFields({
       />
       {values.kind === 'value' ? (
         <>
-          <ChoiceField name="reading" label="Reading" options={readings} />
+          <ChoiceField name="reading" label="Reading" options={options} />
           <NumberField
             name="wh"
             label="Right total"
             unit="kWh"
             scale={1000}
-            hint={
-              recordedWh == null
-                ? undefined
-                : `In place of ${format.energy(recordedWh)}.`
-            }
+            hint="For the whole stretch, which shares it evenly."
           />
         </>
       ) : (
@@ -70,7 +69,7 @@ function ChangeFields({
           name="unknownReading"
           label="Reading"
           hint="It will show as a gap, and count in no total, cost or comparison."
-          options={[{ value: 'all', label: EVERYTHING }, ...readings]}
+          options={[{ value: 'all', label: EVERYTHING }, ...options]}
         />
       )}
       <TextField

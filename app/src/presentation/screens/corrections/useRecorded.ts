@@ -6,6 +6,7 @@ import {
   toIso,
 } from '@noonwatt/core/time';
 import { type Remote, useRemote, useSite, useTheme } from '../../hooks';
+import { devicesStore } from '../../store/devices.store';
 import { readingsStore } from '../../store/history.store';
 import { flowsOf } from '../history/flow-series';
 import { isWholeDays } from './correction-words';
@@ -42,6 +43,10 @@ export function useRecorded(stretch: Interval): {
     stretch.start < stretch.end ? { siteId, query } : null,
   );
   const { totals, loads = [] } = remote.data ?? {};
+  const metered = loads.filter(
+    load => load.kind === 'charger' || load.deviceId,
+  );
+  const devices = useRemote(devicesStore, { siteId }, {}).data ?? [];
 
   const ofSite = flowsOf(site, totals)
     .filter(({ flow }) => flow !== 'consumptionWh')
@@ -51,13 +56,20 @@ export function useRecorded(stretch: Interval): {
       color: flows[color],
       wh: totals?.[flow] ?? null,
     }));
-  const ofLoads = loads
-    .filter(({ kind, deviceId }) => kind === 'charger' || deviceId)
-    .map(({ deviceId, name, totalWh }) => ({
+  // The reply leaves out a load that has no reading in the stretch.
+  const missing = [
+    ...(site.hasCharger ? [{ deviceId: null, name: 'Car' }] : []),
+    ...devices.map(({ id, name }) => ({ deviceId: id, name })),
+  ]
+    .filter(load => !metered.some(({ deviceId }) => deviceId === load.deviceId))
+    .map(load => ({ ...load, totalWh: null }));
+  const ofLoads = [...metered, ...missing].map(
+    ({ deviceId, name, totalWh }) => ({
       value: deviceId ? `device:${deviceId}` : 'chargerWh',
       label: name,
       color: deviceId ? colors.outline : flows.car,
       wh: totalWh,
-    }));
+    }),
+  );
   return { remote, readings: [...ofSite, ...ofLoads] };
 }

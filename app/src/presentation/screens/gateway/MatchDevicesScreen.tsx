@@ -12,11 +12,9 @@ import {
   Select,
 } from '../../components';
 import { useAction, useAppNavigation, useRemote, useSite } from '../../hooks';
-import {
-  carryOnDevice,
-  silentDevicesStore,
-  successorsStore,
-} from '../../store/gateway.store';
+import { discoveredDevicesStore } from '../../store/devices.store';
+import { carryOnDevice, silentDevicesStore } from '../../store/gateway.store';
+import { DEVICE_LOOKS } from '../devices/device-words';
 
 interface MatchProps {
   device: SilentDevice;
@@ -47,7 +45,7 @@ function MatchCard({ device, reported }: MatchProps): ReactNode {
   return (
     <Card role="group" aria-label={name}>
       <ListRow
-        icon="power-plug-outline"
+        icon={DEVICE_LOOKS[device.kind].icon}
         title={name}
         detail={
           lastKey ? `Was reported as “${lastKey}”` : 'From an imported file'
@@ -83,7 +81,7 @@ export function MatchDevicesScreen(): ReactNode {
   const { siteId } = useSite();
   const navigation = useAppNavigation();
   const silent = useRemote(silentDevicesStore, { siteId });
-  const reported = useRemote(successorsStore, { siteId }).data ?? [];
+  const reported = useRemote(discoveredDevicesStore, { siteId }).data ?? [];
 
   return (
     <Screen
