@@ -16,7 +16,7 @@ import {
   type Interval,
 } from '@noonwatt/core/time';
 import { groups } from 'd3-array';
-import { And, LessThan, MoreThanOrEqual, Repository } from 'typeorm';
+import { And, LessThan, MoreThan, MoreThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { catchUp, Snapshots } from '../control/snapshots.ts';
 import { RecordReader } from '../history/record-reader.ts';
@@ -46,6 +46,7 @@ export class ChargeSessions {
     const finished = await this.sessions.find({
       where: {
         siteId: site.id,
+        energyWh: MoreThan(0),
         pluggedInAt: And(
           MoreThanOrEqual(interval.start),
           LessThan(interval.end),

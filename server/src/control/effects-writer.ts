@@ -95,10 +95,9 @@ export class EffectsWriter {
       await manager.delete(SessionEntity, { siteId, pluggedInAt });
     }
     const fullPowerW = carPowerW(snapshot.stored, snapshot.brief);
+    // Empty ones too: a backlog may yet show that the car charged.
     const finished = stays.flatMap(({ unpluggedAt, ...stay }) =>
-      unpluggedAt !== null && stay.energyWh > 0
-        ? { ...stay, unpluggedAt, siteId, fullPowerW }
-        : [],
+      unpluggedAt !== null ? { ...stay, unpluggedAt, siteId, fullPowerW } : [],
     );
     if (finished.length === 0) return;
     await manager.upsert(SessionEntity, finished, ['siteId', 'pluggedInAt']);

@@ -14,6 +14,8 @@ const MAX_MESSAGES_A_TURN = 20;
 export class MessageFeed implements OnModuleInit {
   private readonly logger = new Logger(MessageFeed.name);
   private readonly waiting = new Map<string, Turn>();
+  /** Sites whose gateway came back in a turn that failed. */
+  private readonly returned = new Set<string>();
   private nextRound: Promise<void> | undefined;
   private rested: Promise<unknown> = Promise.resolve();
 
@@ -34,7 +36,7 @@ export class MessageFeed implements OnModuleInit {
         messages: [...(earlier?.messages ?? []), message].slice(
           -MAX_MESSAGES_A_TURN,
         ),
-        cameBack: cameBack || earlier?.cameBack,
+        cameBack: this.returned.delete(siteId) || cameBack || earlier?.cameBack,
       });
     }
     return (this.nextRound ??= this.rested.then(() => this.startRound()));
@@ -55,7 +57,7 @@ export class MessageFeed implements OnModuleInit {
     for (let from = 0; from < turns.length; from += SITES_A_BATCH) {
       const batch = turns.slice(from, from + SITES_A_BATCH);
       const results = await Promise.allSettled(
-        batch.map(turn => this.loop.take(turn)),
+        batch.map(turn => this.take(turn)),
       );
       const failures = results.filter(result => result.status === 'rejected');
       if (failures.length > 0) {
@@ -64,6 +66,15 @@ export class MessageFeed implements OnModuleInit {
           failures[0]?.reason,
         );
       }
+    }
+  }
+
+  private async take(turn: Turn): Promise<void> {
+    try {
+      await this.loop.take(turn);
+    } catch (error) {
+      if (turn.cameBack) this.returned.add(turn.siteId);
+      throw error;
     }
   }
 }

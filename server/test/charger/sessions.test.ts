@@ -86,8 +86,9 @@ describe('sessions', () => {
     const garage = await openGarage(server);
     const { api, siteId } = garage;
     const day = toIso(server.clock.now()).slice(0, 10);
+    server.clock.advance(5 * HOUR);
     await outage(garage, [
-      ['paused', 360],
+      ['paused', 60],
       ['charging', 60],
       ['plugged', 15],
       ['idle', 15],

@@ -3,6 +3,8 @@ import type {
   CommandFailure,
   CommandRequest,
 } from '@noonwatt/core/contract';
+import { useEffect, useState } from 'react';
+import type { NoticeProps } from '../components/Notice';
 import { showBanner } from '../components/ResultBanner';
 import {
   sendCommand,
@@ -11,6 +13,7 @@ import {
 } from '../store/commands.store';
 import { explainFailure } from '../store/explain-failure';
 import { useControls } from './useControls';
+import { useIsVisible } from './useIsVisible';
 import { useSite } from './useSite';
 
 /** The titles of the banner that tells how a command ended. */
@@ -26,6 +29,8 @@ export interface Commander {
   pending: CommandRequest | undefined;
   /** While a command is on its way, or the phone or installation is offline. */
   isDisabled: boolean;
+  /** The last command's failure, for a `Notice` that outlasts the banner. */
+  failure: NoticeProps | null;
 }
 
 const FAILURES: Record<CommandFailure, string> = {
@@ -53,21 +58,40 @@ export function useCommand(
   const key = targetKey(siteId, slot);
   const pending = usePendingRequests(requests => requests[key]);
 
+  const [failure, setFailure] = useState<NoticeProps | null>(null);
+  const isVisible = useIsVisible();
+  useEffect(() => {
+    if (!isVisible) setFailure(null);
+  }, [isVisible]);
+
   const send: Commander['send'] = async (request, words) => {
     // The store is ahead of the render, which a quick second tap can beat.
     if (usePendingRequests.getState()[key]) return false;
-    const failure = await sendCommand(siteId, request, refresh).then(
+    setFailure(null);
+    const message = await sendCommand(siteId, request, refresh).then(
       command => (command.state === 'acked' ? null : failureOf(command)),
       explainFailure,
     );
+    if (message === null) {
+      showBanner({ tone: 'good', title: words.done });
+      return true;
+    }
     const action = { label: 'Retry', onPress: () => send(request, words) };
-    showBanner(
-      failure === null
-        ? { tone: 'good', title: words.done }
-        : { tone: 'bad', title: words.failed, message: failure, action },
-    );
-    return failure === null;
+    const notice = {
+      tone: 'bad',
+      title: words.failed,
+      message,
+      action,
+    } as const;
+    setFailure(notice);
+    showBanner(notice);
+    return false;
   };
 
-  return { send, pending, isDisabled: !isUsable || pending !== undefined };
+  return {
+    send,
+    pending,
+    failure,
+    isDisabled: !isUsable || pending !== undefined,
+  };
 }

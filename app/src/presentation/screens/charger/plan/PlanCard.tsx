@@ -2,6 +2,7 @@ import type {
   ChargeOutlook,
   ChargePlan,
   PlanBlock,
+  PlanTimeline,
 } from '@noonwatt/core/contract';
 import { capitalise } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
@@ -18,12 +19,8 @@ import {
 import { Chart } from '../../../components/chart';
 import { GUTTER } from '../../../constants/theme';
 import { themedStyles, useNow, useSite, useTheme } from '../../../hooks';
-import {
-  blockReason,
-  outlookDetail,
-  outlookHeadline,
-  savingOf,
-} from './outlook-words';
+import { explainBlock } from './block-words';
+import { outlookDetail, outlookHeadline, savingOf } from './outlook-words';
 import { timelineEnd, useTimelineChart } from './useTimelineChart';
 
 function Answer({ outlook }: { outlook: ChargeOutlook }): ReactNode {
@@ -43,7 +40,13 @@ function Answer({ outlook }: { outlook: ChargeOutlook }): ReactNode {
   );
 }
 
-function BlockRow({ block }: { block: PlanBlock }): ReactNode {
+function BlockRow({
+  block,
+  timeline,
+}: {
+  block: PlanBlock;
+  timeline: PlanTimeline;
+}): ReactNode {
   const { format } = useSite();
   const { flows, colors } = useTheme();
   const day = capitalise(format.day(block.start, useNow()));
@@ -52,7 +55,7 @@ function BlockRow({ block }: { block: PlanBlock }): ReactNode {
     <FigureRow
       color={block.action === 'pause' ? colors.outline : color}
       label={`${day} ${format.timeRange(block.start, block.end)}`}
-      detail={blockReason(block)}
+      detail={explainBlock(block, timeline, format)}
       value={format.energy(block.energyWh)}
     />
   );
@@ -108,12 +111,12 @@ export function PlanCard({ plan }: { plan: ChargePlan }): ReactNode {
         />
       )}
       {blocks.map(block => (
-        <BlockRow key={block.id} block={block} />
+        <BlockRow key={block.id} block={block} timeline={plan.timeline} />
       ))}
       {!outlook && blocks.length === 0 && (
         <Text variant="detail" tone="muted">
-          No charging is planned. A schedule has the car ready on time, for the
-          least.
+          No charging is planned. A schedule has the car ready on time, at the
+          least cost.
         </Text>
       )}
       {outlook && outlook.cost !== null && <Costs outlook={outlook} />}

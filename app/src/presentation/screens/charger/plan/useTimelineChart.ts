@@ -1,4 +1,4 @@
-import type { ChargePlan } from '@noonwatt/core/contract';
+import type { ChargePlan, PlanTimeline } from '@noonwatt/core/contract';
 import { meanPowerW } from '@noonwatt/core/energy';
 import { capitalise } from '@noonwatt/core/format';
 import { DAY, HOUR, type Instant, QUARTER_HOUR } from '@noonwatt/core/time';
@@ -8,6 +8,7 @@ import {
   clockTicks,
   useChartAxes,
 } from '../../../components/chart';
+import type { Theme } from '../../../constants/theme';
 import { useSite, useTheme } from '../../../hooks';
 
 const SHORTEST_MS = 6 * HOUR;
@@ -18,14 +19,58 @@ const RUN_OUT_SHARE = 0.12;
 export function timelineEnd({ outlook, timeline }: ChargePlan): Instant {
   const start = Date.parse(timeline.start);
   if (!outlook) return start + DAY;
-  const last = Math.max(
-    Date.parse(outlook.dueAt),
-    Date.parse(outlook.doneAt ?? outlook.dueAt),
-  );
+  const { dueAt, doneAt } = outlook;
+  const last = Math.max(Date.parse(dueAt), Date.parse(doneAt ?? dueAt));
   return start + Math.max(SHORTEST_MS, (last - start) * (1 + RUN_OUT_SHARE));
 }
 
-/** The car's blocks over the expected sun and the prices. */
+/** Leaves out what this site or this stretch does not have. */
+function seriesOf(
+  timeline: PlanTimeline,
+  length: number,
+  flows: Theme['flows'],
+): ChartData['series'] {
+  const powers = (energies: number[]): number[] =>
+    energies.slice(0, length).map(wh => meanPowerW(wh, QUARTER_HOUR));
+  const prices = (isEstimate: boolean): (number | null)[] =>
+    timeline.importPrice
+      .slice(0, length)
+      .map((price, at) =>
+        timeline.isEstimate[at] === isEstimate ? price : null,
+      );
+  const price = {
+    color: flows.import,
+    mark: 'step',
+    onSecondAxis: true,
+  } as const;
+  const series: ChartData['series'] = [
+    {
+      key: 'car',
+      label: 'Car',
+      color: flows.car,
+      mark: 'area',
+      values: powers(timeline.chargerWh),
+    },
+    {
+      key: 'sun',
+      label: 'Spare solar',
+      color: flows.solar,
+      mark: 'line',
+      values: powers(timeline.surplusWh),
+    },
+    { key: 'price', label: 'Price', ...price, values: prices(false) },
+    {
+      key: 'estimate',
+      label: 'Estimated price',
+      ...price,
+      muted: true,
+      values: prices(true),
+    },
+  ];
+  return series.filter(({ values }) => values.some(Boolean));
+}
+
+/** The car's blocks under the expected sun and the prices. */
 export function useTimelineChart(plan: ChargePlan): ChartData {
   const { site, format } = useSite();
   const { flows } = useTheme();
@@ -34,62 +79,26 @@ export function useTimelineChart(plan: ChargePlan): ChartData {
     const { timeline, outlook } = plan;
     const start = Date.parse(timeline.start);
     const positionOf = (at: Instant): number => (at - start) / QUARTER_HOUR;
-    const startOf = (index: number): Instant => start + index * QUARTER_HOUR;
     const length = Math.min(
       Math.ceil(positionOf(timelineEnd(plan))),
       timeline.chargerWh.length,
     );
-    const powers = (energies: number[]): number[] =>
-      energies.slice(0, length).map(wh => meanPowerW(wh, QUARTER_HOUR));
-    const prices = (isEstimate: boolean): (number | null)[] =>
-      timeline.importPrice
-        .slice(0, length)
-        .map((price, index) =>
-          timeline.isEstimate[index] === isEstimate ? price : null,
-        );
-    const priceLook = {
-      color: flows.import,
-      mark: 'step',
-      onSecondAxis: true,
-    } as const;
-    const series: ChartData['series'] = [
-      {
-        key: 'sun',
-        label: 'Spare solar',
-        color: flows.solar,
-        mark: 'area',
-        muted: true,
-        values: powers(timeline.surplusWh),
-      },
-      {
-        key: 'car',
-        label: 'Car',
-        color: flows.car,
-        mark: 'bar',
-        values: powers(timeline.chargerWh),
-      },
-      { key: 'price', label: 'Price', ...priceLook, values: prices(false) },
-      {
-        key: 'estimate',
-        label: 'Estimated price',
-        ...priceLook,
-        muted: true,
-        values: prices(true),
-      },
-    ];
-    const due = outlook ? positionOf(Date.parse(outlook.dueAt)) : 0;
+    const due = outlook && {
+      at: positionOf(Date.parse(outlook.dueAt)),
+      label: format.time(outlook.dueAt),
+    };
     return {
       length,
-      series: series.filter(({ values }) => values.some(Boolean)),
+      series: seriesOf(timeline, length, flows),
       axis: axes.power,
       secondAxis: axes.price,
       ticks: clockTicks(start, QUARTER_HOUR, length, site.timezone),
-      titleAt: index =>
-        `${capitalise(format.day(startOf(index), start))} ${format.timeRange(startOf(index), startOf(index + 1))}`,
-      markers:
-        outlook && due > 0
-          ? [{ at: due, label: format.time(outlook.dueAt) }]
-          : [],
+      titleAt: index => {
+        const from = start + index * QUARTER_HOUR;
+        const times = format.timeRange(from, from + QUARTER_HOUR);
+        return `${capitalise(format.day(from, start))} ${times}`;
+      },
+      markers: due && due.at > 0 ? [due] : [],
     };
   }, [plan, axes, flows, format, site.timezone]);
 }

@@ -17,7 +17,7 @@ import { announceSaved } from './announce-saved';
 import { MODES, scheduleDetail, scheduleTitle } from './schedule-words';
 
 /** The row's icon and the gap after it. */
-const TEXT_INSET = 44;
+const TEXT_INSET = 48;
 
 function NextDay({
   schedule,

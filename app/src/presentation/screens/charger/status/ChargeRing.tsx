@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName, Text } from '../../../components';
-import { HERO_FLOWS, withOpacity } from '../../../constants/theme';
+import { HERO_FLOWS, SPACE, withOpacity } from '../../../constants/theme';
 import { useSite, useTheme } from '../../../hooks';
 
-const SIZE = 92;
+const SIZE = 100;
+/** Larger text would not fit in the ring. */
+const MOST_TEXT_GROWTH = 1.1;
 const STROKE = 7;
 const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE / 2;
@@ -27,11 +29,16 @@ const ICONS: Record<NonNullable<Charger['state']>, IconName> = {
   fault: 'alert-outline',
 };
 
-/** From 0 to 1, toward the schedule's target. Null without one. */
-function progressOf({ plan, reason, session }: Charger): number | null {
-  if (reason?.kind === 'target_met') return 1;
-  if (!plan.outlook || !session) return null;
-  return Math.min(1, session.energyWh / plan.outlook.targetWh);
+/** Toward the schedule's target, from 0 to 1. Null without one. */
+function progressOf({
+  plan,
+  reason,
+  session,
+}: Charger): { share: number; targetWh: number } | null {
+  const targetWh =
+    reason?.kind === 'target_met' ? reason.targetWh : plan.outlook?.targetWh;
+  if (!targetWh || !session) return null;
+  return { share: Math.min(1, session.energyWh / targetWh), targetWh };
 }
 
 /** The charger's state, within a ring that fills toward the target. */
@@ -40,21 +47,10 @@ export function ChargeRing({ charger }: { charger: Charger }): ReactNode {
   const { inverse } = useTheme().colors;
   const isCharging = charger.state === 'charging';
   const progress = progressOf(charger);
-  const filled = progress ?? Number(isCharging);
-  const percent =
-    progress === null ? null : format.percent(Math.floor(100 * progress));
+  const filled = progress?.share ?? Number(isCharging);
   return (
-    <View
-      style={styles.frame}
-      {...(percent
-        ? {
-            accessible: true,
-            role: 'img',
-            'aria-label': `${percent} of the target`,
-          }
-        : { 'aria-hidden': true })}
-    >
-      <Svg width={SIZE} height={SIZE} style={styles.ring}>
+    <View style={styles.frame} accessible={progress !== null}>
+      <Svg aria-hidden width={SIZE} height={SIZE} style={styles.ring}>
         <Circle {...RING} stroke={withOpacity(inverse, 0.18)} />
         {filled > 0 && (
           <Circle
@@ -67,13 +63,27 @@ export function ChargeRing({ charger }: { charger: Charger }): ReactNode {
       </Svg>
       <Icon
         name={ICONS[charger.state ?? 'fault']}
-        size="lg"
+        size={progress ? 'md' : 'xl'}
         color={isCharging ? HERO_FLOWS.car : inverse}
       />
-      {percent && (
-        <Text variant="label" tone="inverse">
-          {percent}
-        </Text>
+      {progress && (
+        <>
+          <Text
+            variant="heading"
+            tone="inverse"
+            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+          >
+            {format.percent(Math.floor(100 * progress.share))}
+          </Text>
+          <Text
+            variant="caption"
+            tone="inverseMuted"
+            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+            style={styles.target}
+          >
+            of {format.energy(progress.targetWh)}
+          </Text>
+        </>
       )}
     </View>
   );
@@ -86,5 +96,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  target: { marginBottom: SPACE.sm },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -1,7 +1,7 @@
 import type { Charger } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
-import { Column, Hero, Row } from '../../../components';
+import { Column, Hero, Notice, Row } from '../../../components';
 import { CHARGER_STATES } from '../../../constants/charger-states';
 import { useControls, useNow, useSite } from '../../../hooks';
 import { useCommand } from '../../../hooks/useCommand';
@@ -13,9 +13,15 @@ import { ChargerButtons } from './ChargerButtons';
 import { explainCharger, explainSilence } from './reason-words';
 
 function figuresOf(
-  { powerW, session }: Charger,
+  { powerW, session, plan: { outlook } }: Charger,
   format: Formats,
 ): Record<string, string> {
+  if (!session && outlook) {
+    return {
+      'Next target': format.energy(outlook.targetWh),
+      'Ready by': format.time(outlook.dueAt),
+    };
+  }
   return {
     Power: format.power(powerW),
     'This session': format.energy(session?.energyWh),
@@ -47,14 +53,17 @@ export function ChargerHero({ charger }: { charger: Charger }): ReactNode {
         ...explanation,
       };
   return (
-    <Hero icon="ev-station" isStale={!controls.isUsable} {...words}>
-      <Row gap="md">
-        <ChargeRing charger={charger} />
-        <Column grow>
-          <HeroFigures figures={figuresOf(charger, format)} />
-        </Column>
-      </Row>
-      <ChargerButtons charger={charger} commander={commander} />
-    </Hero>
+    <>
+      <Hero icon="ev-station" isStale={!controls.isUsable} {...words}>
+        <Row gap="md">
+          <ChargeRing charger={charger} />
+          <Column grow>
+            <HeroFigures figures={figuresOf(charger, format)} />
+          </Column>
+        </Row>
+        <ChargerButtons charger={charger} commander={commander} />
+      </Hero>
+      {commander.failure && <Notice {...commander.failure} />}
+    </>
   );
 }

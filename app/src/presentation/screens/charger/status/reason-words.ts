@@ -1,6 +1,7 @@
 import type { Charger, ChargerReason } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { Instant } from '@noonwatt/core/time';
+import { upcoming } from '../plan/outlook-words';
 
 export interface Explanation {
   title: string;
@@ -24,7 +25,7 @@ function explainWaiting(
   const cheap = charger.plan.blocks.find(
     ({ reason }) => reason === 'cheap_time',
   );
-  const cheapFrom = cheap && format.dayTime(cheap.start, now);
+  const cheapFrom = cheap && upcoming(cheap.start, format, now);
   if (surplusW > 0) {
     return {
       title: `Surplus is ${format.power(surplusW)}; the car needs ${format.power(neededW)}`,
@@ -45,7 +46,8 @@ function explainWaiting(
 
 function explainReason(reason: ChargerReason, setting: Setting): Explanation {
   const { charger, format, now } = setting;
-  const at = (when: string): string => format.dayTime(when, now);
+  const at = (when: string): string => upcoming(when, format, now);
+  const isPriced = charger.plan.outlook?.cost !== null;
   switch (reason.kind) {
     case 'fault':
       return { title: 'The charger reports a fault' };
@@ -74,7 +76,11 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
     case 'cheap_time':
       return { title: `Power is cheap until ${at(reason.until)}` };
     case 'planned':
-      return { title: `On plan to be ready by ${at(reason.dueAt)}` };
+      return isPriced
+        ? {
+            title: `Now is among the cheapest times before ${at(reason.dueAt)}`,
+          }
+        : { title: `Getting ready for ${at(reason.dueAt)}` };
     case 'last_chance':
       return Date.parse(reason.dueAt) > now
         ? { title: `No time to wait before ${at(reason.dueAt)}` }
@@ -84,7 +90,9 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
     case 'planning':
       return { title: `Finding the best times before ${at(reason.dueAt)}` };
     case 'waiting_for_price':
-      return { title: `Waiting for cheaper power at ${at(reason.startAt)}` };
+      return isPriced
+        ? { title: `Waiting for cheaper power at ${at(reason.startAt)}` }
+        : { title: `The schedule starts the car at ${at(reason.startAt)}` };
     case 'waiting_for_sun':
       return { title: `Waiting for the sun, due at ${at(reason.startAt)}` };
     case 'surplus':
