@@ -17,7 +17,7 @@ const MAX_CORRECTED_WH = 1e11;
  * What a correction applies to. Consumption is not among them: it follows from
  * the flows. `all` takes in every flow, the car and each device.
  */
-export const correctionTargetSchema = z.enum(
+const correctionTargetSchema = z.enum(
   [...METERED_FLOWS, 'chargerWh', 'device', 'all'],
   'Choose what to correct',
 );
@@ -48,7 +48,7 @@ export const newCorrectionSchema = z
   });
 export type NewCorrection = z.infer<typeof newCorrectionSchema>;
 
-export const correctionSchema = z.object({
+const correctionSchema = z.object({
   id: idSchema,
   from: instantSchema,
   to: instantSchema,

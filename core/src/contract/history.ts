@@ -22,7 +22,7 @@ export const MAX_READING_POINTS = 12_000;
 /** Every import of a day is kept, and read whenever that day is. */
 export const MAX_OVERLAPPING_IMPORTS = 30;
 
-export const resolutionSchema = z.enum(
+const resolutionSchema = z.enum(
   ['minute', 'quarter', 'hour', 'day', 'month'],
   'Choose minute, quarter, hour, day or month',
 );
@@ -73,7 +73,7 @@ const periodSummarySchema = z.object({
 export type PeriodSummary = z.infer<typeof periodSummarySchema>;
 
 /** Every interval of the range has its place in each array, measured or not. */
-export const readingsSchema = z.object({
+const readingsSchema = z.object({
   resolution: resolutionSchema,
   /** Where each interval starts. It ends where the next starts, or at `end`. */
   ts: z.array(instantSchema),

@@ -4,7 +4,7 @@ export const DEVICE_KINDS = ['heat_pump', 'socket', 'appliance_meter'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
 /** What is left of consumption beside the loads that have their own meter. */
-export interface Remainder {
+interface Remainder {
   /** "Everything else": never below zero. */
   otherWh: Column;
   /** What the loads' meters claim beyond the site's own: never above zero. */

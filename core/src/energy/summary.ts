@@ -92,7 +92,7 @@ export function alwaysOnW(summary: EnergySummary): number {
 }
 
 /** Energy that was spread evenly has no peak of its own. */
-export function peakOf(series: QuarterSeries): Peak | null {
+function peakOf(series: QuarterSeries): Peak | null {
   let peak: Peak | null = null;
   for (let index = 0; index < series.length; index++) {
     const powerW = meanPowerW(valueAt(series.importWh, index), QUARTER_HOUR);

@@ -102,7 +102,7 @@ export function spansOf(interval: Interval, spanMs: number): Interval[] {
   return spans;
 }
 
-export function withoutUnknown(block: Block): Block {
+function withoutUnknown(block: Block): Block {
   const known = [...block.columns].filter(([, column]) => column.some(isKnown));
   return { ...block, columns: new Map(known) };
 }

@@ -19,7 +19,7 @@ import { type Timeline, timelineOf, timelineOver } from './timeline.ts';
 /** Quarter-hours are read a piece at a time, so any number of them can go out. */
 const PIECE_MS = 32 * DAY;
 
-export interface ExportPlan {
+interface ExportPlan {
   /** The local days that the export touches. */
   dates: RecordedSpan;
   timelines: Timeline[];

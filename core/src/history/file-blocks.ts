@@ -5,16 +5,18 @@ import {
   QUARTER_SECONDS,
   valueAt,
 } from '../energy/index.ts';
-import { type Interval, QUARTER_HOUR } from '../time/index.ts';
+import { type Interval, QUARTER_HOUR, SECOND } from '../time/index.ts';
 import {
   type Block,
   emptyBlock,
   indexIn,
   indexRangeIn,
+  lengthOf,
+  seriesOf,
   writableSeries,
 } from './block.ts';
 import type { SiteFile } from './file-flows.ts';
-import type { ImportedBlock } from './merge.ts';
+import type { ImportedBlock, RecordSources } from './merge.ts';
 import { CHARGER } from './series-names.ts';
 
 export function intervalOfFile({ starts, ends }: SiteFile): Interval {
@@ -55,6 +57,24 @@ export function spreadFile(
     noteRow(block, file, row);
   }
   return { ...block, absentFlows: file.absentFlows };
+}
+
+/** The stretch, widened to take in the whole of each file row that it cuts. */
+export function wholeRowsAround({ gateway, imports }: RecordSources): Interval {
+  let { start, end } = gateway;
+  for (const block of imports) {
+    const offsets = block.columns.get('rowOffset');
+    if (!offsets) continue;
+    const last = lengthOf(block) - 1;
+    const lastRowMs = valueAt(seriesOf(block, 'stepSeconds'), last) * SECOND;
+    const rowsStart = block.start - valueAt(offsets, 0) * QUARTER_HOUR;
+    const rowsEnd =
+      block.end - (valueAt(offsets, last) + 1) * QUARTER_HOUR + lastRowMs;
+    // Both are unknown, and so change nothing, where no long row is cut.
+    if (rowsStart < start) start = rowsStart;
+    if (rowsEnd > end) end = rowsEnd;
+  }
+  return { start, end };
 }
 
 function energySeriesOf(

@@ -80,23 +80,6 @@ export function mergeRecord(sources: RecordSources): Block {
   return record;
 }
 
-/** The stretch, widened to take in the whole of each file row that it cuts. */
-export function wholeRowsAround({ gateway, imports }: RecordSources): Interval {
-  let { start, end } = gateway;
-  for (const block of imports) {
-    const offsets = block.columns.get('rowOffset');
-    if (!offsets) continue;
-    const last = lengthOf(block) - 1;
-    const lastRowMs = valueAt(seriesOf(block, 'stepSeconds'), last) * SECOND;
-    const rowsStart = block.start - valueAt(offsets, 0) * QUARTER_HOUR;
-    const rowsEnd =
-      block.end - (valueAt(offsets, last) + 1) * QUARTER_HOUR + lastRowMs;
-    if (rowsStart < start) start = rowsStart;
-    if (rowsEnd > end) end = rowsEnd;
-  }
-  return { start, end };
-}
-
 function mergeFlows(sources: RecordSources): Flows {
   const { gateway, imports, corrections } = sources;
   const flows = byName(METERED_FLOWS, flow => mergeSeries(flow, sources));

@@ -15,7 +15,7 @@ export interface SourcedSeries {
 }
 
 /** An import's series. Its first quarter-hour is the merge's number `at`. */
-export interface ImportedSeries extends SourcedSeries {
+interface ImportedSeries extends SourcedSeries {
   at: number;
   rowOffsets: Column | undefined;
 }

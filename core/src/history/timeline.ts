@@ -109,7 +109,7 @@ export function splitAtWholeDays({ start, end, zone }: Timeline): {
   return { wholeDays: { from, to }, cutDays };
 }
 
-export function firstMinuteShown(zone: TimeZone, now: Instant): Instant {
+function firstMinuteShown(zone: TimeZone, now: Instant): Instant {
   return startOfDay(addDays(localDateAt(now, zone), -MINUTES_SHOWN_DAYS), zone);
 }
 

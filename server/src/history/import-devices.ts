@@ -18,7 +18,7 @@ const DELETE_UNUSED = `
     AND NOT EXISTS (
       SELECT FROM imports WHERE site_id = $1 AND devices.id = ANY(device_ids))`;
 
-export interface MatchedDevice extends Pick<FileDevice, 'name' | 'kind'> {
+interface MatchedDevice extends Pick<FileDevice, 'name' | 'kind'> {
   id: string;
   isNew: boolean;
 }

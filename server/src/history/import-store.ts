@@ -39,13 +39,10 @@ const FIND_CROWDED_DAY = `
   SELECT FROM import_blocks WHERE site_id = $1
   GROUP BY start HAVING count(*) > ${MAX_OVERLAPPING_IMPORTS} LIMIT 1`;
 
-export type ImportSite = Pick<RecordSite, 'id'> & Equipment;
-export type FileLabel = Pick<ImportEntity, 'fileName' | 'layout'>;
+type ImportSite = Pick<RecordSite, 'id'> & Equipment;
+type FileLabel = Pick<ImportEntity, 'fileName' | 'layout'>;
 
-export interface RecordPreview extends Pick<
-  ImportEntity,
-  'start' | 'end' | 'totals'
-> {
+interface RecordPreview extends Pick<ImportEntity, 'start' | 'end' | 'totals'> {
   /** The share of the file's time that the gateway measured in full. */
   gatewayShare: number;
   /** The further share that earlier imports cover. */

@@ -30,21 +30,16 @@ export class RecordEditor {
   ) {}
 
   /** Makes all that one device used count as another's, within a transaction. */
-  moveDeviceHistory(
+  async moveDeviceHistory(
     manager: EntityManager,
     siteId: string,
     fromId: string,
     toId: string,
   ): Promise<void> {
-    return this.locks.withSite(
-      siteId,
-      async site => {
-        for (const statement of RENAME_DEVICE) {
-          await manager.query(statement, [siteId, fromId, toId]);
-        }
-        await this.days.rebuildAll(site, manager);
-      },
-      manager,
-    );
+    const site = await this.locks.lock(siteId, manager);
+    for (const statement of RENAME_DEVICE) {
+      await manager.query(statement, [siteId, fromId, toId]);
+    }
+    await this.days.rebuildAll(site, manager);
   }
 }

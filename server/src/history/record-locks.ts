@@ -23,6 +23,11 @@ const LOCK_OR_SKIP = prepared(
   `${LOCK} FOR KEY SHARE OF sites SKIP LOCKED FOR UPDATE OF records SKIP LOCKED`,
 );
 
+type SiteWork<Result> = (
+  site: RecordSite,
+  manager: EntityManager,
+) => Promise<Result>;
+
 type BatchWork<Result> = (
   sites: RecordSite[],
   manager: EntityManager,
@@ -32,25 +37,42 @@ type BatchWork<Result> = (
 @Injectable()
 export class RecordLocks {
   private readonly logger = new Logger(RecordLocks.name);
+  private readonly lastInLine = new Map<string, Promise<unknown>>();
 
   constructor(private readonly db: Database) {}
 
-  /** Waits its turn, and works in one transaction: that of `outer`, if given. */
-  async withSite<Result>(
-    siteId: string,
-    work: (site: RecordSite, manager: EntityManager) => Promise<Result>,
-    outer?: EntityManager,
-  ): Promise<Result> {
-    await this.db.query(OPEN, [[siteId]], outer);
-    return this.db.transaction(async manager => {
-      const [site] = await this.db.query<RecordSite>(
-        LOCK_OR_WAIT,
-        [[siteId]],
-        manager,
+  /**
+   * Works in one transaction once it is its turn. Writers queue here and not in
+   * the database, where each would hold a connection behind a long import.
+   */
+  withSite<Result>(siteId: string, work: SiteWork<Result>): Promise<Result> {
+    const run = async (): Promise<Result> => {
+      // Committed first, or a roll-up would wait for the new row and not skip it.
+      await this.db.query(OPEN, [[siteId]]);
+      return this.db.transaction(async manager =>
+        work(await this.lock(siteId, manager), manager),
       );
-      if (!site) throw siteErrors.notFound();
-      return work(site, manager);
-    }, outer);
+    };
+    const turn = (this.lastInLine.get(siteId) ?? Promise.resolve())
+      .then(run, run)
+      .finally(() => {
+        if (this.lastInLine.get(siteId) === turn)
+          this.lastInLine.delete(siteId);
+      });
+    this.lastInLine.set(siteId, turn);
+    return turn;
+  }
+
+  /** Takes the lock for the rest of a transaction. */
+  async lock(siteId: string, manager: EntityManager): Promise<RecordSite> {
+    await this.db.query(OPEN, [[siteId]], manager);
+    const [site] = await this.db.query<RecordSite>(
+      LOCK_OR_WAIT,
+      [[siteId]],
+      manager,
+    );
+    if (!site) throw siteErrors.notFound();
+    return site;
   }
 
   /**

@@ -223,6 +223,17 @@ describe('trouble', () => {
     expect((await busy.read('day', ...THE_DAY)).importWh).toEqual([1000]);
   });
 
+  test('writers that wait behind a long write leave the connections free', async () => {
+    const site = await world.newSite();
+    const locks = world.server.get(RecordLocks);
+    const writers = range(world.server.settings.databasePoolSize + 1).map(() =>
+      locks.withSite(site.siteId, () =>
+        site.api.listRecordedDays({ siteId: site.siteId }),
+      ),
+    );
+    expect((await Promise.all(writers)).flat()).toEqual([]);
+  });
+
   test('two processes that roll up while messages arrive lose nothing', async () => {
     const site = await world.newSite();
     const other = await world.server.startAnother();
