@@ -20,3 +20,8 @@ export function instantOf(column: string): string {
 export function isoOrNull(instant: Instant | null): string | null {
   return instant === null ? null : toIso(instant);
 }
+
+/** `pvKwp` is stored as `pv_kwp`. */
+export function columnNameOf(property: string): string {
+  return property.replace(/[A-Z]/g, '_$&').toLowerCase();
+}

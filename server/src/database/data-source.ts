@@ -7,6 +7,7 @@ import {
   MigrationExecutor,
 } from 'typeorm';
 import type { DatabaseSettings } from '../settings/settings.ts';
+import { columnNameOf } from './columns.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
 /** Also how long a query waits for a free connection before its 503. */
@@ -23,7 +24,7 @@ const POOL: PoolConfig = {
 
 class SnakeCaseColumns extends DefaultNamingStrategy {
   override columnName(property: string, customName?: string): string {
-    return customName ?? property.replace(/[A-Z]/g, '_$&').toLowerCase();
+    return customName ?? columnNameOf(property);
   }
 }
 

@@ -2,7 +2,7 @@ import type { Instant } from '@noonwatt/core/time';
 import { instantOf } from '../database/columns.ts';
 import { prepared } from '../database/database.ts';
 
-export type KnownDevice = [key: string, id: string, slot: number];
+type KnownDevice = [key: string, id: string, slot: number];
 
 /** A gateway and its site, as they stood before a delivery. */
 export interface Sender {
@@ -88,10 +88,12 @@ export const STORE = prepared(
    FROM stored GROUP BY site_id`,
 );
 
-/** A site that is busy is left for its next message. */
+/** Gives sites the parts that their gateways mention. A busy one is skipped. */
 export const ADD_PARTS = `
   UPDATE sites SET
-    has_solar = has_solar OR $2,
-    has_battery = has_battery OR $3,
-    has_charger = has_charger OR $4
-  WHERE id = (SELECT id FROM sites WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)`;
+    has_solar = sites.has_solar OR gateways.has_solar,
+    has_battery = sites.has_battery OR gateways.has_battery,
+    has_charger = sites.has_charger OR gateways.has_charger
+  FROM gateways
+  WHERE site_id = sites.id AND sites.id = ANY(ARRAY(
+    SELECT id FROM sites WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED))`;

@@ -1,10 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
 import { Database } from '../database/database.ts';
-import {
-  MAX_DEVICES_A_SITE,
-  registerDevices,
-} from '../devices/register-devices.ts';
+import { tryToRegisterDevices } from '../devices/register-devices.ts';
+import { serverBusy } from '../http/index.ts';
 import { type Delivery, mergeByGateway } from './delivery.ts';
 import {
   ADD_PARTS,
@@ -13,37 +12,62 @@ import {
   STORE,
   type Stored,
 } from './ingest.queries.ts';
-import { contactRow, partsIn, sampleRow } from './rows.ts';
+import { contactRow, sampleRow } from './rows.ts';
 import {
+  hasNewParts,
   keptBySite,
+  newDevicesIn,
   type News,
   newsOf,
   type SiteDelivery,
 } from './site-delivery.ts';
 
-/** An import may hold one site's slots for long, and the batch must not wait. */
-const WAIT_BRIEFLY = "SET LOCAL lock_timeout = '20ms'";
-
-/** Commits the deliveries of many gateways in one transaction. */
+/** Commits many gateways' deliveries in one transaction of a few statements. */
 @Injectable()
 export class MessageStore {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   store(requests: Delivery[]): Promise<News> {
     const deliveries = mergeByGateway(requests);
     return this.db.transaction(async manager => {
-      const ids = [...deliveries.keys()];
-      const senders = await this.db.query<Sender>(LOCK_SENDERS, [ids], manager);
-      const kept = senders.flatMap(
-        sender => keptBySite(sender, deliveries.get(sender.gatewayId)) ?? [],
-      );
-      for (const delivery of kept) {
-        await this.addNewDevices(delivery, manager);
-        await this.addNewParts(delivery, manager);
+      let kept = await this.lock(deliveries, manager);
+      if (await this.addNewDevices(kept, manager)) {
+        // Read again, now with the new devices' slots.
+        kept = await this.lock(deliveries, manager);
       }
       const stored = await this.write([...deliveries.values()], kept, manager);
+
+      const grown = kept.filter(hasNewParts).map(({ siteId }) => siteId);
+      if (grown.length > 0) await this.db.query(ADD_PARTS, [grown], manager);
       return newsOf(kept, stored);
     });
+  }
+
+  private async lock(
+    deliveries: Map<string, Delivery>,
+    manager: EntityManager,
+  ): Promise<SiteDelivery[]> {
+    const ids = [...deliveries.keys()];
+    const senders = await this.db.query<Sender>(LOCK_SENDERS, [ids], manager);
+    return senders.flatMap(
+      sender => keptBySite(sender, deliveries.get(sender.gatewayId)) ?? [],
+    );
+  }
+
+  /** Says whether there were any. */
+  private async addNewDevices(
+    kept: SiteDelivery[],
+    manager: EntityManager,
+  ): Promise<boolean> {
+    const devices = kept.flatMap(newDevicesIn);
+    if (devices.length === 0) return false;
+    if (await tryToRegisterDevices(manager, devices, this.clock.now()))
+      return true;
+    // An import holds a site's slots. The batch is split until that site is alone.
+    throw serverBusy();
   }
 
   private write(
@@ -63,37 +87,5 @@ export class MessageStore {
     );
     const values = [JSON.stringify(samples), JSON.stringify(contacts)];
     return this.db.query<Stored>(STORE, values, manager);
-  }
-
-  private async addNewDevices(
-    { siteId, sender, messages, receivedAt }: SiteDelivery,
-    manager: EntityManager,
-  ): Promise<void> {
-    const keys = new Set<string>();
-    for (const { message } of messages) {
-      for (const { id } of message.devices) keys.add(id);
-    }
-    for (const [key] of sender.devices) keys.delete(key);
-    const room = MAX_DEVICES_A_SITE - sender.devices.length;
-    const devices = [...keys].slice(0, room).map(key => ({ key }));
-    if (devices.length === 0) return;
-
-    await manager.query(WAIT_BRIEFLY);
-    const added = await registerDevices(manager, siteId, devices, receivedAt);
-    await manager.query('SET LOCAL lock_timeout = DEFAULT');
-    for (const { key, id, slot } of added) {
-      if (key) sender.devices.push([key, id, slot]);
-    }
-  }
-
-  private async addNewParts(
-    { siteId, sender, newest }: SiteDelivery,
-    manager: EntityManager,
-  ): Promise<void> {
-    const known = [sender.hasSolar, sender.hasBattery, sender.hasCharger];
-    const reported = partsIn(newest.message);
-    if (reported.some((isThere, part) => isThere && !known[part])) {
-      await this.db.query(ADD_PARTS, [siteId, ...reported], manager);
-    }
   }
 }

@@ -1,8 +1,10 @@
 import { isOnline } from '@noonwatt/core/contract';
 import type { Instant } from '@noonwatt/core/time';
+import { MAX_DEVICES_A_SITE } from '../devices/register-devices.ts';
 import type { FreshMessage, SiteEventPayloads } from '../events/site-events.ts';
 import type { Delivery } from './delivery.ts';
 import type { Sender, Stored } from './ingest.queries.ts';
+import { partsIn } from './rows.ts';
 import type { TimedMessage } from './screen-messages.ts';
 
 /** The part of a delivery that its gateway's site keeps. */
@@ -28,6 +30,27 @@ export function keptBySite(
   const [newest] = messages;
   const { receivedAt } = delivery;
   return newest && { siteId, sender, receivedAt, messages, newest };
+}
+
+export function newDevicesIn({
+  siteId,
+  sender,
+  messages,
+}: SiteDelivery): { siteId: string; key: string }[] {
+  const keys = new Set<string>();
+  for (const { message } of messages) {
+    for (const { id } of message.devices) keys.add(id);
+  }
+  for (const [key] of sender.devices) keys.delete(key);
+  const room = MAX_DEVICES_A_SITE - sender.devices.length;
+  return [...keys].slice(0, room).map(key => ({ siteId, key }));
+}
+
+export function hasNewParts({ sender, newest }: SiteDelivery): boolean {
+  const known = [sender.hasSolar, sender.hasBattery, sender.hasCharger];
+  return partsIn(newest.message).some(
+    (isThere, part) => isThere && !known[part],
+  );
 }
 
 /** Sorts what was newly stored into the present and the past. */
