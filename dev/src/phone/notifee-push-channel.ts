@@ -10,7 +10,11 @@ async function display(message: PushMessage): Promise<void> {
   });
   await notifee.displayNotification({
     ...message,
-    android: { channelId, smallIcon: 'mark', pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'mark_monochrome',
+      pressAction: { id: 'default' },
+    },
   });
 }
 

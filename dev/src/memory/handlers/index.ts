@@ -21,7 +21,7 @@ import { siteHandlers } from './sites.ts';
 import { supportHandlers } from './support.ts';
 import { tariffHandlers } from './tariffs.ts';
 
-export const HANDLERS: Partial<HandlersOf<typeof routes>> = {
+export const HANDLERS: HandlersOf<typeof routes> = {
   ...accountHandlers,
   ...batteryHandlers,
   ...chargerHandlers,

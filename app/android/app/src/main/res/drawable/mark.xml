@@ -9,19 +9,17 @@
         android:scaleX="0.56"
         android:scaleY="0.56"
         android:translateX="27.12"
-        android:translateY="26">
+        android:translateY="27.12">
         <path
             android:fillColor="#F59E0B"
-            android:pathData="M33,40a15,15 0,1 0,30 0a15,15 0,1 0,-30 0" />
+            android:pathData="M24 48a24 24 0 1 0 48 0a24 24 0 1 0 -48 0z" />
         <path
-            android:pathData="M48,10v7M27,19l5,5M69,19l-5,5M18,40h7M71,40h7"
+            android:pathData="M48 7v8M48 81v8M7 48h8M81 48h8M19 19l5.7 5.7M77 77l-5.7-5.7M77 19l-5.7 5.7M19 77l5.7-5.7"
             android:strokeColor="#F59E0B"
             android:strokeLineCap="round"
-            android:strokeWidth="5" />
+            android:strokeWidth="6" />
         <path
-            android:pathData="M10,82a46,46 0,0 1,19 -28M86,82a46,46 0,0 0,-19 -28M28,82h40"
-            android:strokeColor="#FFFFFF"
-            android:strokeLineCap="round"
-            android:strokeWidth="5" />
+            android:fillColor="#FFFFFF"
+            android:pathData="M51.5 32L38 51h9l-2.5 13L58 45h-9z" />
     </group>
 </vector>
