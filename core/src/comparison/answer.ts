@@ -1,4 +1,3 @@
-import { sort } from 'd3-array';
 import type {
   ChangePart,
   ComparedFlow,
@@ -88,22 +87,21 @@ function causesOf(parts: ChangePart[], format: Formats): string | null {
   const [main] = parts;
   if (!main?.wh || parts.length === 1) return null;
   const least = LEAST_SHARE_OF_MAIN_CAUSE * Math.abs(main.wh);
-  const causes = parts.slice(0, 2).filter(part => Math.abs(part.wh) >= least);
-  const isRest = (part: ChangePart): boolean =>
-    part.key === EVERYTHING_ELSE.key;
-  if (causes.every(isRest)) return 'No metered device stands out.';
-  // "Everything else" makes sense only after something has been named.
-  const clauses = sort(causes, isRest).map(part => {
-    const size = format.energy(Math.abs(part.wh));
-    const did = part.wh > 0 ? `added ${size}` : `took ${size} less`;
-    return `${inSentence(part)} ${did}`;
-  });
+  const clauses = parts
+    .slice(0, 2)
+    .filter(part => Math.abs(part.wh) >= least)
+    .map(part => {
+      const size = format.energy(Math.abs(part.wh));
+      const did = part.wh > 0 ? `added ${size}` : `took ${size} less`;
+      return `${inSentence(part)} ${did}`;
+    });
   return `${capitalise(clauses.join('; '))}.`;
 }
 
 /** "Heat pump" reads as "the heat pump"; "Anna's PC" stays as it was typed. */
 function inSentence({ key, name }: ChangePart): string {
-  if (key === EVERYTHING_ELSE.key) return name.toLowerCase();
+  // After one named load, "everything else" would seem to take in the others.
+  if (key === EVERYTHING_ELSE.key) return 'unmetered devices';
   const isCommonNoun = /^(?![Tt]he |[Mm]y |[Oo]ur )[A-Za-z][a-z -]+$/.test(
     name,
   );

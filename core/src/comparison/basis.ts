@@ -4,12 +4,12 @@ import { isKnown } from '../energy/index.ts';
 import { localDateAt, localTimeAt, QUARTER_HOUR } from '../time/index.ts';
 import { NO_PARTNER } from './alignment.ts';
 import {
-  countKnown,
   type Figure,
   keepPairs,
   keepWhere,
   type Stretches,
 } from './fairness.ts';
+import { countKnown } from './masks.ts';
 import { forBoth, SIDES } from './sides.ts';
 
 /** Describes the time that counts for a figure, if any does. */
@@ -24,7 +24,7 @@ export function basisOf(
 
   const paired = keepPairs(stretches, counted, 'dropped').period;
   const from = paired.findIndex(isKnown);
-  const to = paired.length - paired.reverse().findIndex(isKnown);
+  const to = paired.length - paired.slice().reverse().findIndex(isKnown);
   const pairsWithin = partners.period
     .subarray(from, to)
     .filter(partner => partner !== NO_PARTNER).length;

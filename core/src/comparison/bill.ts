@@ -1,10 +1,10 @@
 import type { Bill } from '../contract/index.ts';
 import {
   type Column,
+  columnOf,
   knownOr,
   knownOrNull,
   localDaysOf,
-  sumKnown,
   valueAt,
 } from '../energy/index.ts';
 import {
@@ -17,14 +17,14 @@ import {
 } from '../tariffs/index.ts';
 import { type Interval, QUARTER_HOUR } from '../time/index.ts';
 import {
-  countKnown,
   type Figure,
   judge,
   keepWhere,
   type Stretches,
   totalsOf,
-  within,
+  keepPairs,
 } from './fairness.ts';
+import { countKnown, tally } from './masks.ts';
 import { type Both, differenceOf, forBoth } from './sides.ts';
 import { HOUR_SECONDS, resolvedTo } from './timing.ts';
 
@@ -53,7 +53,11 @@ export function billOf(
   const standing = forBoth(side =>
     standingChargeColumn(pricing[side], intervals[side]),
   );
-  const countedRevenue = within(stretches, purchases, revenue);
+  const countedRevenue = keepPairs(
+    stretches,
+    keepWhere(revenue, purchases.counted),
+    'kept',
+  );
   const cost = {
     measured: netCost(purchases.measured, revenue, standing),
     counted: netCost(purchases.counted, countedRevenue, standing),
@@ -105,11 +109,15 @@ function netCost(
   standing: Both<Column>,
 ): Both<Column> {
   return forBoth(side => {
+    const paid = purchases[side];
     const earned = revenue[side];
     const charged = standing[side];
-    return purchases[side].map(
-      (cost, index) =>
-        cost - knownOr(valueAt(earned, index), 0) + valueAt(charged, index),
+    return columnOf(
+      paid.length,
+      index =>
+        valueAt(paid, index) -
+        knownOr(valueAt(earned, index), 0) +
+        valueAt(charged, index),
     );
   });
 }
@@ -127,9 +135,10 @@ function explainPurchases(
   const imported = forBoth(side => stretches.records[side].importWh);
   const importWh = totalsOf(keepWhere(imported, counted));
   const prices = keepWhere(importPrice, counted);
-  const averagePrice = forBoth(
-    side => sumKnown(prices[side]) / countKnown(prices[side]),
-  );
+  const averagePrice = forBoth(side => {
+    const { sum, count } = tally(prices[side]);
+    return sum / count;
+  });
   const paid = totalsOf(counted);
   const savedByTiming = forBoth(
     side => costOf(importWh[side], averagePrice[side]) - paid[side],

@@ -13,7 +13,6 @@ import {
   SOURCE_PARTS,
   sourceColumns,
   type SourcePart,
-  sumKnown,
 } from '../energy/index.ts';
 import type { Pricing } from '../tariffs/index.ts';
 import { type Instant, startOfDay, type TimeZone } from '../time/index.ts';
@@ -27,7 +26,8 @@ import {
   judge,
   type Stretches,
 } from './fairness.ts';
-import { gridOf, overlaySeriesOf, positionsOf } from './overlay.ts';
+import { tally } from './masks.ts';
+import { byPosition, gridOf, positionsOf, toOverlaySeries } from './overlay.ts';
 import { partsOf } from './parts.ts';
 import type { Matchup } from './periods.ts';
 import { type Both, differenceOf, forBoth } from './sides.ts';
@@ -74,8 +74,8 @@ export function compare(input: ComparisonInput): Comparison {
     ...forBoth(side => ({
       ...matchup[side],
       hasEnded: hasEnded[side],
-      ...byName(FLOWS, flow => knownOrNull(sumKnown(records[side][flow]))),
-      cost: knownOrNull(sumKnown(cost.measured[side])),
+      ...byName(FLOWS, flow => knownOrNull(tally(records[side][flow]).sum)),
+      cost: knownOrNull(tally(cost.measured[side]).sum),
     })),
     currency: site.currency,
     hasTariff: pricing.period.tariffs.length > 0,
@@ -88,7 +88,9 @@ export function compare(input: ComparisonInput): Comparison {
     overlay: {
       step: matchup.step,
       positions: positionsOf(stretches, grid, lead, now),
-      series: byName(MEASURES, name => overlaySeriesOf(grid, measures[name])),
+      series: byName(MEASURES, name =>
+        toOverlaySeries(byPosition(grid, measures[name])),
+      ),
     },
     ...partsOf(stretches, grid, flows.consumption, input.deviceNames),
     sources: {
@@ -121,8 +123,8 @@ function selfConsumptionChange(
   const percent = forBoth(side =>
     knownOrNull(
       selfConsumptionPercent({
-        solarKeptWh: sumKnown(sources.solarKeptWh.counted[side]),
-        solarExportWh: sumKnown(sources.solarExportWh.counted[side]),
+        solarKeptWh: tally(sources.solarKeptWh.counted[side]).sum,
+        solarExportWh: tally(sources.solarExportWh.counted[side]).sum,
       }),
     ),
   );

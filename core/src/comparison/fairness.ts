@@ -1,16 +1,13 @@
 import type { Change, EnergyChange } from '../contract/index.ts';
 import {
   type Column,
-  isKnown,
   knownOrNull,
   QUARTER_SECONDS,
   type QuarterSeriesWithLoads,
-  sumKnown,
-  UNKNOWN,
-  valueAt,
 } from '../energy/index.ts';
 import type { TimeZone } from '../time/index.ts';
-import { type Alignment, NO_PARTNER, SLOTS_PER_DAY } from './alignment.ts';
+import { type Alignment, SLOTS_PER_DAY } from './alignment.ts';
+import { countKnown, keepBetween, keepPartnered, tally } from './masks.ts';
 import {
   type Both,
   differenceOf,
@@ -43,16 +40,9 @@ export function keepWhere(
   gauges: Both<Column>,
   { atLeast = -Infinity, atMost = Infinity } = {},
 ): Both<Column> {
-  return forBoth(side => {
-    const kept = columns[side].slice();
-    const gauge = gauges[side];
-    for (let index = 0; index < kept.length; index++) {
-      const level = valueAt(gauge, index);
-      // An unknown level lies between no limits.
-      if (!(level >= atLeast && level <= atMost)) kept[index] = UNKNOWN;
-    }
-    return kept;
-  });
+  return forBoth(side =>
+    keepBetween(columns[side], gauges[side], atLeast, atMost),
+  );
 }
 
 /** Drops each value whose partner is unknown, so that a gap cuts both periods. */
@@ -62,28 +52,14 @@ export function keepPairs(
   unpairedTime: 'kept' | 'dropped',
 ): Both<Column> {
   const keepsUnpaired = unpairedTime === 'kept';
-  return forBoth(side => {
-    const kept = columns[side].slice();
-    const other = columns[OTHER_SIDE[side]];
-    const partnerOf = partners[side];
-    for (let index = 0; index < kept.length; index++) {
-      const partner = partnerOf[index] ?? NO_PARTNER;
-      const stays =
-        partner === NO_PARTNER
-          ? keepsUnpaired
-          : isKnown(valueAt(other, partner));
-      if (!stays) kept[index] = UNKNOWN;
-    }
-    return kept;
-  });
-}
-
-export function countKnown(column: Column): number {
-  let known = 0;
-  for (let index = 0; index < column.length; index++) {
-    if (isKnown(valueAt(column, index))) known++;
-  }
-  return known;
+  return forBoth(side =>
+    keepPartnered(
+      columns[side],
+      columns[OTHER_SIDE[side]],
+      partners[side],
+      keepsUnpaired,
+    ),
+  );
 }
 
 /** Decides which quarter-hours of a figure count. */
@@ -104,24 +80,14 @@ export function judge(stretches: Stretches, measured: Both<Column>): Figure {
   return { measured, counted, countedPairs };
 }
 
-/** Cuts a part of a figure to the time that counts for the whole. */
-export function within(
-  alignment: Alignment,
-  whole: Figure,
-  part: Both<Column>,
-): Both<Column> {
-  return keepPairs(alignment, keepWhere(part, whole.counted), 'kept');
-}
-
 export function totalsOf(columns: Both<Column>): Both<number> {
-  return forBoth(side => sumKnown(columns[side]));
+  return forBoth(side => tally(columns[side]).sum);
 }
 
 export function changeOf({ pairs }: Alignment, figure: Figure): Change {
-  const totals = totalsOf(figure.counted);
-  const days = forBoth(
-    side => countKnown(figure.counted[side]) / SLOTS_PER_DAY,
-  );
+  const tallies = forBoth(side => tally(figure.counted[side]));
+  const totals = forBoth(side => tallies[side].sum);
+  const days = forBoth(side => tallies[side].count / SLOTS_PER_DAY);
   const perDay = forBoth(side => totals[side] / days[side]);
   return {
     ...forBoth(side => knownOrNull(totals[side])),

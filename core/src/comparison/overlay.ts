@@ -4,7 +4,6 @@ import {
   addKnown,
   type Column,
   columnOf,
-  isKnown,
   knownOr,
   knownOrNull,
   unknownColumn,
@@ -18,6 +17,7 @@ import {
 } from '../time/index.ts';
 import { type Alignment, SLOTS_PER_DAY } from './alignment.ts';
 import type { Figure, Stretches } from './fairness.ts';
+import { type Tally, tally } from './masks.ts';
 import { type Both, forBoth, SIDES } from './sides.ts';
 
 export const SLOTS_PER_HOUR = HOUR / QUARTER_HOUR;
@@ -46,38 +46,61 @@ export function gridOf({ days, slots }: Alignment, step: OverlayStep): Grid {
   return { firstSlots, binOf, length: firstSlots.length };
 }
 
+function tallyByBin(
+  column: Column,
+  binOf: Int32Array,
+  length: number,
+  figure: keyof Tally,
+): Column {
+  const figures = unknownColumn(length);
+  for (let from = 0, to = 0; from < column.length; from = to) {
+    const bin = binOf[from] ?? 0;
+    while (to < column.length && binOf[to] === bin) to++;
+    figures[bin] = addKnown(
+      valueAt(figures, bin),
+      tally(column, from, to)[figure],
+    );
+  }
+  return figures;
+}
+
 /** A bin with no known value stays unknown. */
-export function sumInto(bins: Bins, columns: Both<Column>): Both<Column> {
-  return forBoth(side => {
-    const sums = unknownColumn(bins.length);
-    const column = columns[side];
-    const binOf = bins.binOf[side];
-    for (let index = 0; index < column.length; index++) {
-      const bin = binOf[index] ?? 0;
-      sums[bin] = addKnown(valueAt(sums, bin), valueAt(column, index));
-    }
-    return sums;
-  });
+export function sumInto(
+  { binOf, length }: Bins,
+  columns: Both<Column>,
+): Both<Column> {
+  return forBoth(side => tallyByBin(columns[side], binOf[side], length, 'sum'));
 }
 
 /** How many known values each bin holds. */
-export function countInto(bins: Bins, columns: Both<Column>): Both<Column> {
-  const ones = forBoth(side => columns[side].map(wh => Number(isKnown(wh))));
-  return sumInto(bins, ones);
+export function countInto(
+  { binOf, length }: Bins,
+  columns: Both<Column>,
+): Both<Column> {
+  return forBoth(side =>
+    tallyByBin(columns[side], binOf[side], length, 'count'),
+  );
 }
 
 export function toValues(columns: Both<Column>): Both<(number | null)[]> {
   return forBoth(side => Array.from(columns[side], knownOrNull));
 }
 
-export function overlaySeriesOf(
+/** A figure's columns, by quarter-hour or by position. */
+export type FigureColumns = Pick<Figure, 'measured' | 'counted'>;
+
+export function byPosition(
   grid: Grid,
-  { measured, counted }: Pick<Figure, 'measured' | 'counted'>,
-): OverlaySeries {
-  return {
-    measured: toValues(sumInto(grid, measured)),
-    counted: toValues(sumInto(grid, counted)),
-  };
+  { measured, counted }: FigureColumns,
+): FigureColumns {
+  return { measured: sumInto(grid, measured), counted: sumInto(grid, counted) };
+}
+
+export function toOverlaySeries({
+  measured,
+  counted,
+}: FigureColumns): OverlaySeries {
+  return { measured: toValues(measured), counted: toValues(counted) };
 }
 
 export function positionsOf(

@@ -12,14 +12,19 @@ import {
   valueAt,
 } from '../energy/index.ts';
 import {
-  countKnown,
   type Figure,
+  keepPairs,
   keepWhere,
   type Stretches,
   totalsOf,
-  within,
 } from './fairness.ts';
-import { type Grid, overlaySeriesOf } from './overlay.ts';
+import { countKnown } from './masks.ts';
+import {
+  byPosition,
+  type FigureColumns,
+  type Grid,
+  toOverlaySeries,
+} from './overlay.ts';
 import {
   type Both,
   differenceOf,
@@ -40,9 +45,8 @@ interface Load {
   measured: Both<Column>;
 }
 
-interface CountedLoad extends Load {
-  counted: Both<Column>;
-}
+/** Its columns hold one value a position of the overlay. */
+type SummedLoad = Load & FigureColumns;
 
 /** Splits the change in consumption over the loads that were metered well. */
 export function partsOf(
@@ -52,21 +56,25 @@ export function partsOf(
   deviceNames: Map<string, string>,
 ): Pick<Comparison, 'parts' | 'setAside'> {
   if (consumption.countedPairs === 0) return { parts: [], setAside: [] };
-  const metered: CountedLoad[] = [];
+  const compared = forBoth(side => countKnown(consumption.counted[side]));
+  const metered: SummedLoad[] = [];
   const setAside: SetAsideLoad[] = [];
   for (const load of loadsOf(stretches, deviceNames)) {
-    const { key, name, measured } = load;
-    const counted = within(stretches, consumption, measured);
-    if (missedTooMuch(load, consumption)) {
-      const overlay = overlaySeriesOf(grid, { measured, counted });
-      setAside.push({ key, name, overlay, reason: reasonFor(stretches, load) });
+    const { key, name } = load;
+    const inComparedTime = keepWhere(load.measured, consumption.counted);
+    const sums = byPosition(grid, {
+      measured: keepWhere(load.measured, consumption.measured),
+      counted: keepPairs(stretches, inComparedTime, 'kept'),
+    });
+    if (missedTooMuch(inComparedTime, compared)) {
+      const reason = reasonFor(stretches, load);
+      setAside.push({ key, name, reason, overlay: toOverlaySeries(sums) });
     } else {
-      metered.push({ ...load, counted });
+      metered.push({ key, name, ...sums });
     }
   }
-  const parts = [...metered, everythingElse(consumption, metered)].map(load =>
-    partOf(grid, load),
-  );
+  const rest = everythingElse(byPosition(grid, consumption), metered);
+  const parts = [...metered, rest].map(partOf);
   return { parts: sort(parts, part => -Math.abs(part.wh)), setAside };
 }
 
@@ -89,11 +97,10 @@ function loadsOf(
   );
 }
 
-function missedTooMuch({ measured }: Load, { counted }: Figure): boolean {
-  const metered = keepWhere(measured, counted);
+function missedTooMuch(metered: Both<Column>, compared: Both<number>): boolean {
   return SIDES.some(side => {
-    const compared = countKnown(counted[side]);
-    return compared - countKnown(metered[side]) > MOST_MISSED_SHARE * compared;
+    const missed = compared[side] - countKnown(metered[side]);
+    return missed > MOST_MISSED_SHARE * compared[side];
   });
 }
 
@@ -110,9 +117,9 @@ function reasonFor(
 
 /** It keeps any meter mismatch, or the parts would not add up. */
 function everythingElse(
-  consumption: Figure,
-  metered: CountedLoad[],
-): CountedLoad {
+  consumption: FigureColumns,
+  metered: SummedLoad[],
+): SummedLoad {
   const leftOf = (view: 'measured' | 'counted'): Both<Column> =>
     forBoth(side => {
       const { otherWh, mismatchWh } = remainderOf(
@@ -128,7 +135,7 @@ function everythingElse(
   };
 }
 
-function partOf(grid: Grid, load: CountedLoad): ChangePart {
+function partOf(load: SummedLoad): ChangePart {
   const totals = totalsOf(load.counted);
   return {
     key: load.key,
@@ -136,6 +143,6 @@ function partOf(grid: Grid, load: CountedLoad): ChangePart {
     ...totals,
     wh: differenceOf(totals),
     percent: percentChange(totals),
-    overlay: overlaySeriesOf(grid, load),
+    overlay: toOverlaySeries(load),
   };
 }

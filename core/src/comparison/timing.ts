@@ -20,7 +20,7 @@ import {
   toValues,
 } from './overlay.ts';
 import { LEAST_SHOWN_WH } from './shown.ts';
-import { type Both, differenceOf, forBoth } from './sides.ts';
+import { type Both, differenceOf, forBoth, SIDES } from './sides.ts';
 
 export const HOUR_SECONDS = HOUR / SECOND;
 const DAYS_LISTED = 4;
@@ -45,7 +45,8 @@ export function resolvedTo(
 ): Both<Column> {
   const steps = forBoth(side => stretches.records[side].stepSeconds);
   const resolved = keepWhere(counted, steps, { atMost: stepSeconds });
-  return judge(stretches, resolved).counted;
+  const isAll = SIDES.every(side => resolved[side] === counted[side]);
+  return isAll ? counted : judge(stretches, resolved).counted;
 }
 
 function averageDayOf(

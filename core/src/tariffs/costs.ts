@@ -1,4 +1,9 @@
-import { type Column, type LocalDay, valueAt } from '../energy/index.ts';
+import {
+  type Column,
+  columnOf,
+  type LocalDay,
+  valueAt,
+} from '../energy/index.ts';
 import { contains } from '../time/index.ts';
 import type { TariffSpan } from './pricing.ts';
 
@@ -11,7 +16,9 @@ export function costOf(wh: number, pricePerKwh: number): number {
 
 /** Prices each interval's energy. Both columns cover the same intervals. */
 export function costColumn(energyWh: Column, pricePerKwh: Column): Column {
-  return energyWh.map((wh, index) => costOf(wh, valueAt(pricePerKwh, index)));
+  return columnOf(energyWh.length, index =>
+    costOf(valueAt(energyWh, index), valueAt(pricePerKwh, index)),
+  );
 }
 
 export function standingChargeOn(day: LocalDay, spans: TariffSpan[]): number {

@@ -7,12 +7,13 @@ import { GUTTER, SPACE } from '../../constants/theme';
 import { useSite } from '../../hooks';
 import { SavingsRows } from './SavingsRows';
 
-/** A month's savings, which opens to all its figures. */
-export function MonthRow({
-  figures,
-}: {
+interface Props {
   figures: YearSavings['months'][number];
-}): ReactNode {
+  hasTariff: boolean;
+}
+
+/** A month's savings, which opens to all its figures. */
+export function MonthRow({ figures, hasTariff }: Props): ReactNode {
   const { format } = useSite();
   const [isOpen, setOpen] = useState(false);
   const name = formatDate(`${figures.month}-01`, 'month');
@@ -45,7 +46,7 @@ export function MonthRow({
           gap="gutter"
           style={styles.figures}
         >
-          <SavingsRows figures={figures} />
+          <SavingsRows figures={figures} hasTariff={hasTariff} />
         </Column>
       )}
     </>

@@ -19,14 +19,16 @@ function unpricedInWords(
     : `Costs and savings leave out ${listOf(amounts)}, for which there is no tariff or market price.`;
 }
 
-/** A month's or a year's figures, to stack in a card. */
-export function SavingsRows({
-  figures,
-}: {
+interface Props {
   figures: SavingsFigures;
-}): ReactNode {
+  hasTariff: boolean;
+}
+
+/** A month's or a year's figures, to stack in a card. */
+export function SavingsRows({ figures, hasTariff }: Props): ReactNode {
   const { site, format } = useSite();
-  const unpriced = unpricedInWords(figures, format);
+  // With no tariff at all, the prompt to add one says enough.
+  const unpriced = hasTariff && unpricedInWords(figures, format);
   const isPriced = (figures.importCost ?? figures.exportRevenue) !== null;
   const doesExport = site.hasSolar || Boolean(figures.exportWh);
   return (

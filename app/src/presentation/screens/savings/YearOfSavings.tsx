@@ -56,13 +56,17 @@ export function YearOfSavings({ savings, isRunning }: Props): ReactNode {
           {total.savings !== null && <SavingsChart savings={savings} />}
           <Section title={`${year} in total`}>
             <Card role="group" aria-label={`${year} in total`}>
-              <SavingsRows figures={total} />
+              <SavingsRows figures={total} hasTariff={hasTariff} />
             </Card>
           </Section>
           <Section title="By month">
             <RowGroup>
               {months.reverse().map(month => (
-                <MonthRow key={month.month} figures={month} />
+                <MonthRow
+                  key={month.month}
+                  figures={month}
+                  hasTariff={hasTariff}
+                />
               ))}
             </RowGroup>
           </Section>

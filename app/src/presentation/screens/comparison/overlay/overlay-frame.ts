@@ -42,7 +42,7 @@ function ticksOf({ overlay, period }: Comparison): ChartTick[] {
 }
 
 /** "Tue 4 Mar against Tue 4 Feb". A date that both share is named once. */
-export function datesInWords(dates: Both<LocalDate | null>): string {
+export function datesInWords(dates: Both<LocalDate | null>, gap = ' '): string {
   const { period, base } = dates;
   if (period && period.slice(5) === base?.slice(5)) {
     return formatDate(period, 'dayMonth');
@@ -50,12 +50,12 @@ export function datesInWords(dates: Both<LocalDate | null>): string {
   const names = forBoth(
     side => dates[side] && formatDate(dates[side], 'weekdayDate'),
   );
-  return [names.period, names.base].filter(Boolean).join(' against ');
+  return [names.period, names.base].filter(Boolean).join(`${gap}against `);
 }
 
 function titleOf(position: Position, { overlay, period }: Comparison): string {
   if (overlay.step === 'month') return formatDate(dateOf(position), 'month');
-  if (overlay.step === 'day') return datesInWords(position);
+  if (overlay.step === 'day') return datesInWords(position, '\n');
   return period.unit === 'day'
     ? `From ${position.time}`
     : `${formatDate(dateOf(position), 'weekdayDate')}, ${position.time}`;

@@ -14,22 +14,15 @@ import type {
 } from '../../../components/chart';
 import type { Subject } from '../subjects';
 
-// Beyond these, bars would be too thin to read.
+/** More pairs of bars than a fortnight's are too thin to read. */
 const MOST_BAR_PAIRS = 14;
-const MOST_BARS = 62;
 
 const STYLES = {
   sideBySide: { base: 'bar', period: 'bar' },
-  barsOnShadow: { base: 'area', period: 'bar' },
   outlineOnShadow: { base: 'area', period: 'step' },
   lines: { base: 'line', period: 'line' },
 } as const;
 type Style = keyof typeof STYLES;
-
-function styleFor(positions: number): Style {
-  if (positions <= MOST_BAR_PAIRS) return 'sideBySide';
-  return positions <= MOST_BARS ? 'barsOnShadow' : 'outlineOnShadow';
-}
 
 export interface Look {
   names: Both<string>;
@@ -86,7 +79,8 @@ export function marksByPosition(
   format: Formats,
 ): Marks {
   const { measured, counted } = subject.series;
-  const style = styleFor(measured.period.length);
+  const style =
+    measured.period.length > MOST_BAR_PAIRS ? 'outlineOnShadow' : 'sideBySide';
   return {
     series: bothAs(style, measured, look),
     noteAt: index => {

@@ -32,7 +32,7 @@ function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
       bill.steps.timing === null
         ? `${prices}, and any change in timing`
         : prices,
-    timing: 'How well your buying matched the cheap hours',
+    timing: 'Buying in the cheaper hours',
     exportRevenue: SIDES.some(side => bill.exportPrice[side] === null)
       ? exported
       : `${exported}\nPrice ${shift(bill.exportPrice, format.price)}`,
