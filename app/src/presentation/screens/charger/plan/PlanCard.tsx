@@ -50,10 +50,10 @@ function BlockRow({
   const { format } = useSite();
   const { flows, colors } = useTheme();
   const day = capitalise(format.day(block.start, useNow()));
-  const color = block.reason === 'surplus' ? flows.solar : flows.car;
+
   return (
     <FigureRow
-      color={block.action === 'pause' ? colors.outline : color}
+      color={block.action === 'pause' ? colors.outline : flows.car}
       label={`${day} ${format.timeRange(block.start, block.end)}`}
       detail={explainBlock(block, timeline, format)}
       value={format.energy(block.energyWh)}

@@ -24,7 +24,7 @@ function figuresOf(
   }
   return {
     Power: format.power(powerW),
-    'This session': format.energy(session?.energyWh),
+    Session: format.energy(session?.energyWh),
     ...(session?.solarWh
       ? { 'From solar': solarShareOf(session, format) }
       : {}),

@@ -78,7 +78,7 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
     case 'planned':
       return isPriced
         ? {
-            title: `Now is among the cheapest times before ${at(reason.dueAt)}`,
+            title: `Taking the cheapest power before ${at(reason.dueAt)}`,
           }
         : { title: `Getting ready for ${at(reason.dueAt)}` };
     case 'last_chance':
