@@ -13,6 +13,7 @@ const LABEL_TONES = {
   danger: 'inverse',
   plainDanger: 'bad',
   onHero: 'inverse',
+  onHeroSolid: 'hero',
 } as const;
 
 export interface ButtonProps {
@@ -75,5 +76,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   plain: { minHeight: MIN_TOUCH },
   danger: { backgroundColor: colors.danger },
   plainDanger: { minHeight: MIN_TOUCH },
+  onHeroSolid: { backgroundColor: colors.inverse },
   onHero: { backgroundColor: withOpacity(colors.inverse, 0.18) },
 }));

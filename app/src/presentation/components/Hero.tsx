@@ -20,7 +20,7 @@ interface Props extends PropsWithChildren {
 /** A longer answer would fill the screen in the larger type. */
 const LONGEST_HEADLINE = 48;
 
-/** Children use the `inverse` text tones and the `onHero` button. */
+/** Children use the `inverse` text tones and the `onHero` buttons. */
 export function Hero({
   eyebrow,
   icon,

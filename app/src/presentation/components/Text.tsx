@@ -7,7 +7,8 @@ import {
 import { type Theme, type Tone, TYPE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
-export type TextTone = Tone | 'text' | 'muted' | 'inverse' | 'inverseMuted';
+export type TextTone =
+  Tone | 'text' | 'muted' | 'inverse' | 'inverseMuted' | 'hero';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -19,6 +20,7 @@ export function colorOf({ colors, tones }: Theme, tone: TextTone): string {
   switch (tone) {
     case 'text':
     case 'muted':
+    case 'hero':
     case 'inverse':
     case 'inverseMuted':
       return colors[tone];

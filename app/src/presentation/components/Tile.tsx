@@ -21,6 +21,9 @@ interface Props extends PropsWithChildren {
   onPress?: () => unknown;
 }
 
+/** Set in smaller type, which leaves a narrow tile room for the figure. */
+const UNIT = /([ /][kM]?Wh?)$/;
+
 /** One figure on a card. Tiles go in a `TileGrid`. */
 export function Tile({
   icon,
@@ -33,6 +36,7 @@ export function Tile({
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const [figure, unit] = value.split(UNIT);
   return (
     <Card
       role={onPress ? 'button' : 'group'}
@@ -55,7 +59,12 @@ export function Tile({
           <Column grow>
             <Settle on={value}>
               <Text variant="title" tone={isStale ? 'muted' : 'text'}>
-                {value}
+                {figure}
+                {unit ? (
+                  <Text variant="label" tone="muted">
+                    {unit}
+                  </Text>
+                ) : null}
               </Text>
             </Settle>
           </Column>

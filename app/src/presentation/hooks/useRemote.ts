@@ -61,7 +61,7 @@ export function useRemote<Name extends JsonRouteName>(
     if (!isKeptFresh) void refresh();
     visibleLoaders.set(refresh, key);
     return () => void visibleLoaders.delete(refresh);
-  }, [isVisible, refresh]);
+  }, [isVisible, refresh, key]);
 
   // What was dropped while it is on screen, or on its way, is asked for again.
   const isMissing = entry === undefined;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { accountScreens } from '../screens/account/screens';
 import { batteryScreens } from '../screens/battery/screens';
 import { chargerScreens } from '../screens/charger/screens';
@@ -17,6 +18,7 @@ import { siteScreens } from '../screens/sites/screens';
 import { SiteListScreen } from '../screens/sites/SiteListScreen';
 import { supportScreens } from '../screens/support/screens';
 import { tariffScreens } from '../screens/tariffs/screens';
+import type { ScreenName, ScreenProps } from './params';
 
 /** Each tab's stack holds them all, so that any opens any other with a way back. */
 export const SITE_SCREENS = {
@@ -38,7 +40,7 @@ export const SITE_SCREENS = {
   ...siteScreens,
   ...supportScreens,
   ...tariffScreens,
-};
+} satisfies { [Name in ScreenName]: (props: ScreenProps<Name>) => ReactNode };
 
 /** What can be reached while no site is open. */
 export const SITELESS_SCREENS = {

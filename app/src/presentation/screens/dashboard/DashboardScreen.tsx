@@ -46,8 +46,8 @@ export function DashboardScreen(): ReactNode {
     <Screen title="Dashboard" updatedAt={live.updatedAt}>
       <ControlsNotice />
       <Loaded remote={live}>{data => <LiveView live={data} />}</Loaded>
-      <SetupCard />
       <PriceCard />
+      <SetupCard />
       <Shortcuts />
       <Invitations />
     </Screen>

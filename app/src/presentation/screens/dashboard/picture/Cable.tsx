@@ -4,7 +4,6 @@ import Animated, {
   Easing,
   useAnimatedProps,
   useSharedValue,
-  withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
@@ -14,12 +13,14 @@ import { useIsVisible } from '../../../hooks/useIsVisible';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const DOT_SPACING = 11;
-/** The time a dot takes to reach the next one's place, by the least power. */
-const PACES = [
-  { fromW: 5000, ms: 350 },
-  { fromW: 1000, ms: 550 },
+/** Dots surge and come to rest: endless motion would drain the phone. */
+const SURGE = { duration: 4000, easing: Easing.out(Easing.quad) };
+/** How many places a dot moves on in one surge, by the least power. */
+const STRIDES = [
+  { fromW: 5000, places: 9 },
+  { fromW: 1000, places: 6 },
 ];
-const SLOWEST_PACE_MS = 900;
+const SHORTEST_STRIDE = 3;
 
 interface Props {
   path: string;
@@ -31,18 +32,17 @@ interface Props {
 function MovingDots({ path, color, powerW }: Props): ReactNode {
   const travelled = useSharedValue(0);
   const isVisible = useIsVisible();
-  const distance = Math.sign(powerW) * DOT_SPACING;
-  const duration =
-    PACES.find(({ fromW }) => Math.abs(powerW) >= fromW)?.ms ?? SLOWEST_PACE_MS;
+  const places =
+    STRIDES.find(({ fromW }) => Math.abs(powerW) >= fromW)?.places ??
+    SHORTEST_STRIDE;
+  const distance = Math.sign(powerW) * places * DOT_SPACING;
 
   useEffect(() => {
     if (!isVisible) return undefined;
     travelled.set(0);
-    travelled.set(
-      withRepeat(withTiming(distance, { duration, easing: Easing.linear }), -1),
-    );
+    travelled.set(withTiming(distance, SURGE));
     return () => cancelAnimation(travelled);
-  }, [travelled, isVisible, distance, duration]);
+  }, [travelled, isVisible, distance]);
 
   const motion = useAnimatedProps(() => ({
     strokeDashoffset: -travelled.get(),

@@ -50,7 +50,8 @@ export function FlowPicture({
           height="100%"
           viewBox={`0 0 ${SCENE.width} ${SCENE.height}`}
         >
-          {!isStale && <Cables at={at} flows={flows} />}
+          {/* The key makes each reading set the dots moving again. */}
+          {!isStale && <Cables key={live.ts} at={at} flows={flows} />}
           {hasSolar && (
             <Sun x={at.sun} isShining={flows.solarW > 0 && !isStale} />
           )}
