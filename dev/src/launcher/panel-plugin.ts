@@ -7,7 +7,7 @@ import {
   type PanelState,
   switchesSchema,
 } from '../demo/panel-state.ts';
-import type { RunningDemo } from './run-demo.ts';
+import type { RunningDemo } from './bring-to-life.ts';
 
 const MAILS_SHOWN = 6;
 

@@ -3,7 +3,11 @@ import { access } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { readEnergyFile } from '@noonwatt/server/tables/index';
 import type { Recording } from '../demo/open-demo.ts';
-import { createDatabase, databaseUrl, dropDatabase } from '../harness/index.ts';
+import {
+  createDatabase,
+  databaseUrl,
+  dropDatabase,
+} from '../harness/databases.ts';
 import { freePort } from '../server-process.ts';
 
 // Each check gets what the demo needs, or ends it with one sentence of advice.

@@ -1,15 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { QUARTER_HOUR, SECOND } from '@noonwatt/core/time';
-import { startDemoServer } from '../demo/demo-server.ts';
-import { openDemo, type Recording } from '../demo/open-demo.ts';
-import { publishPrices } from '../demo/seeds/money.ts';
-import { localEnvironment } from '../harness/index.ts';
-import type { MailCatcher } from '../mail/mail-catcher.ts';
-import { SERVER_FROM_SOURCE, startServerProcess } from '../server-process.ts';
-import { Fleet } from './fleet.ts';
-import { SpareGateways } from './spare-gateways.ts';
-
-const RESTOCK_EVERY_MS = 2 * SECOND;
+import type { Recording } from '../demo/open-demo.ts';
+import { localEnvironment } from '../harness/local-settings.ts';
+import { MailCatcher } from '../mail/mail-catcher.ts';
+import {
+  SERVER_FROM_SOURCE,
+  type ServerProcess,
+  startServerProcess,
+} from '../server-process.ts';
+import type { RunningDemo } from './bring-to-life.ts';
+import { withSeedingLock } from './seeding-lock.ts';
 
 interface DemoOptions {
   databaseUrl: string;
@@ -17,29 +15,17 @@ interface DemoOptions {
   recording?: Recording;
 }
 
-export interface RunningDemo {
-  fleet: Fleet;
-  spares: SpareGateways;
-  mail: MailCatcher;
-}
-
-/**
- * Seeds through a server in this process, which can call services directly. The
- * app and the gateways talk to a second one, which restarts on every edit.
- */
-export async function runDemo({
-  databaseUrl,
-  apiPort,
-  recording,
-}: DemoOptions): Promise<RunningDemo> {
-  const server = await startDemoServer(databaseUrl, Date.now());
-  const demo = await openDemo(server, recording);
-  const { mail } = server;
-  // The panel shows the developer's own mail, not the seeding's.
-  mail.mails.length = 0;
-
-  const api = await startServerProcess(
-    ['--watch', '--watch-preserve-output', ...SERVER_FROM_SOURCE],
+function startWatchedServer(
+  { databaseUrl, apiPort }: DemoOptions,
+  mail: MailCatcher,
+): Promise<ServerProcess> {
+  const nodeOptions = [
+    '--watch',
+    '--watch-preserve-output',
+    `--import=${new URL('await-seeding.ts', import.meta.url).href}`,
+  ];
+  return startServerProcess(
+    SERVER_FROM_SOURCE.toSpliced(-1, 0, ...nodeOptions),
     {
       ...localEnvironment(databaseUrl, mail.url),
       PUBLIC_URL: `http://localhost:${apiPort}`,
@@ -47,30 +33,24 @@ export async function runDemo({
     },
     apiPort,
   );
-  const fleet = new Fleet(api.url);
-  for (const site of [...demo.sites, demo.replayed]) {
-    if (site) fleet.run(site.gatewayLogin, site.house);
-  }
-  if (demo.replayed) {
-    const { fileName, house } = demo.replayed;
-    console.log(`Playing ${fileName}, moved ${house.shiftDays} days forward.`);
-  }
-
-  const spares = await SpareGateways.start(server, fleet);
-  void repeat(RESTOCK_EVERY_MS, () => spares.restock());
-  void repeat(QUARTER_HOUR, () => {
-    server.clock.set(Date.now());
-    return publishPrices(demo);
-  });
-  return { fleet, spares, mail };
 }
 
-async function repeat(
-  everyMs: number,
-  chore: () => Promise<void>,
-): Promise<never> {
-  for (;;) {
-    await chore().catch(console.error);
-    await sleep(everyMs);
-  }
+/**
+ * Seeds through a server in this process, which can call services directly. The
+ * app and the gateways talk to a second one, which restarts on every edit.
+ */
+export async function runDemo(options: DemoOptions): Promise<RunningDemo> {
+  const { databaseUrl, recording } = options;
+  const mail = await MailCatcher.start();
+  const { starting, demo } = await withSeedingLock(databaseUrl, async () => {
+    const watched = startWatchedServer(options, mail);
+    // Imported only now, so that both processes load the server side by side.
+    const { startDemoServer } = await import('../demo/demo-server.ts');
+    const { openDemo } = await import('../demo/open-demo.ts');
+    const server = await startDemoServer(databaseUrl, Date.now());
+    return { starting: watched, demo: await openDemo(server, recording) };
+  });
+
+  const { bringToLife } = await import('./bring-to-life.ts');
+  return bringToLife(demo, (await starting).url, mail);
 }
