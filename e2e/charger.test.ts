@@ -54,7 +54,7 @@ test('Start is pending until acknowledged, Stop pauses, and the session is kept'
   await expect(button('Back to automatic')).not.toBeVisible();
 
   await phone.tap('Charging sessions');
-  await expect(phone.text(/^0.1\d kWh for €0.0\d$/)).toBeVisible();
+  await expect(phone.text(/^0.1\d\skWh for €0.0\d$/)).toBeVisible();
 });
 
 test('a command without an answer fails after 30 s, and can be retried', async ({

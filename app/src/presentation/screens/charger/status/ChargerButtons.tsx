@@ -64,7 +64,7 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
           grow
           label="Start"
           icon="play"
-          variant={isCharging ? 'onHero' : 'primary'}
+          variant={isCharging ? 'onHero' : 'onHeroSolid'}
           disabled={isDisabled || (hold === 'start' && isCharging)}
           isPending={pending === 'start'}
           onPress={() => send('start')}
@@ -73,7 +73,7 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
           grow
           label="Stop"
           icon="stop"
-          variant={isCharging ? 'primary' : 'onHero'}
+          variant={isCharging ? 'onHeroSolid' : 'onHero'}
           disabled={isDisabled || (hold === 'stop' && !isCharging)}
           isPending={pending === 'stop'}
           onPress={stop}
