@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import type { Ticket } from '@noonwatt/core/contract';
 import { toIso } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
