@@ -5,7 +5,7 @@ import {
   isSized,
 } from '@noonwatt/core/contract';
 import { type ReactNode, useState } from 'react';
-import { type Choice, ChoiceRows, Section } from '../../components';
+import { type Choice, ChoiceRows, Notice, Section } from '../../components';
 import { useSite } from '../../hooks';
 import { useCommand } from '../../hooks/useCommand';
 import { batteryStore } from '../../store/battery.store';
@@ -17,7 +17,7 @@ const FAILED = "Could not change the battery's mode";
 export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
   const { site, format } = useSite();
   const [isAskingLevel, setAskingLevel] = useState(false);
-  const { send, pending, isDisabled } = useCommand('battery', () =>
+  const { send, pending, failure, isDisabled } = useCommand('battery', () =>
     batteryStore.refresh(),
   );
   const soc = battery.soc ?? 0;
@@ -75,6 +75,7 @@ export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
 
   return (
     <Section title="Mode">
+      {failure && <Notice {...failure} />}
       <ChoiceRows
         label="Battery mode"
         options={modes.map(mode =>

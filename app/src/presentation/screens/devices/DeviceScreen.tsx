@@ -6,6 +6,7 @@ import {
   Hero,
   IconButton,
   Loaded,
+  Notice,
   Screen,
   Section,
   Segmented,
@@ -42,7 +43,8 @@ function DeviceState({
 }): ReactNode {
   const { format } = useSite();
   const now = useNow();
-  const { position, isPending, isDisabled, switchTo } = useDeviceSwitch(device);
+  const { position, failure, isPending, isDisabled, switchTo } =
+    useDeviceSwitch(device);
   const { label, icon } = DEVICE_LOOKS[device.kind];
   const positions =
     device.kind === 'heat_pump' ? HEAT_PUMP_POSITIONS : SOCKET_POSITIONS;
@@ -58,6 +60,7 @@ function DeviceState({
         detail={isPending ? 'Waiting for the installation to answer.' : why}
         isStale={!useControls().isUsable || device.isOn === null}
       />
+      {failure && <Notice {...failure} />}
       {device.isOn === null && <MatchPrompt name={device.name} />}
       {device.controllable && (
         <Segmented

@@ -1,9 +1,9 @@
 import type { Device, DeviceAction } from '@noonwatt/core/contract';
-import { useCommand } from '../../hooks/useCommand';
+import { type Commander, useCommand } from '../../hooks/useCommand';
 import { devicesStore } from '../../store/devices.store';
 import { ACTION_WORDS, presentActionOf } from './device-words';
 
-interface DeviceSwitch {
+interface DeviceSwitch extends Pick<Commander, 'failure'> {
   /** What is on its way to the device, or else what it is doing. */
   position: DeviceAction | null;
   isPending: boolean;
@@ -13,7 +13,7 @@ interface DeviceSwitch {
 
 export function useDeviceSwitch(device: Device): DeviceSwitch {
   const { id: deviceId, name } = device;
-  const { send, pending, isDisabled } = useCommand(deviceId, () =>
+  const { send, pending, failure, isDisabled } = useCommand(deviceId, () =>
     devicesStore.refresh(),
   );
   return {
@@ -21,6 +21,7 @@ export function useDeviceSwitch(device: Device): DeviceSwitch {
       pending?.target === 'device'
         ? pending.payload.action
         : presentActionOf(device),
+    failure,
     isPending: pending !== undefined,
     isDisabled: isDisabled || device.isOn === null,
     switchTo: action =>
