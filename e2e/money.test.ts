@@ -73,7 +73,7 @@ test("a month's savings on a dynamic tariff follow the formula to the cent", asy
   await expect(phone.page.getByLabel('Cheap now, Until 16:00')).toBeVisible();
 });
 
-test('a price typed in cents is questioned, and mending it reprices the past', async ({
+test('an owner mends, adds and deletes tariffs, and costs follow', async ({
   stage,
 }) => {
   const { owner, site, siteId } = await stage.server.pairSite();
@@ -95,6 +95,13 @@ test('a price typed in cents is questioned, and mending it reprices the past', a
   await phone.tap('Add a tariff');
   await phone.tap('Time of use');
   await labelled(phone, 'Import price').fill('0,19');
+  await phone.tap('Add other hours');
+  await labelled(phone, 'From, hour').selectOption('06');
+  await labelled(phone, 'Until, hour').selectOption('09');
+  await labelled(phone, 'Import price').fill('0.4');
+  await phone.tap('Save tariff');
+  await expect(phone.text('These hours overlap earlier ones')).toBeVisible();
+  await phone.tap('Remove these hours');
   await phone.tap('Save tariff');
   await expect(
     labelled(phone, 'Time of use tariff, From 15 Jun 2026'),
@@ -106,6 +113,16 @@ test('a price typed in cents is questioned, and mending it reprices the past', a
   ).toBeVisible();
   await phone.tap('Savings');
   await expect(labelled(phone, 'Import cost, €2.52')).toBeVisible();
+
+  for (const name of [
+    'Settings',
+    'Tariff and currency',
+    'Delete',
+    'Delete tariff',
+    'Home',
+  ])
+    await phone.tap(name);
+  await expect(phone.text(/leave out 10 kWh of consumption/)).toBeVisible();
 });
 
 test("a manager reviews a month's totals of all sites", async ({ stage }) => {

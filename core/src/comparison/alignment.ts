@@ -44,8 +44,16 @@ export function align(
     ),
   );
   const partners = pairUp(slots, days.length * SLOTS_PER_DAY);
-  const pairs = partners.period.filter(index => index !== NO_PARTNER).length;
+  const pairs = countPairs(partners.period);
   return { days, slots, partners, pairs };
+}
+
+export function countPairs(partners: Int32Array): number {
+  let pairs = 0;
+  for (let index = 0; index < partners.length; index++) {
+    if (partners[index] !== NO_PARTNER) pairs++;
+  }
+  return pairs;
 }
 
 /** Years go by month and day, so that a leap day shifts nothing after it. */

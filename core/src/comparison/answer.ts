@@ -54,7 +54,7 @@ export interface Answer {
 }
 
 export function answerOf(comparison: Comparison, format: Formats): Answer {
-  const { basis, change, base } = comparison;
+  const { basis, base } = comparison;
   if (!basis) {
     return {
       headline: 'These periods share no measured time.',

@@ -2,7 +2,7 @@ import { max } from 'd3-array';
 import type { Basis, ComparedFlow } from '../contract/index.ts';
 import { isKnown } from '../energy/index.ts';
 import { localDateAt, localTimeAt, QUARTER_HOUR } from '../time/index.ts';
-import { NO_PARTNER } from './alignment.ts';
+import { countPairs } from './alignment.ts';
 import {
   type Figure,
   keepPairs,
@@ -25,9 +25,7 @@ export function basisOf(
   const paired = keepPairs(stretches, counted, 'dropped').period;
   const from = paired.findIndex(isKnown);
   const to = paired.length - paired.slice().reverse().findIndex(isKnown);
-  const pairsWithin = partners.period
-    .subarray(from, to)
-    .filter(partner => partner !== NO_PARTNER).length;
+  const pairsWithin = countPairs(partners.period.subarray(from, to));
   const wallTimeAt = (index: number): Basis['from'] => {
     const at = records.period.start + index * QUARTER_HOUR;
     return { date: localDateAt(at, zone), time: localTimeAt(at, zone) };

@@ -32,7 +32,7 @@ const CAUSES: Record<BillStepName, { up: string; down: string }> = {
   },
 };
 
-export interface BillStep {
+interface BillStep {
   name: BillStepName;
   cause: string;
   amount: number;
@@ -41,7 +41,7 @@ export interface BillStep {
 }
 
 /** The way from one bill to the other, in amounts that add up as shown. */
-export interface BillWalk extends Both<number> {
+interface BillWalk extends Both<number> {
   difference: number;
   steps: BillStep[];
 }

@@ -36,7 +36,7 @@ import { timingOf } from './timing.ts';
 /** What the answer speaks of. A meter's or inverter's file lacks the first. */
 const LEADS = ['consumption', 'import', 'solar', 'export'] as const;
 
-export interface ComparisonInput {
+interface ComparisonInput {
   site: { timezone: TimeZone; currency: string };
   matchup: Matchup;
   /** Each over exactly its period's days. */

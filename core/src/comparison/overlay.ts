@@ -1,4 +1,4 @@
-import { bisectRight, range } from 'd3-array';
+import { range } from 'd3-array';
 import type { Overlay, OverlaySeries, OverlayStep } from '../contract/index.ts';
 import {
   addKnown,
@@ -24,7 +24,7 @@ export const SLOTS_PER_HOUR = HOUR / QUARTER_HOUR;
 const SLOTS_PER_STEP = { quarter: 1, hour: SLOTS_PER_HOUR, day: SLOTS_PER_DAY };
 
 /** Sorts the quarter-hours of both periods into the same numbered bins. */
-export interface Bins {
+interface Bins {
   length: number;
   binOf: Both<Int32Array>;
 }
@@ -40,9 +40,11 @@ export function gridOf({ days, slots }: Alignment, step: OverlayStep): Grid {
           .filter(row => days[row]?.period?.endsWith('-01'))
           .map(row => row * SLOTS_PER_DAY)
       : range(0, days.length * SLOTS_PER_DAY, SLOTS_PER_STEP[step]);
-  const binOf = forBoth(side =>
-    slots[side].map(slot => bisectRight(firstSlots, slot) - 1),
+  const binOfSlot = new Int32Array(days.length * SLOTS_PER_DAY);
+  firstSlots.forEach((slot, bin) =>
+    binOfSlot.fill(bin, slot, firstSlots[bin + 1]),
   );
+  const binOf = forBoth(side => slots[side].map(slot => binOfSlot[slot] ?? 0));
   return { firstSlots, binOf, length: firstSlots.length };
 }
 

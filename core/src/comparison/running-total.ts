@@ -14,7 +14,7 @@ function accumulate(values: Values): Values {
   );
 }
 
-export interface RunningTotals {
+interface RunningTotals {
   /** Of the time that counts, so that an outage never looks like thrift. */
   counted: Both<Values>;
   /** The same, carried on where a period goes past the last that counts. */

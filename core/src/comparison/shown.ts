@@ -16,7 +16,7 @@ export interface ShownChange extends Both<number | null> {
   percent: number | null;
 }
 
-export interface ShownParts {
+interface ShownParts {
   parts: ChangePart[];
   totalWh: number;
 }

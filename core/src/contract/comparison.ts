@@ -60,7 +60,6 @@ const comparedPeriodSchema = z.object({
   ...byName(FLOWS, () => figure),
   cost: figure,
 });
-export type ComparedPeriod = z.infer<typeof comparedPeriodSchema>;
 
 /** `period` and `base` are totals over the time that counts. */
 const changeSchema = ofBoth(figure).extend({

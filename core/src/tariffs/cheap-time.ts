@@ -25,7 +25,7 @@ export interface PricesWithCheapTime extends PriceSeries {
   isCheap: boolean[];
 }
 
-export interface CheapWindow extends Interval {
+interface CheapWindow extends Interval {
   /** The mean over the window. */
   importPrice: number;
 }

@@ -14,7 +14,7 @@ export interface MarketPrices {
   pricePerMwh: Column;
 }
 
-export interface SiteTariffs {
+interface SiteTariffs {
   timezone: TimeZone;
   tariffs: TariffTerms[];
 }

@@ -32,7 +32,7 @@ import { costColumn, standingChargeOn } from './costs.ts';
 import { pricesBetween, type PriceSeries } from './price-series.ts';
 import { type Pricing, tariffSpans } from './pricing.ts';
 
-export interface SavingsInput {
+interface SavingsInput {
   year: number;
   currency: string;
   /** The site's record over `yearInterval`. */
@@ -66,7 +66,7 @@ export function yearInterval(year: number, zone: TimeZone): Interval {
 }
 
 export function savingsOfYear(input: SavingsInput): YearSavings {
-  const { year, currency, recordedDays, pricing } = input;
+  const { year, currency, pricing } = input;
   const months = range(12).map(index => {
     const month = periodAround('month', addMonths(`${year}-01-01`, index));
     return { month: nameOf(month), sums: sumsOfMonth(input, month) };

@@ -49,10 +49,6 @@ export function SavingsRows({ figures, hasTariff }: Props): ReactNode {
       {isPriced && (
         <>
           <FigureRow
-            label="Cost if all imported"
-            value={format.money(figures.baselineCost)}
-          />
-          <FigureRow
             label="Import cost"
             value={format.money(figures.importCost)}
           />

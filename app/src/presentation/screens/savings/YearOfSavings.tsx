@@ -11,6 +11,8 @@ import { SavingsRows } from './SavingsRows';
 const BASELINE =
   'Measured against buying all the power you used from the grid, at the same prices, with no solar and no battery.';
 
+const HALF_A_CENT = 0.005;
+
 function isMeasured(figures: SavingsFigures): boolean {
   const { consumptionWh, importWh, exportWh, solarWh } = figures;
   return (consumptionWh ?? importWh ?? exportWh ?? solarWh) !== null;
@@ -22,7 +24,7 @@ function answerOf(
   format: Formats,
 ): string {
   if (savings === null) return `Savings ${when} are not known`;
-  return savings < 0
+  return savings <= -HALF_A_CENT
     ? `You paid ${format.money(-savings)} extra ${when}`
     : `You saved ${format.money(savings)} ${when}`;
 }
