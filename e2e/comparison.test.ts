@@ -48,7 +48,7 @@ test('a day is overlaid on the one before, with totals and the difference', asyn
 
   await dragChart(phone, 0.2, 0.52);
   await expect(labelled(phone, /^Overlay$/).getByRole('status')).toContainText(
-    /12:00.*Sat 13 Jun.*0\.4 kWh.*Sun 14 Jun.*0\.5 kWh.*\+25%/,
+    /12:00.*Sat 13 Jun.*0\.4\skWh.*Sun 14 Jun.*0\.5\skWh.*\+25%/,
   );
 
   await phone.tap('Swap the two');
@@ -122,7 +122,7 @@ test("a year's comparison leads down to one device on one day", async ({
     labelled(phone, 'Heat pump, 10 Feb 2026 over 10 Feb 2025, by hour'),
   ).toBeVisible();
   await expect(labelled(phone, /^Overlay$/)).toContainText(
-    /4\.8 kWh.*52\.8 kWh.*\+48 kWh/,
+    /4\.8\skWh.*52\.8\skWh.*\+48\skWh/,
   );
 
   await phone.tap('Back');
