@@ -117,5 +117,5 @@ test("a new site's first readings appear by themselves", async ({ stage }) => {
     });
     await stage.pass(MINUTE / 6);
   }
-  await expect(phone.text(/You used 0\.1\d? kWh so far/)).toBeVisible();
+  await expect(phone.text(/You used 0\.1\d?\skWh so far/)).toBeVisible();
 });
