@@ -43,6 +43,8 @@ export interface EnergySummary extends Record<SummedFigure, number> {
   peak: Peak | null;
 }
 
+type AlwaysOn = Pick<EnergySummary, 'alwaysOnWh' | 'alwaysOnSeconds'>;
+
 /** Not the very lowest quarter-hour, which one meter glitch would decide. */
 const ALWAYS_ON_QUANTILE = 0.05;
 const ALWAYS_ON_LEAST_QUARTERS = 12;
@@ -87,12 +89,12 @@ export function combineSummaries(summaries: EnergySummary[]): EnergySummary {
 }
 
 /** The load that never goes away: the mean of the days' own, in watts. */
-export function alwaysOnW(summary: EnergySummary): number {
+export function alwaysOnW(summary: AlwaysOn): number {
   return meanPowerW(summary.alwaysOnWh, summary.alwaysOnSeconds * SECOND);
 }
 
 /** Energy that was spread evenly has no peak of its own. */
-function peakOf(series: QuarterSeries): Peak | null {
+export function peakOf(series: QuarterSeries): Peak | null {
   let peak: Peak | null = null;
   for (let index = 0; index < series.length; index++) {
     const powerW = meanPowerW(valueAt(series.importWh, index), QUARTER_HOUR);
@@ -103,9 +105,8 @@ function peakOf(series: QuarterSeries): Peak | null {
   return peak;
 }
 
-function alwaysOnOf(
-  day: QuarterSeries,
-): Pick<EnergySummary, 'alwaysOnWh' | 'alwaysOnSeconds'> {
+/** What the always-on load took over one local day, or a part of one. */
+export function alwaysOnOf(day: QuarterSeries): AlwaysOn {
   const quartersWh: number[] = [];
   for (let index = 0; index < day.length; index++) {
     const wh = valueAt(day.consumptionWh, index);

@@ -1,7 +1,7 @@
 import { SUMMED_FIGURES, type SummedFigure } from '@noonwatt/core/energy';
 import type { LoadTotal } from '@noonwatt/core/history';
 import type { Instant } from '@noonwatt/core/time';
-import { instantOf } from '../database/columns.ts';
+import { columnNameOf, instantOf } from '../database/columns.ts';
 import { prepared } from '../database/database.ts';
 
 export interface SumsRow extends Record<SummedFigure, number | null> {
@@ -12,9 +12,6 @@ export interface SumsRow extends Record<SummedFigure, number | null> {
   /** One list a day, or null where they were not asked for. */
   loads: LoadTotal[][] | null;
 }
-
-const columnNameOf = (figure: string): string =>
-  figure.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 const eachFigure = (sql: (column: string, figure: string) => string): string =>
   SUMMED_FIGURES.map(figure => sql(columnNameOf(figure), figure)).join(', ');
