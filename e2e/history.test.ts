@@ -43,7 +43,7 @@ test("taps lead from a year down to a day, in the site's time, and back", async 
 
   await dragChart(phone, 0.1, 18.5 / 24);
   await expect(
-    phone.page.getByRole('status').filter({ hasText: 'Sun 18:00–19:00' }),
+    phone.page.getByRole('status').filter({ hasText: '10 May, 18:00–19:00' }),
   ).toContainText('Solar0.4 kWh');
 
   await phone.tap('Back');
@@ -64,7 +64,7 @@ test('an outage shows as a gap, and the calendar offers only days with data', as
   await expect(phone.page.getByRole('dialog')).not.toBeVisible();
   await dragChart(phone, 0.9, 8.5 / 24);
   await expect(
-    phone.page.getByRole('status').filter({ hasText: 'Sat 08:00–09:00' }),
+    phone.page.getByRole('status').filter({ hasText: '13 Jun, 08:00–09:00' }),
   ).toContainText('Not measured');
 });
 

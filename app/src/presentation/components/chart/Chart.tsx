@@ -63,16 +63,7 @@ export function Chart({
       >
         {layout && <Plot layout={layout} />}
         {layout && <AxisLabels layout={layout} />}
-        {data.length > 0 && (
-          // Other positions make a new scrubber, which puts the cursor away.
-          <Scrubber
-            key={`${data.length} ${data.titleAt(0)}`}
-            data={shown}
-            pitch={width / data.length}
-            summary={summary}
-            {...events}
-          />
-        )}
+        <Scrubber data={shown} width={width} summary={summary} {...events} />
       </View>
       <Legend data={data} hiddenKeys={hiddenKeys} onToggle={toggle} />
     </Column>

@@ -1,4 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import {
+  type ReactNode,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -6,11 +11,9 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { SPACE, withOpacity } from '../../constants/theme';
-import { themedStyles } from '../../hooks/useTheme';
-import { AXIS_ROOM } from './AxisLabels';
+import { createStore } from 'zustand';
 import type { ChartData } from './chart-model';
-import { Readout } from './Readout';
+import { Cursor } from './Cursor';
 
 export interface ScrubberEvents {
   /** A tap goes into a position. Without this, a tap shows its values. */
@@ -21,47 +24,54 @@ export interface ScrubberEvents {
 
 interface Props extends ScrubberEvents {
   data: ChartData;
-  pitch: number;
+  width: number;
   summary: string;
 }
 
 /** A finger that moves sideways this far drags; up or down, it scrolls the page. */
 const DRAG_DISTANCE = 6;
-const THINNEST_CURSOR = 1.5;
 
-/** Lies over the plot and keeps the cursor, so that a drag redraws nothing else. */
+/** Lies over the plot and moves the cursor, which is all that a drag redraws. */
 export function Scrubber({
   data,
-  pitch,
+  width,
   summary,
   onOpen,
   onSelect,
 }: Props): ReactNode {
-  const styles = useStyles();
-  const [cursor, setCursor] = useState<number | null>(null);
+  const [position] = useState(() => createStore<number | null>(() => null));
+  const hasPositions = data.length > 0;
+  const pitch = width / data.length;
   const indexAt = (x: number): number =>
     Math.min(Math.max(Math.floor(x / pitch), 0), data.length - 1);
 
   function rest(index: number | null): void {
-    setCursor(index);
+    position.setState(index, true);
     onSelect?.(index);
   }
 
   function tapAt(index: number): void {
-    const isOnCursor = index === cursor;
-    if (!onOpen) rest(isOnCursor ? null : index);
-    else if (cursor === null || isOnCursor) onOpen(index);
+    const cursor = position.getState();
+    if (!onOpen) rest(index === cursor ? null : index);
+    else if (cursor === null || index === cursor) onOpen(index);
     else rest(null);
   }
 
+  // The cursor outlives fresh values, but not a move to another period.
+  const firstTitle = hasPositions ? data.titleAt(0) : undefined;
+  const putAway = useEffectEvent(() => rest(null));
+  useLayoutEffect(() => putAway(), [firstTitle, data.length]);
+
   const drag = usePanGesture({
+    enabled: hasPositions,
     disableReanimated: true,
     activeOffsetX: [-DRAG_DISTANCE, DRAG_DISTANCE],
     failOffsetY: [-2 * DRAG_DISTANCE, 2 * DRAG_DISTANCE],
-    onUpdate: ({ x }) => setCursor(indexAt(x)),
+    onUpdate: ({ x }) => position.setState(indexAt(x), true),
     onDeactivate: ({ x }) => rest(indexAt(x)),
   });
   const tap = useTapGesture({
+    enabled: hasPositions,
     disableReanimated: true,
     maxDistance: DRAG_DISTANCE,
     onActivate: ({ x }) => tapAt(indexAt(x)),
@@ -79,47 +89,7 @@ export function Scrubber({
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
-      {cursor !== null && (
-        <>
-          <View
-            style={[
-              styles.cursor,
-              pitch < SPACE.xs && styles.thinCursor,
-              {
-                width: Math.max(pitch, THINNEST_CURSOR),
-                transform: [{ translateX: cursor * pitch }],
-              },
-            ]}
-          />
-          <View
-            style={[
-              styles.readout,
-              cursor < data.length / 2 ? styles.atRight : styles.atLeft,
-            ]}
-          >
-            <Readout data={data} index={cursor} />
-          </View>
-        </>
-      )}
+      <Cursor position={position} data={data} pitch={pitch} />
     </>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  cursor: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    pointerEvents: 'none',
-    backgroundColor: withOpacity(colors.text, 0.12),
-  },
-  thinCursor: { backgroundColor: withOpacity(colors.text, 0.6) },
-  readout: {
-    position: 'absolute',
-    top: -AXIS_ROOM.top,
-    width: 160,
-    pointerEvents: 'none',
-  },
-  atLeft: { left: -AXIS_ROOM.side - SPACE.sm },
-  atRight: { right: -SPACE.sm },
-}));

@@ -45,17 +45,13 @@ export function ReadingsCard({
 }: Props): ReactNode {
   const { format, isOwner } = useSite();
   const navigation = useAppNavigation();
-  const [selection, setSelection] = useState<{
-    title: string;
-    index: number | null;
-  }>();
+  const [selected, setSelected] = useState<number | null>(null);
   const chart = useReadingsChart(readings, lens);
   const { data } = readings;
   const { headline, detail } = data
     ? answerFor(data, lens, isRunning, format)
     : WAITING;
 
-  const selected = selection?.title === title ? selection.index : null;
   const canCorrect = isOwner && data?.resolution !== 'minute';
 
   function correct(shown: Readings, index: number): void {
@@ -83,7 +79,7 @@ export function ReadingsCard({
         onOpen={
           onOpen && data && (index => onOpen(intervalAt(data, index).start))
         }
-        onSelect={index => setSelection({ title, index })}
+        onSelect={setSelected}
       />
       {canCorrect &&
         data &&

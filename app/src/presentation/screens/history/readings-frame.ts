@@ -94,7 +94,7 @@ function titleOf(
     return format.date(interval.start, 'monthYear');
   if (readings.resolution === 'day')
     return format.date(interval.start, 'weekdayDate');
-  return `${format.date(interval.start, 'shortWeekday')} ${clockRange(interval, zone)}`;
+  return `${format.date(interval.start, 'dayMonth')}, ${clockRange(interval, zone)}`;
 }
 
 /** All of a chart of readings but its series and axes. */
