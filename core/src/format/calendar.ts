@@ -23,8 +23,6 @@ const DATE_PATTERNS = {
   shortWeekday: 'ddd',
   /** March 2026 */
   monthYear: 'MMMM YYYY',
-  /** Mar 2026 */
-  shortMonthYear: 'MMM YYYY',
   /** March */
   month: 'MMMM',
   /** Mar */

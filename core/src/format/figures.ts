@@ -31,7 +31,7 @@ export interface FigureFormats {
   currencySymbol: string;
 }
 
-export const UNKNOWN_FIGURE = '–';
+const UNKNOWN_FIGURE = '–';
 const MINUS = '−';
 const KILO = 1e3;
 const MEGA = 1e6;

@@ -1,9 +1,4 @@
 export * from './calendar.ts';
-export {
-  parseDecimal,
-  type PowerUnit,
-  typedDecimal,
-  UNKNOWN_FIGURE,
-} from './figures.ts';
+export { parseDecimal, type PowerUnit, typedDecimal } from './figures.ts';
 export * from './formats.ts';
 export * from './words.ts';

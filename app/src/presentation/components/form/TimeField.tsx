@@ -14,21 +14,18 @@ function twoDigitChoices(count: number): Choice[] {
   });
 }
 
+/** Prices and plans go by the quarter-hour. */
+const MINUTE_STEP = 15;
 const HOURS = twoDigitChoices(24);
 const MINUTES = twoDigitChoices(60);
 
 /** A time such as `07:00`, picked as an hour and a minute. */
-export function TimeField({
-  name,
-  label,
-  hint,
-  minuteStep = 15,
-}: FieldProps & { minuteStep?: number }): ReactNode {
+export function TimeField({ name, label, hint }: FieldProps): ReactNode {
   const { value, error, onChange } = useFormField<LocalTime | null>(name);
   const [hour, minute] = value?.split(':') ?? [];
   const minutes = MINUTES.filter(
     option =>
-      Number(option.value) % minuteStep === 0 || option.value === minute,
+      Number(option.value) % MINUTE_STEP === 0 || option.value === minute,
   );
   return (
     <FieldFrame label={label} hint={hint} error={error}>
