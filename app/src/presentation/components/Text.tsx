@@ -29,11 +29,19 @@ export function colorOf({ colors, tones }: Theme, tone: TextTone): string {
   }
 }
 
+/** Keeps a figure on one line with its sign and its unit. */
+function unbroken(words: string): string {
+  return words
+    .replace(/(\d) (?=[kM]?Wh?\b)/g, '$1\u00a0')
+    .replace(/−(?=[^\d\s])/g, '−\u2060');
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
   align,
   style,
+  children,
   ...props
 }: Props): ReactNode {
   const color = colorOf(useTheme(), tone);
@@ -41,6 +49,8 @@ export function Text({
     <NativeText
       style={[TYPE[variant], { color, textAlign: align }, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? unbroken(children) : children}
+    </NativeText>
   );
 }
