@@ -1,59 +1,33 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CORNER, MIN_TOUCH, SPACE } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
 import type { ChoiceValue, ChooserProps } from './choice';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { RadioGroup } from './RadioGroup';
 
 /** One of two to four, side by side. */
-export function Segmented<Value extends ChoiceValue>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: ChooserProps<Value>): ReactNode {
-  const styles = useStyles();
+export function Segmented<Value extends ChoiceValue>(
+  props: ChooserProps<Value>,
+): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            disabled={disabled || option.disabled}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isChosen && styles.chosen]}>
-              <Text
-                variant="label"
-                tone={isChosen ? 'text' : 'neutral'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      styles={useStyles()}
+      tone="neutral"
+      chosenTone="text"
+    />
   );
 }
 
 const INSET = 3;
 
 const useStyles = themedStyles(({ colors, tones, shadow, isDark }) => ({
-  track: {
+  group: {
     flexDirection: 'row',
     borderRadius: CORNER.md,
     backgroundColor: isDark ? tones.neutral.tint : colors.border,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH, padding: INSET },
-  segment: {
+  face: {
     flexGrow: 1,
     justifyContent: 'center',
     padding: SPACE.xs,

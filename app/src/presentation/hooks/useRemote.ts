@@ -74,9 +74,12 @@ export function useRemote<Name extends JsonRouteName>(
   // Each outcome is a new entry, which starts the wait for the next try.
   useEffect(() => {
     if (!isVisible || !waitMs) return undefined;
-    const timer = setTimeout(refresh, waitMs);
+    const timer = setTimeout(() => {
+      // Another part of the screen may just have asked for the same.
+      if (useReplies.getState().get(key) === entry) void refresh();
+    }, waitMs);
     return () => clearTimeout(timer);
-  }, [isVisible, waitMs, refresh, entry]);
+  }, [isVisible, waitMs, refresh, key, entry]);
 
   return useMemo(
     () => ({

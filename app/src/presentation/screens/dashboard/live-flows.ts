@@ -75,6 +75,6 @@ export function describeFlows(
   ];
   return {
     title: [running, mainExchange(flows, format)].filter(Boolean).join(', '),
-    detail: details.filter(Boolean).join(' '),
+    detail: details.filter(Boolean).join('\n'),
   };
 }
