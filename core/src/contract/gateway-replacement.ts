@@ -11,7 +11,7 @@ export const gatewayReplacementSchema = z.object({
 });
 
 /** A device with a name and a history that the gateway does not report. */
-export const silentDeviceSchema = deviceDetailsSchema.extend({
+const silentDeviceSchema = deviceDetailsSchema.extend({
   id: idSchema,
   /** What a gateway last called it. Null for one known only from a file. */
   lastKey: z.string().nullable(),

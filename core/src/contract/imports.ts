@@ -24,7 +24,7 @@ const fileSummarySchema = z.object({
 });
 export type FileSummary = z.infer<typeof fileSummarySchema>;
 
-export const importSchema = fileSummarySchema.extend({
+const importSchema = fileSummarySchema.extend({
   id: idSchema,
   fileName: z.string().nullable(),
   createdAt: instantSchema,

@@ -7,7 +7,7 @@ export interface Cell {
   line: number;
 }
 
-export type Way = 0 | 1;
+type Way = 0 | 1;
 
 /** What a cell means in each of two ways of writing; NaN where it means nothing. */
 export type Meanings = readonly [number, number];

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@noonwatt/core/time';
 import type { Meanings } from './convention.ts';
 
 /** A date, with or without a time, as a file writes it. */
-export interface Stamp {
+interface Stamp {
   /** What the clock showed if the day comes first, and if the month does. */
   wallClock: Meanings;
   /** How far that clock was ahead of UTC; NaN unless the stamp says. */

@@ -6,7 +6,7 @@ import type { Scenes } from '../scene.ts';
 
 export const importsScenes: Scenes = {
   imports: {
-    async play({ phone, site: { spec }, shoot }) {
+    async play({ phone, site: { spec, owner, siteId }, shoot }) {
       await phone.tap('Settings');
       await phone.tap('Import history');
       await shoot('imports');
@@ -26,6 +26,8 @@ export const importsScenes: Scenes = {
       await phone.tap('Import this file');
       await phone.text('Added to your history').waitFor();
       await shoot('imports-done');
+      const [newest] = await owner.api.listImports({ siteId });
+      if (newest) await owner.api.undoImport({ siteId, importId: newest.id });
     },
   },
   'imports-empty': {

@@ -55,18 +55,18 @@ function ChangeFields({
       />
       {values.kind === 'value' ? (
         <>
-          <ChoiceField name="reading" label="Reading" options={options} />
+          <ChoiceField name="target" label="Reading" options={options} />
           <NumberField
             name="wh"
             label="Right total"
             unit="kWh"
             scale={1000}
-            hint="For the whole stretch, which shares it evenly."
+            hint="It is spread evenly over this time."
           />
         </>
       ) : (
         <ChoiceField
-          name="unknownReading"
+          name="unknownTarget"
           label="Reading"
           hint="It will show as a gap, and count in no total, cost or comparison."
           options={[{ value: 'all', label: EVERYTHING }, ...options]}

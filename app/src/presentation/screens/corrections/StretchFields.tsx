@@ -21,7 +21,6 @@ export function StretchFields({ stretch, isGiven }: Props): ReactNode {
     return (
       <Card>
         <ListRow
-          icon="clock-outline"
           title={stretchName(stretch, site.timezone, format)}
           detail={formatDuration(stretch.end - stretch.start)}
           control={

@@ -26,9 +26,9 @@ export interface CorrectionValues {
   start: Edge;
   end: Edge;
   /** A correction's target; for a device, `device:` and its id. */
-  reading?: string;
+  target?: string;
   /** The same, for a stretch that is marked as unknown. */
-  unknownReading: string;
+  unknownTarget: string;
   wh?: number | string;
   note?: string;
 }
@@ -67,7 +67,7 @@ export function firstValues(
     kind: 'value',
     start: edgeAt(Math.min(start, end - QUARTER_HOUR), zone),
     end: edgeAt(end, zone),
-    unknownReading: 'all',
+    unknownTarget: 'all',
   };
 }
 
@@ -85,7 +85,7 @@ export function correctionOf(
 ): unknown {
   const { start, end } = stretchOf(values, zone);
   const isUnknown = values.kind === 'unknown';
-  const reading = isUnknown ? values.unknownReading : values.reading;
+  const reading = isUnknown ? values.unknownTarget : values.target;
   const [target, deviceId] = reading?.split(':') ?? [];
   return {
     from: toIso(start),

@@ -72,7 +72,7 @@ export function ReplaceGatewayScreen(): ReactNode {
             <ListRow
               icon="link-variant"
               title="Match devices"
-              detail={`${countOf(silent.length, 'device')} with a history to carry on`}
+              detail={`${countOf(silent.length, 'device')} not reported`}
               onPress={() => navigation.navigate('MatchDevices')}
             />
           </RowGroup>
