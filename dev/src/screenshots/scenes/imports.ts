@@ -48,7 +48,7 @@ export const importsScenes: Scenes = {
       await phone.tap('History');
       await phone.tap('Previous day');
       await dragChart(phone, 0.2, 0.56);
-      await phone.tap(/^Correct \w+ \d/);
+      await phone.tap(/^Correct .*\d/);
       await shoot('correction-from-history');
     },
   },
