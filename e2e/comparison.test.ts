@@ -122,7 +122,7 @@ test("a year's comparison leads down to one device on one day", async ({
     labelled(phone, 'Heat pump, 10 Feb 2026 over 10 Feb 2025, by hour'),
   ).toBeVisible();
   await expect(labelled(phone, /^Overlay$/)).toContainText(
-    /4\.8\skWh.*52\.8\skWh.*\+48\skWh/,
+    /\+48\skWh.*4\.8\skWh.*52\.8\skWh/,
   );
 
   await phone.tap('Back');

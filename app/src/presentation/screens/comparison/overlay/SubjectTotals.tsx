@@ -5,55 +5,61 @@ import { Column, Row, Text } from '../../../components';
 import { useSite } from '../../../hooks';
 import { SideMark } from '../SideMark';
 import { type Subject, toneOfChange } from '../subjects';
-import { formatterOf } from './overlay-series';
+import { changeInWords, formatterOf } from './overlay-series';
 
 interface Props {
   comparison: Comparison;
   subject: Subject;
 }
 
-/** Both totals of what the overlay shows, and the change between them. */
+/** Names what the overlay shows, with both totals and the change between them. */
 export function SubjectTotals({ comparison, subject }: Props): ReactNode {
   const { format } = useSite();
   const { change } = subject;
-  if (!change) {
+  const title = (
+    <Text role="heading" variant="heading">
+      {subject.name}
+    </Text>
+  );
+  if (change?.difference == null) {
     return (
-      <Text variant="detail" tone="muted">
-        Its meter missed too much of these periods for a fair difference.
-      </Text>
+      <Column gap="xs">
+        {title}
+        <Text variant="detail" tone="muted">
+          Too little of it is known in both periods for a fair difference.
+        </Text>
+      </Column>
     );
   }
-  if (change.difference === null) return null;
 
   const names = shortNames(comparison);
   const figure = formatterOf(subject, format);
-  const difference = format.signed(change.difference, figure);
-  const tone = toneOfChange(difference, subject.better);
+  const difference = changeInWords(change, subject, format);
   return (
-    <Row wrap justify="space-between" align="flex-end">
-      {SIDES.map(side => (
-        <Column key={side} accessible gap="none">
-          <Row gap="xs">
-            <SideMark side={side} color={subject.color} />
-            <Text variant="detail" tone="muted">
-              {names[side]}
-            </Text>
-          </Row>
-          <Text variant="heading" tone={side === 'base' ? 'muted' : 'text'}>
-            {figure(change[side])}
-          </Text>
-        </Column>
-      ))}
-      <Column accessible gap="none">
-        <Text variant="detail" tone={tone}>
-          {change.percent === null
-            ? 'Change'
-            : format.signed(change.percent, format.percent)}
-        </Text>
-        <Text variant="heading" tone={tone}>
+    <Column>
+      <Row wrap justify="space-between" gap="xs">
+        {title}
+        <Text variant="strong" tone={toneOfChange(difference, subject.better)}>
           {difference}
         </Text>
-      </Column>
-    </Row>
+      </Row>
+      <Row align="flex-end">
+        {SIDES.map(side => (
+          <Column key={side} accessible gap="none" grow>
+            <Row gap="xs">
+              <SideMark side={side} color={subject.color} />
+              <Column grow>
+                <Text variant="detail" tone="muted">
+                  {names[side]}
+                </Text>
+              </Column>
+            </Row>
+            <Text variant="title" tone={side === 'base' ? 'muted' : 'text'}>
+              {figure(change[side])}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Column>
   );
 }

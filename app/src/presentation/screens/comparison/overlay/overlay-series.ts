@@ -4,6 +4,7 @@ import {
   forBoth,
   percentChange,
   runningTotals,
+  type ShownChange,
   SIDES,
 } from '@noonwatt/core/comparison';
 import type { Formats } from '@noonwatt/core/format';
@@ -53,6 +54,18 @@ export function formatterOf(
   return isMoney ? format.money : format.energy;
 }
 
+/** `+2.4 kWh (+25%)` */
+export function changeInWords(
+  { difference, percent }: Pick<ShownChange, 'difference' | 'percent'>,
+  subject: Subject,
+  format: Formats,
+): string {
+  const size = format.signed(difference, formatterOf(subject, format));
+  return percent === null
+    ? size
+    : `${size} (${format.signed(percent, format.percent)})`;
+}
+
 function changeAt(
   counted: Both<ChartValues>,
   index: number,
@@ -61,14 +74,9 @@ function changeAt(
 ): string | undefined {
   const { period, base } = forBoth(side => counted[side][index]);
   if (period == null || base == null) return undefined;
-  const size = format.signed(
-    differenceOf({ period, base }),
-    formatterOf(subject, format),
-  );
+  const difference = differenceOf({ period, base });
   const percent = percentChange({ period, base });
-  return percent === null
-    ? size
-    : `${size} (${format.signed(percent, format.percent)})`;
+  return changeInWords({ difference, percent }, subject, format);
 }
 
 type Marks = Pick<ChartData, 'series' | 'noteAt'>;

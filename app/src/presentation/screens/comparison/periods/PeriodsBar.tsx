@@ -9,8 +9,13 @@ import {
   swapped,
   withUsualBase,
 } from '@noonwatt/core/comparison';
-import { capitalise, formatPeriod } from '@noonwatt/core/format';
-import { dayCountOf, type Period } from '@noonwatt/core/time';
+import { capitalise, formatDate, formatPeriod } from '@noonwatt/core/format';
+import {
+  dayCountOf,
+  type LocalDate,
+  type Period,
+  startOfYear,
+} from '@noonwatt/core/time';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -32,6 +37,14 @@ const SIDE_LABELS: Both<string> = { period: 'Period', base: 'Compared with' };
 
 function nounOf({ unit }: Period): string {
   return unit === 'custom' ? 'period' : unit;
+}
+
+/** A day of this year goes without its year, to fit a narrow phone. */
+function nameOf(period: Period, today: LocalDate): string {
+  const isThisYear = startOfYear(period.from) === startOfYear(today);
+  return period.unit === 'day' && isThisYear
+    ? formatDate(period.from, 'weekdayDate')
+    : formatPeriod(period);
 }
 
 function labelOf({ kind, base }: BaseChoice): string {
@@ -92,7 +105,7 @@ export function PeriodsBar({ periods, recorded, onChange }: Props): ReactNode {
                 tone={side === 'base' ? 'muted' : 'text'}
                 style={styles.name}
               >
-                {formatPeriod(periods[side])}
+                {nameOf(periods[side], today)}
               </Text>
               <Icon name="menu-down" size="sm" />
             </Touchable>
@@ -151,6 +164,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     minHeight: MIN_TOUCH,
+    paddingVertical: SPACE.xs,
   },
   name: { flexShrink: 1, marginLeft: SPACE.xs },
 });
