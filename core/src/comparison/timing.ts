@@ -1,15 +1,26 @@
-import { sort } from 'd3-array';
+import { sort, sum } from 'd3-array';
 import type { ComparedFlow, Timing } from '../contract/index.ts';
 import {
+  alwaysOnOf,
   alwaysOnW,
   type Column,
   knownOrNull,
+  localDaysOf,
   meanPowerW,
+  peakOf,
   QUARTER_SECONDS,
-  summarise,
+  type QuarterSeries,
+  sliceQuarters,
   valueAt,
 } from '../energy/index.ts';
-import { DAY, HOUR, QUARTER_HOUR, SECOND, toIso } from '../time/index.ts';
+import {
+  DAY,
+  HOUR,
+  QUARTER_HOUR,
+  SECOND,
+  type TimeZone,
+  toIso,
+} from '../time/index.ts';
 import { SLOTS_PER_DAY } from './alignment.ts';
 import { type Figure, judge, keepWhere, type Stretches } from './fairness.ts';
 import {
@@ -79,18 +90,32 @@ function extremesOf(
 ): Pick<Timing, 'alwaysOnW' | 'peak'> {
   const used = resolvedTo(QUARTER_SECONDS, stretches, flows.consumption);
   const imported = resolvedTo(QUARTER_SECONDS, stretches, flows.import);
-  const summaries = forBoth(side => {
-    const counted = { consumptionWh: used[side], importWh: imported[side] };
-    const record = { ...stretches.records[side], ...counted };
-    return summarise(record, stretches.zone);
-  });
+  const counted = forBoth(side => ({
+    ...stretches.records[side],
+    consumptionWh: used[side],
+    importWh: imported[side],
+  }));
   return {
-    alwaysOnW: forBoth(side => knownOrNull(alwaysOnW(summaries[side]))),
+    alwaysOnW: forBoth(side =>
+      knownOrNull(alwaysOnOver(counted[side], stretches.zone)),
+    ),
     peak: forBoth(side => {
-      const { peak } = summaries[side];
+      const peak = peakOf(counted[side]);
       return peak && { ts: toIso(peak.start), powerW: peak.powerW };
     }),
   };
+}
+
+function alwaysOnOver(series: QuarterSeries, zone: TimeZone): number {
+  const { start, length } = series;
+  const indexAt = (at: number): number => (at - start) / QUARTER_HOUR;
+  const days = localDaysOf({ start, end: start + length * QUARTER_HOUR }, zone)
+    .map(day => sliceQuarters(series, indexAt(day.start), indexAt(day.end)))
+    .map(alwaysOnOf);
+  return alwaysOnW({
+    alwaysOnWh: sum(days, day => day.alwaysOnWh),
+    alwaysOnSeconds: sum(days, day => day.alwaysOnSeconds),
+  });
 }
 
 function daysThatDiffer(stretches: Stretches, figure: Figure): Timing['days'] {
