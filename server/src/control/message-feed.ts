@@ -9,6 +9,12 @@ const REST_A_SITE_MS = 2;
 const LONGEST_REST_MS = 400;
 const MAX_MESSAGES_A_TURN = 20;
 
+function hasTargets({
+  message: { charger, soc, devices },
+}: FreshMessage): boolean {
+  return charger !== undefined || soc !== undefined || devices.length > 0;
+}
+
 /** Hands fresh messages to the loop. Those of one site that pile up share a turn. */
 @Injectable()
 export class MessageFeed implements OnModuleInit {
@@ -29,7 +35,7 @@ export class MessageFeed implements OnModuleInit {
   }
 
   private add(fresh: FreshMessage[]): Promise<void> {
-    for (const { siteId, message, cameBack } of fresh) {
+    for (const { siteId, message, cameBack } of fresh.filter(hasTargets)) {
       const earlier = this.waiting.get(siteId);
       this.waiting.set(siteId, {
         siteId,

@@ -68,6 +68,30 @@ export const chargerScenes: Scenes = {
       await stage.pass();
     },
   },
+  'charger-warnings': {
+    async play({ phone, stage, site: { owner, siteId }, shoot }) {
+      const { api } = owner;
+      const { id: scheduleId } = await api.addSchedule({
+        siteId,
+        body: { readyBy: '18:00', targetKwh: 60, mode: 'cheap' },
+      });
+      await stage.pass();
+      await phone.tap('Charger');
+      await shoot('charger-late');
+      await api.setOptimisationMode({
+        siteId,
+        body: { optimisationMode: 'manual' },
+      });
+      await stage.pass();
+      await shoot('charger-manual');
+      await phone.tap('Switch to automatic');
+      await api.deleteSchedule({ siteId, scheduleId });
+      await phone.tap('Fastest');
+      await scrollTo(phone, /^Next 24 hours$/);
+      await shoot('charger-fastest');
+      await phone.tap('Use them again');
+    },
+  },
   'charger-none': {
     site: 'flat',
     async play({ phone, shoot }) {
