@@ -48,6 +48,13 @@ test('the house gets the sun first, and the rest costs the export price', () => 
   expect(totals.cost).toBeCloseTo(0.4 * 0.3 + 0.6 * 0.05);
 });
 
+test("sun from before the plug-in is not the car's", () => {
+  const quarter = { car: 300, sun: 400, at: 0.3 };
+  expect(price([quarter], { start: START + 10 * MINUTE }).solarWh).toBeCloseTo(
+    100,
+  );
+});
+
 test('charging at once saves nothing, also from within a quarter-hour', () => {
   const quarters = [
     { car: 1000 / 3, at: 0.4 },

@@ -62,13 +62,15 @@ function quartersOf(
       ? valueAt(record.measuredSeconds, index) / QUARTER_SECONDS
       : 0;
     const pluggedMs = overlapOf(charge, { start, end });
+    // Sun from before the plug-in, or after the car left, was not the car's.
+    const sunShare = Math.min(1, pluggedMs / (measuredShare * QUARTER_HOUR));
     return {
       start,
       end,
       pluggedMs,
       unmeasuredMs: pluggedMs * (1 - measuredShare),
       recordedWh: Math.max(0, knownOr(chargerWh, 0)),
-      spareSolarWh: Math.max(0, knownOr(spareWh, 0)),
+      spareSolarWh: Math.max(0, knownOr(spareWh * sunShare, 0)),
       importPrice: valueAt(prices.importPrice, priceIndex),
       exportPrice: valueAt(prices.exportPrice, priceIndex),
     };

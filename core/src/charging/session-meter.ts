@@ -76,7 +76,7 @@ function count(meter: SessionMeter, stay: Stay, readWh: number): SessionMeter {
   };
 }
 
-export function trackSession(
+function trackSession(
   meter: SessionMeter,
   reading: ChargerReading,
 ): SessionMeter {

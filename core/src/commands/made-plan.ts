@@ -36,7 +36,7 @@ export interface PlanSources {
 }
 
 /** What users see of a plan, and control does not need. */
-export interface PlanDisplay extends Pick<Plan, 'blocks'> {
+interface PlanDisplay extends Pick<Plan, 'blocks'> {
   madeAt: Instant;
   timeline: PlanTimeline;
   hasCheapTime: boolean;

@@ -28,7 +28,7 @@ import { isSameJson } from './same-json.ts';
 /** What control needs of the settings and the plan. */
 export type Brief = Pick<Plan, 'agenda' | 'outlook'> & { setup: SiteSetup };
 
-export interface Moment {
+interface Moment {
   now: Instant;
   ledger: Ledger;
   brief: Brief;
@@ -37,13 +37,13 @@ export interface Moment {
   request?: CommandRequest;
 }
 
-export interface SteerInput extends Moment {
+interface SteerInput extends Moment {
   /** The gateway was away or has restarted. */
   cameBack?: boolean;
   newId: () => string;
 }
 
-export interface Steering {
+interface Steering {
   ledger: Ledger;
   decision: Decision;
   commands: PendingCommand[];

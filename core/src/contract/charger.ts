@@ -22,7 +22,7 @@ import { optimisationModeSchema } from './sites.ts';
 
 export const MAX_SCHEDULES_A_SITE = 20;
 
-export const chargerPrioritySchema = z.enum(
+const chargerPrioritySchema = z.enum(
   ['solar_only', 'solar_cheap', 'fastest'],
   'Choose a priority',
 );
@@ -31,7 +31,7 @@ export type ChargerPriority = z.infer<typeof chargerPrioritySchema>;
 const chargerPowerSchema = wholeNumberBetween(500, 400_000);
 
 /** Electrical limits, which only an owner may change. */
-export const chargerLimitsSchema = z.object({
+const chargerLimitsSchema = z.object({
   minPowerW: chargerPowerSchema,
   maxPowerW: chargerPowerSchema,
   /** The most that the whole site may import. Null is no limit. */
@@ -52,7 +52,7 @@ export const DEFAULT_CHARGER_SETTINGS: ChargerSettings = {
   gridLimitW: null,
 };
 
-export const scheduleModeSchema = z.enum(
+const scheduleModeSchema = z.enum(
   ['cheap', 'solar', 'either'],
   'Choose how to charge',
 );
@@ -74,12 +74,12 @@ export const scheduleDraftSchema = scheduleFieldsSchema.extend({
 });
 export type ScheduleDraft = z.infer<typeof scheduleDraftSchema>;
 
-export const scheduleChangeSchema = scheduleFieldsSchema
+const scheduleChangeSchema = scheduleFieldsSchema
   .extend({ skipNext: z.boolean() })
   .partial();
 export type ScheduleChange = z.infer<typeof scheduleChangeSchema>;
 
-export const chargeScheduleSchema = scheduleFieldsSchema.extend({
+const chargeScheduleSchema = scheduleFieldsSchema.extend({
   id: idSchema,
   chargerId: idSchema,
   /** The day of a schedule that runs once. */
@@ -90,7 +90,7 @@ export const chargeScheduleSchema = scheduleFieldsSchema.extend({
 });
 export type ChargeSchedule = z.infer<typeof chargeScheduleSchema>;
 
-export const chargeTotalsSchema = z.object({
+const chargeTotalsSchema = z.object({
   energyWh: z.number(),
   solarWh: z.number(),
   /** Energy that no tariff prices, which the money below leaves out. */
@@ -102,14 +102,14 @@ export const chargeTotalsSchema = z.object({
 });
 export type ChargeTotals = z.infer<typeof chargeTotalsSchema>;
 
-export const chargeSessionSchema = chargeTotalsSchema.extend({
+const chargeSessionSchema = chargeTotalsSchema.extend({
   pluggedInAt: instantSchema,
   /** Null while the car is still plugged in. */
   unpluggedAt: instantSchema.nullable(),
 });
 export type ChargeSession = z.infer<typeof chargeSessionSchema>;
 
-export const chargePlanSchema = z.object({
+const chargePlanSchema = z.object({
   /** Null unless a target that is not yet met is due within the plan's reach. */
   outlook: chargeOutlookSchema.nullable(),
   blocks: z.array(planBlockSchema),
@@ -117,7 +117,7 @@ export const chargePlanSchema = z.object({
 });
 export type ChargePlan = z.infer<typeof chargePlanSchema>;
 
-export const chargerSchema = chargerSettingsSchema.extend({
+const chargerSchema = chargerSettingsSchema.extend({
   /** A site has one charger, which goes by the site's id. */
   id: idSchema,
   siteId: idSchema,
@@ -145,7 +145,7 @@ export const chargerSchema = chargerSettingsSchema.extend({
 });
 export type Charger = z.infer<typeof chargerSchema>;
 
-export const schedulePreviewSchema = chargePlanSchema.extend({
+const schedulePreviewSchema = chargePlanSchema.extend({
   nextDueAt: instantSchema.nullable(),
 });
 export type SchedulePreview = z.infer<typeof schedulePreviewSchema>;

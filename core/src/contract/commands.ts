@@ -14,7 +14,7 @@ import type { RouteTable } from './route.ts';
 export const ACK_TIMEOUT_MS = 30 * SECOND;
 export const MAX_POLL_WAIT_SECONDS = 25;
 
-export const commandOriginSchema = z.enum(['user', 'automatic']);
+const commandOriginSchema = z.enum(['user', 'automatic']);
 export type CommandOrigin = z.infer<typeof commandOriginSchema>;
 
 /** A user is waiting for the result, and must not be surprised by it later. */
@@ -23,10 +23,9 @@ export const COMMAND_LIFETIME_MS: Record<CommandOrigin, number> = {
   automatic: 5 * MINUTE,
 };
 
-export const commandStateSchema = z.enum(['queued', 'sent', 'acked', 'failed']);
-export type CommandState = z.infer<typeof commandStateSchema>;
+const commandStateSchema = z.enum(['queued', 'sent', 'acked', 'failed']);
 
-export const commandFailureSchema = z.enum([
+const commandFailureSchema = z.enum([
   /** The gateway never fetched it. */
   'not_delivered',
   'not_acknowledged',
@@ -37,7 +36,7 @@ export const commandFailureSchema = z.enum([
 export type CommandFailure = z.infer<typeof commandFailureSchema>;
 
 /** What a user may ask for. `auto` hands the target back to the automation. */
-export const commandRequestSchema = z.discriminatedUnion('target', [
+const commandRequestSchema = z.discriminatedUnion('target', [
   z.object({
     target: z.literal('charger'),
     payload: z.object({ action: z.enum(['start', 'stop', 'auto']) }),
@@ -63,7 +62,7 @@ export type CommandRequest = z.infer<typeof commandRequestSchema>;
  * Its payload is what the gateway is told: a user's request, completed and
  * bounded by the site's limits.
  */
-export const commandSchema = z.intersection(
+const commandSchema = z.intersection(
   instructionSchema,
   z.object({
     id: idSchema,

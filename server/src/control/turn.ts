@@ -23,7 +23,7 @@ import type { Instant } from '@noonwatt/core/time';
 import { catchUp, type Snapshot } from './snapshots.ts';
 
 /** The sessions from `since` to `until`, counted again from stored samples. */
-export interface Recount {
+interface Recount {
   since: Instant;
   until: Instant;
   meter: SessionMeter;

@@ -17,7 +17,7 @@ import { useIsVisible } from './useIsVisible';
 import { useSite } from './useSite';
 
 /** The titles of the banner that tells how a command ended. */
-export interface CommandWords {
+interface CommandWords {
   done: string;
   failed: string;
 }

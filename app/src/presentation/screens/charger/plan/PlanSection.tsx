@@ -16,7 +16,10 @@ function titleOf({ plan, hold, optimisationMode, state }: Charger): string {
 
 export function PlanSection({ charger }: { charger: Charger }): ReactNode {
   const { navigate } = useAppNavigation();
-  const { plan } = charger;
+  const { plan, priority, hold } = charger;
+  const isFlatOut = priority === 'fastest' || hold === 'start';
+  if (isFlatOut && plan.blocks.length === 0) return null;
+
   const hasPrices = plan.timeline.importPrice.some(price => price !== null);
   const adjust = { label: 'Adjust', onPress: () => navigate('Optimisation') };
   return (

@@ -49,6 +49,7 @@ function seriesOf(
       label: 'Car',
       color: flows.car,
       mark: 'area',
+      muted: true,
       values: powers(timeline.chargerWh),
     },
     {

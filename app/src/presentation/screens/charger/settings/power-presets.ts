@@ -5,7 +5,7 @@ const MAINS_VOLTS = 230;
 /** Cars do not charge on less. */
 const LEAST_AMPS = 6;
 
-export type PowerRange = Pick<ChargerLimits, 'minPowerW' | 'maxPowerW'>;
+type PowerRange = Pick<ChargerLimits, 'minPowerW' | 'maxPowerW'>;
 
 function preset(phases: 1 | 3, amps: number): PowerRange & { name: string } {
   return {

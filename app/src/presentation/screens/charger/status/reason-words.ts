@@ -3,7 +3,7 @@ import type { Formats } from '@noonwatt/core/format';
 import type { Instant } from '@noonwatt/core/time';
 import { upcoming } from '../plan/outlook-words';
 
-export interface Explanation {
+interface Explanation {
   title: string;
   detail?: string;
 }
