@@ -34,7 +34,7 @@ const localeSchema = z
   .string()
   .regex(/^[a-z]{2,3}(-[a-zA-Z0-9]{1,8}){0,8}$/, 'Use a locale like en-GB');
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   locale: z.string(),

@@ -3,7 +3,7 @@ import { idSchema, instantSchema, textUpTo } from './fields.ts';
 
 /** Far above any site, and low enough to catch a meter's "no value" codes. */
 export const MAX_POWER_W = 50_000_000;
-export const MAX_DEVICES_A_MESSAGE = 200;
+const MAX_DEVICES_A_MESSAGE = 200;
 
 const powerSchema = z.number().min(-MAX_POWER_W).max(MAX_POWER_W);
 const socSchema = z.number().min(0).max(100);
@@ -61,7 +61,7 @@ const chargerFallbackSchema = z
   .object({ startAt: instantSchema, powerW: chargePowerSchema })
   .optional();
 
-export const chargerPayloadSchema = z.discriminatedUnion('action', [
+const chargerPayloadSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('start'),
     powerW: chargePowerSchema,
@@ -78,7 +78,7 @@ export type BatteryMode = z.infer<typeof batteryModeSchema>;
  * `auto` stores surplus and covers the load, `hold` stores surplus and gives
  * nothing, and `grid_charge` fills up to `targetSoc` at `powerW` at most.
  */
-export const batteryPayloadSchema = z.object({
+const batteryPayloadSchema = z.object({
   action: batteryModeSchema,
   reserveSoc: socSchema,
   targetSoc: socSchema.optional(),
@@ -89,7 +89,7 @@ export type BatteryPayload = z.infer<typeof batteryPayloadSchema>;
 export const deviceActionSchema = z.enum(['on', 'off', 'boost', 'normal']);
 export type DeviceAction = z.infer<typeof deviceActionSchema>;
 
-export const devicePayloadSchema = z.object({
+const devicePayloadSchema = z.object({
   action: deviceActionSchema,
   deviceId: idSchema,
   /** The `id` under which the gateway reports the device. */

@@ -25,7 +25,7 @@ export function isOnline(lastSeenAt: number | null, now: number): boolean {
   return lastSeenAt !== null && now - lastSeenAt <= OFFLINE_AFTER_MS;
 }
 
-export const messageReceiptSchema = z.object({
+const messageReceiptSchema = z.object({
   serverTime: instantSchema,
   /** False while the gateway has no site: it then drops every command it holds. */
   paired: z.boolean(),

@@ -4,7 +4,7 @@ import { chargerReportSchema } from './gateway-protocol.ts';
 import type { RouteTable } from './route.ts';
 
 /** A figure is null before the first message, and where the site lacks the part. */
-export const liveSchema = z.object({
+const liveSchema = z.object({
   serverTime: instantSchema,
   online: z.boolean(),
   /** When the server last heard from the gateway. */

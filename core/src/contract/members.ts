@@ -7,7 +7,7 @@ import { roleSchema, siteSchema } from './sites.ts';
 
 export const MAX_MEMBERS_A_SITE = 100;
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   /** Null until the invitation is accepted. */
@@ -25,7 +25,7 @@ export const inviteSchema = z.object({
   role: roleSchema.default('member'),
 });
 
-export const invitationSchema = z.object({
+const invitationSchema = z.object({
   id: idSchema,
   siteName: z.string(),
   role: roleSchema,

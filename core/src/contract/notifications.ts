@@ -3,7 +3,7 @@ import { idSchema, instantSchema } from './fields.ts';
 import type { RouteTable } from './route.ts';
 
 /** One "E-mail me" toggle each. The bell shows everything either way. */
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   connection: z.boolean(),
   chargingDone: z.boolean(),
   chargingAtRisk: z.boolean(),
@@ -21,7 +21,7 @@ export const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = {
   ticketAnswered: true,
 };
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'offline',
   'back_online',
   'charging_done',
@@ -33,7 +33,7 @@ export const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   siteName: z.string(),

@@ -3,7 +3,7 @@ import { idSchema } from './fields.ts';
 import { CSV_FILE, type RouteTable } from './route.ts';
 
 /** A site that would go with the account, because nobody else owns it. */
-export const soleOwnedSiteSchema = z.object({
+const soleOwnedSiteSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** The addresses of those who would lose access. */

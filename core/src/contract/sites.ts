@@ -13,10 +13,7 @@ import type { RouteTable } from './route.ts';
 
 export const DEFAULT_CURRENCY = 'EUR';
 
-export const siteTypeSchema = z.enum(
-  ['home', 'business'],
-  'Choose home or business',
-);
+const siteTypeSchema = z.enum(['home', 'business'], 'Choose home or business');
 export type SiteType = z.infer<typeof siteTypeSchema>;
 
 export const roleSchema = z.enum(['owner', 'member']);
@@ -26,7 +23,7 @@ export const optimisationModeSchema = z.enum(['auto', 'manual']);
 export type OptimisationMode = z.infer<typeof optimisationModeSchema>;
 
 const BAD_CURRENCY = 'Use a currency code like EUR';
-export const currencySchema = z
+const currencySchema = z
   .string({ error: BAD_CURRENCY })
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, BAD_CURRENCY);
@@ -74,7 +71,7 @@ export type Site = z.infer<typeof siteSchema>;
 
 const knownOrNot = z.number().nullable();
 
-export const siteListItemSchema = siteSchema.extend({
+const siteListItemSchema = siteSchema.extend({
   online: z.boolean(),
   lastSeenAt: instantSchema.nullable(),
   /** Above zero is import. Null while the site is offline. */
@@ -99,7 +96,7 @@ export const postcodeQuerySchema = z.object({
   postcode: textUpTo(20),
 });
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   name: z.string(),
   lat: z.number(),
   lon: z.number(),

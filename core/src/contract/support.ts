@@ -5,7 +5,7 @@ import type { RouteTable } from './route.ts';
 export const MAX_TICKET_SUBJECT_LENGTH = 80;
 export const MAX_TICKET_BODY_LENGTH = 2000;
 
-export const supportContactsSchema = z.object({
+const supportContactsSchema = z.object({
   phone: z.string(),
   sms: z.string(),
   email: z.string(),
@@ -19,7 +19,7 @@ export const newTicketSchema = z.object({
   deviceModel: textUpTo(200).optional(),
 });
 
-export const ticketSchema = z.object({
+const ticketSchema = z.object({
   id: idSchema,
   /** What a user quotes on the phone, and the operator types. */
   number: z.int(),

@@ -38,7 +38,7 @@ export interface PairedSite {
   gateway: TestGateway;
 }
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** Where the clock starts, unless a clock is given. */
   now?: Instant | string;
   clock?: ManualClock;

@@ -23,7 +23,7 @@ import { UserEntity } from './user.entity.ts';
 const LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE;
 const TRIES_A_CODE = 5;
 
-export interface Proof {
+interface Proof {
   challenge: ChallengeEntity;
   /** Only whoever asked for a challenge knows the id that its code goes with. */
   isByRequester: boolean;

@@ -1,7 +1,7 @@
 import { isDatabaseAway } from '../database/failures.ts';
 import { serverBusy } from '../http/errors.ts';
 
-export interface BatcherOptions<Item, Result> {
+interface BatcherOptions<Item, Result> {
   /** Does the work for many items, whose callers all get its result. */
   run: (items: Item[]) => Promise<Result>;
   /** How long an item waits for company. */

@@ -11,7 +11,7 @@ import { Database, prepared } from './database.ts';
 const RECONNECT_DELAY_MS = 250;
 const NOTIFY = prepared('notify', 'SELECT pg_notify($1, $2)');
 
-export interface ChannelListener {
+interface ChannelListener {
   onMessage: (payload: string) => unknown;
   /** The link was down for a while, so messages may have been missed. */
   onReconnect?: () => unknown;

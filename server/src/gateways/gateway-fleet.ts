@@ -25,7 +25,7 @@ export interface GatewayCredentials extends GatewayLabel {
   secret: string;
 }
 
-export interface GatewayStatus extends GatewayLabel {
+interface GatewayStatus extends GatewayLabel {
   state: 'unclaimed' | 'online' | 'offline';
   siteId: string | null;
   lastSeenAt: string | null;

@@ -1,6 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 
-export interface Job {
+interface Job {
   name: string;
   /** The pause between the end of one run and the start of the next. */
   everyMs: number;
