@@ -13,7 +13,6 @@ import {
   FilterPills,
   Loaded,
   Segmented,
-  Text,
 } from '../../../components';
 import { useRemote, useSite, useTheme } from '../../../hooks';
 import { comparisonStore } from '../../../store/comparison.store';
@@ -90,9 +89,6 @@ export function OverlayCard({
   const view = views.find(each => each === wanted) ?? comparison.overlay.step;
   return (
     <Card role="group" aria-label="Overlay">
-      <Text role="heading" variant="heading">
-        {subject.name}
-      </Text>
       <SubjectTotals comparison={comparison} subject={subject} />
       {view === 'total' || view === comparison.overlay.step ? (
         <OverlayChart {...chart} isRunningTotal={view === 'total'} />
