@@ -5,6 +5,7 @@ import {
   neighbourOf,
   viewInside,
   windowOf,
+  withinRecord,
   withResolution,
 } from '../../src/presentation/screens/history/history-view';
 import { titleOf } from '../../src/presentation/screens/history/history-words';
@@ -71,7 +72,7 @@ describe('moving through history', () => {
       span: 'year',
       at: at('2020-01-01T00:00Z'),
     };
-    const day = withResolution(firstYear, 'hour', extent);
+    const day = withinRecord(withResolution(firstYear, 'hour'), extent);
     expect(windowOf(day, extent).period.from).toBe('2020-03-10');
     expect(isKept(day, extent)).toBe(true);
   });

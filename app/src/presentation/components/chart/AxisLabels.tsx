@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 import { SPACE, TYPE } from '../../constants/theme';
 import { useSite } from '../../hooks/useSite';
-import { Text } from '../Text';
+import { Text, type TextTone } from '../Text';
 import { type ChartLayout, labelWidth, type PlacedLabel } from './chart-layout';
 import type { ValueScale } from './chart-scales';
 
@@ -12,26 +12,35 @@ export const AXIS_ROOM = { top: 26, bottom: 22, side: 34 };
 const LABEL_BOX = 120;
 const HALF_LINE = TYPE.caption.lineHeight / 2;
 
-function Label({
-  text,
-  style,
-  isStrong,
-}: {
+interface LabelProps {
   text: string;
-  style: TextStyle;
-  isStrong?: boolean;
-}): ReactNode {
+  top: number;
+  /** Of a box that is `LABEL_BOX` wide. */
+  left: number;
+  align?: TextStyle['textAlign'];
+  tone?: TextTone;
+}
+
+// Most labels stay as they are from one period to the next.
+const Label = memo(function AxisLabel({
+  text,
+  top,
+  left,
+  align = 'center',
+  tone = 'muted',
+}: LabelProps): ReactNode {
   return (
     <Text
       variant="caption"
-      tone={isStrong ? 'text' : 'muted'}
+      tone={tone}
+      align={align}
       maxFontSizeMultiplier={1.15}
-      style={[styles.label, style]}
+      style={[styles.label, { top, left }]}
     >
       {text}
     </Text>
   );
-}
+});
 
 function ValueLabels({
   scale,
@@ -43,26 +52,22 @@ function ValueLabels({
   width: number;
 }): ReactNode {
   const { format } = useSite();
-  const facing = side === 'left' ? 'right' : 'left';
+  const isLeft = side === 'left';
   return (
     <>
       <Label
         text={scale.unit}
-        style={{
-          top: -AXIS_ROOM.top,
-          [side]: -AXIS_ROOM.side,
-          textAlign: side,
-        }}
+        top={-AXIS_ROOM.top}
+        left={isLeft ? -AXIS_ROOM.side : width + AXIS_ROOM.side - LABEL_BOX}
+        align={side}
       />
       {scale.ticks.map(({ y, value }, index) => (
         <Label
           key={index}
           text={format.number(value, 3)}
-          style={{
-            top: y - HALF_LINE,
-            [facing]: width + SPACE.xs,
-            textAlign: facing,
-          }}
+          top={y - HALF_LINE}
+          left={isLeft ? -SPACE.xs - LABEL_BOX : width + SPACE.xs}
+          align={isLeft ? 'right' : 'left'}
         />
       ))}
     </>
@@ -70,7 +75,11 @@ function ValueLabels({
 }
 
 /** Lies over the plot, and writes outside it. */
-export function AxisLabels({ layout }: { layout: ChartLayout }): ReactNode {
+export const AxisLabels = memo(function ChartAxisLabels({
+  layout,
+}: {
+  layout: ChartLayout;
+}): ReactNode {
   const { width, height, scale, secondScale, ticks, markers } = layout;
   // A marker's name stays between the two units that head the axes.
   const keptInside = ({ x, label }: PlacedLabel): number => {
@@ -88,25 +97,24 @@ export function AxisLabels({ layout }: { layout: ChartLayout }): ReactNode {
         <Label
           key={index}
           text={label}
-          style={{ top: height + SPACE.xs + 2, left: x - LABEL_BOX / 2 }}
+          top={height + SPACE.xs + 2}
+          left={x - LABEL_BOX / 2}
         />
       ))}
       {markers.map((marker, index) => (
         <Label
           key={index}
-          isStrong
+          tone="text"
           text={marker.label}
-          style={{
-            top: -2 * HALF_LINE - 2,
-            left: keptInside(marker) - LABEL_BOX / 2,
-          }}
+          top={-2 * HALF_LINE - 2}
+          left={keptInside(marker) - LABEL_BOX / 2}
         />
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  label: { position: 'absolute', width: LABEL_BOX, textAlign: 'center' },
+  label: { position: 'absolute', width: LABEL_BOX },
 });

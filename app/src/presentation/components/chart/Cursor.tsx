@@ -21,11 +21,19 @@ export function Cursor({ position, data, pitch }: Props): ReactNode {
   const index = useStore(position);
   if (index === null || index >= data.length) return null;
 
-  const place = { width: Math.max(pitch, THINNEST_CURSOR), transform: [{ translateX: index * pitch }] };
+  const place = {
+    width: Math.max(pitch, THINNEST_CURSOR),
+    transform: [{ translateX: index * pitch }],
+  };
   return (
     <>
       <View style={[styles.cursor, pitch < SPACE.xs && styles.thin, place]} />
-      <View style={[styles.readout, index < data.length / 2 ? styles.atRight : styles.atLeft]}>
+      <View
+        style={[
+          styles.readout,
+          index < data.length / 2 ? styles.atRight : styles.atLeft,
+        ]}
+      >
         <Readout data={data} index={index} />
       </View>
     </>
@@ -33,9 +41,20 @@ export function Cursor({ position, data, pitch }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  cursor: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none', backgroundColor: withOpacity(colors.text, 0.12) },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+    backgroundColor: withOpacity(colors.text, 0.12),
+  },
   thin: { backgroundColor: withOpacity(colors.text, 0.6) },
-  readout: { position: 'absolute', top: -AXIS_ROOM.top, width: 160, pointerEvents: 'none' },
+  readout: {
+    position: 'absolute',
+    top: -AXIS_ROOM.top,
+    width: 160,
+    pointerEvents: 'none',
+  },
   atLeft: { left: -AXIS_ROOM.side - SPACE.sm },
   atRight: { right: -SPACE.sm },
 }));

@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react';
+import { memo, type ReactNode, useId } from 'react';
 import Svg, { Defs, Path, type PathProps, Pattern } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import type { ChartLayout } from './chart-layout';
@@ -57,7 +57,11 @@ export function Hatch({
   );
 }
 
-export function Plot({ layout }: { layout: ChartLayout }): ReactNode {
+export const Plot = memo(function ChartPlot({
+  layout,
+}: {
+  layout: ChartLayout;
+}): ReactNode {
   const { colors } = useTheme();
   const {
     width,
@@ -102,4 +106,4 @@ export function Plot({ layout }: { layout: ChartLayout }): ReactNode {
       />
     </Svg>
   );
-}
+});

@@ -1,10 +1,49 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { Text } from '../Text';
-import type { ChartData } from './chart-model';
+import type { ChartData, ChartSeries } from './chart-model';
 import { Swatch } from './Swatch';
+
+// A drag redraws only the figures that changed.
+const Name = memo(function SeriesName({
+  series,
+}: {
+  series: ChartSeries;
+}): ReactNode {
+  return (
+    <>
+      <Swatch series={series} />
+      <Text
+        variant="caption"
+        tone="muted"
+        numberOfLines={1}
+        style={useStyles().name}
+      >
+        {series.label}
+      </Text>
+    </>
+  );
+});
+
+const Line = memo(function ReadoutLine({
+  series,
+  value,
+}: {
+  series: ChartSeries;
+  value: string;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Name series={series} />
+      <Text variant="caption" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+});
 
 /** The exact values at one position. */
 export function Readout({
@@ -24,20 +63,7 @@ export function Readout({
         const value = series.values[index];
         const axis = (series.onSecondAxis && data.secondAxis) || data.axis;
         return value == null ? null : (
-          <View key={row} style={styles.row}>
-            <Swatch series={series} />
-            <Text
-              variant="caption"
-              tone="muted"
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {series.label}
-            </Text>
-            <Text variant="caption" style={styles.value}>
-              {axis.format(value)}
-            </Text>
-          </View>
+          <Line key={row} series={series} value={axis.format(value)} />
         );
       })}
       {note ? (

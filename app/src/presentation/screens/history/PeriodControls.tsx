@@ -68,7 +68,7 @@ export function PeriodControls({
         label="Resolution"
         options={RESOLUTIONS}
         value={resolution}
-        onChange={next => onChange(withResolution(view, next, extent))}
+        onChange={next => onChange(withResolution(view, next))}
       />
       <Row gap="xs">
         <Column grow>

@@ -101,28 +101,24 @@ export function windowOf(
   return { interval, period, range, isRunning: contains(interval, now) };
 }
 
-function earliestAt(
-  resolution: ViewResolution,
-  { zone, first, now }: RecordExtent,
-): Instant {
-  const oldestMinutes = addDays(localDateAt(now, zone), -MINUTES_SHOWN_DAYS);
-  return startOfDay(
-    resolution === 'minute' && oldestMinutes > first ? oldestMinutes : first,
-    zone,
-  );
-}
-
 export function earliestDay(
   resolution: ViewResolution,
-  extent: RecordExtent,
+  { zone, first, now }: RecordExtent,
 ): LocalDate {
-  return localDateAt(earliestAt(resolution, extent), extent.zone);
+  const oldestMinutes = addDays(localDateAt(now, zone), -MINUTES_SHOWN_DAYS);
+  return resolution === 'minute' && oldestMinutes > first
+    ? oldestMinutes
+    : first;
 }
 
 /** Whether any of the view lies between the oldest that is kept and now. */
 export function isKept(view: HistoryView, extent: RecordExtent): boolean {
   const { start, end } = windowOf(view, extent).interval;
-  return end > earliestAt(view.resolution, extent) && start <= extent.now;
+  const earliest = startOfDay(
+    earliestDay(view.resolution, extent),
+    extent.zone,
+  );
+  return end > earliest && start <= extent.now;
 }
 
 /** Shows the period round an instant, and follows the present if that is in it. */
@@ -138,13 +134,21 @@ export function moveTo(
 }
 
 export function withResolution(
-  view: HistoryView,
+  { at }: HistoryView,
   resolution: ViewResolution,
-  extent: RecordExtent,
 ): HistoryView {
-  const recordStart = startOfDay(extent.first, extent.zone);
-  const at = view.at === undefined ? undefined : Math.max(view.at, recordStart);
   return { resolution, span: USUAL_SPAN[resolution], at };
+}
+
+/** A finer view, or an undone import, can leave a view before the first day. */
+export function withinRecord(
+  view: HistoryView,
+  { first, zone }: RecordExtent,
+): HistoryView {
+  const start = startOfDay(first, zone);
+  return view.at !== undefined && view.at < start
+    ? { ...view, at: start }
+    : view;
 }
 
 /** The view before or after, if there is one. */

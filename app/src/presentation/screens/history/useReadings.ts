@@ -1,4 +1,5 @@
 import type { Readings, RequestOf } from '@noonwatt/core/contract';
+import { useEffect, useEffectEvent } from 'react';
 import { type Remote, useRemote, useSite } from '../../hooks';
 import {
   readingsStore,
@@ -20,26 +21,33 @@ export function useReadings(
   extent: RecordExtent,
 ): Remote<Readings> {
   const { siteId } = useSite();
-  const requestFor = (
-    wanted: HistoryView | undefined,
-  ): RequestOf<'getReadings'> | null =>
-    wanted && isKept(wanted, extent)
-      ? {
-          siteId,
-          query: {
-            ...windowOf(wanted, extent).range,
-            ...(lens === 'devices' && { loads: true }),
-          },
-        }
-      : null;
+  const requestFor = (wanted: HistoryView): RequestOf<'getReadings'> => ({
+    siteId,
+    query: {
+      ...windowOf(wanted, extent).range,
+      ...(lens === 'devices' && { loads: true }),
+    },
+  });
 
   const pollMs = windowOf(view, extent).isRunning
     ? RUNNING_PERIOD_POLL_MS
     : undefined;
-  const readings = useRemote(readingsStore, requestFor(view), { pollMs });
-  useRemote(
+  const readings = useRemote(
     readingsStore,
-    readings.data ? requestFor(neighbourOf(view, -1, extent)) : null,
+    isKept(view, extent) ? requestFor(view) : null,
+    { pollMs },
   );
+
+  const fetchEarlier = useEffectEvent(() => {
+    const earlier = neighbourOf(view, -1, extent);
+    if (earlier) void readingsStore.load(requestFor(earlier));
+  });
+  useEffect(() => {
+    if (!readings.data) return undefined;
+    // In a task of its own, so that the graph is drawn first.
+    const timer = setTimeout(() => fetchEarlier());
+    return () => clearTimeout(timer);
+  }, [readings.data]);
+
   return readings;
 }

@@ -1,7 +1,7 @@
 import type { Readings } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { Notice } from '../../components';
-import { useSite } from '../../hooks';
+import { Notice } from '../../../components';
+import { useSite } from '../../../hooks';
 
 /** Above this, the share would read as 100%. */
 const ROUNDS_TO_ALL = 0.995;

@@ -1,8 +1,8 @@
 import type { ReadingsRange } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { ListRow, RowGroup } from '../../components';
-import { useAction, useAppNavigation, useSite } from '../../hooks';
-import { sharePeriod, shareWholeRecord } from '../../store/history.store';
+import { ListRow, RowGroup } from '../../../components';
+import { useAction, useAppNavigation, useSite } from '../../../hooks';
+import { sharePeriod, shareWholeRecord } from '../../../store/history.store';
 
 interface Props {
   range: ReadingsRange;

@@ -1,8 +1,8 @@
 import type { LoadReadings, Readings } from '@noonwatt/core/contract';
 import { memo, type ReactNode } from 'react';
-import { Section } from '../../components';
-import { useTheme } from '../../hooks';
-import { colourLoads } from './load-series';
+import { Section } from '../../../components';
+import { useTheme } from '../../../hooks';
+import { colourLoads } from '../load-series';
 import { Shares } from './Shares';
 
 function detailOf({ kind, removed }: LoadReadings): string | undefined {

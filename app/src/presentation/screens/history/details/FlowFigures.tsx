@@ -1,9 +1,9 @@
 import type { PeriodSummary, Readings } from '@noonwatt/core/contract';
 import { memo, type ReactNode } from 'react';
-import { Card, FigureRow, Section } from '../../components';
-import { useSite, useTheme } from '../../hooks';
-import { flowsOf } from './flow-series';
-import { sourcedWh } from './history-words';
+import { Card, FigureRow, Section } from '../../../components';
+import { useSite, useTheme } from '../../../hooks';
+import { flowsOf } from '../flow-series';
+import { sourcedWh } from '../history-words';
 import { Shares } from './Shares';
 
 function Sources({ summary }: { summary: PeriodSummary }): ReactNode {

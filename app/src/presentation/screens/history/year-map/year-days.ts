@@ -3,7 +3,7 @@ import type { Flow } from '@noonwatt/core/energy';
 import { datesBetween, type LocalDate, type Period } from '@noonwatt/core/time';
 import { greatest, least } from 'd3-array';
 import { scaleQuantize } from 'd3-scale';
-import { isPartlyMeasured } from '../../components/chart';
+import { isPartlyMeasured } from '../../../components/chart';
 import type { DayLook } from './YearGrid';
 
 export interface DayFigure {

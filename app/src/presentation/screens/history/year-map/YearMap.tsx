@@ -18,12 +18,12 @@ import {
   Row,
   Section,
   Text,
-} from '../../components';
-import { useToday } from '../../components/calendar';
-import { withOpacity } from '../../constants/theme';
-import { useRemote, useSite, useTheme } from '../../hooks';
-import { readingsStore } from '../../store/history.store';
-import { flowsOf } from './flow-series';
+} from '../../../components';
+import { useToday } from '../../../components/calendar';
+import { withOpacity } from '../../../constants/theme';
+import { useRemote, useSite, useTheme } from '../../../hooks';
+import { readingsStore } from '../../../store/history.store';
+import { flowsOf } from '../flow-series';
 import { type DayFigure, shadeDays } from './year-days';
 import { YearGrid } from './YearGrid';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, FigureRow } from '../../components';
-import { CORNER } from '../../constants/theme';
-import { useSite } from '../../hooks';
-import { percentOf } from './history-words';
+import { Card, FigureRow } from '../../../components';
+import { CORNER } from '../../../constants/theme';
+import { useSite } from '../../../hooks';
+import { percentOf } from '../history-words';
 
 export interface Share {
   key: string;

@@ -4,10 +4,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { Text } from '../../components';
-import { rectanglePath } from '../../components/chart/chart-paths';
-import { Hatch } from '../../components/chart/Plot';
-import { useTheme } from '../../hooks';
+import { Text } from '../../../components';
+import { rectanglePath } from '../../../components/chart/chart-paths';
+import { Hatch } from '../../../components/chart/Plot';
+import { useTheme } from '../../../hooks';
 import { dayNearest, layOutYear } from './year-map-layout';
 
 export interface DayLook {

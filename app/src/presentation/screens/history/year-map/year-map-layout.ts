@@ -8,7 +8,7 @@ import {
   startOfWeek,
 } from '@noonwatt/core/time';
 import { least } from 'd3-array';
-import { GUTTER } from '../../constants/theme';
+import { GUTTER } from '../../../constants/theme';
 
 interface Corner {
   x: number;
