@@ -1,4 +1,6 @@
 import type { FileReadings } from '@noonwatt/core/energy';
+import { Database } from '@noonwatt/server/database/database';
+import { registerDevices } from '@noonwatt/server/devices/register-devices';
 import {
   createApiClient,
   type TestServer,
@@ -85,6 +87,17 @@ async function openReplay(
     spec: { ...FLAT, pvKwp: Math.round(house.peakSolarW / FULL_SUN_W_A_KWP) },
     owner: users.owner,
   });
+  // Named beforehand, a device is the same one in the file and at the gateway.
+  const devices = readings.devices.map(({ name, kind }) => ({
+    key: name,
+    name,
+    kind,
+  }));
+  await server
+    .get(Database)
+    .transaction(manager =>
+      registerDevices(manager, kept.siteId, devices, now),
+    );
   const past = house.rowsEndingIn({ start: kept.lastSeenAt ?? 0, end: now });
   return { ...kept, fileName, house, past };
 }

@@ -4,6 +4,7 @@ import {
   gatewayErrors,
   type Member,
   type Session,
+  type SiteNotification,
   type User,
 } from '@noonwatt/core/contract';
 import { type Instant, toIso } from '@noonwatt/core/time';
@@ -19,6 +20,8 @@ export class MemoryState {
   readonly mailedCodes = new Map<string, string>();
   readonly gateways: MemoryGateway[] = [];
   readonly sites = new Map<string, MemorySite>();
+  /** What a test puts here is under every user's bell. */
+  readonly notifications: SiteNotification[] = [];
   members: Member[] = [];
   /** While set, every claim of a gateway fails in this way. */
   rejectClaims?: 'codeUnknown' | 'alreadyClaimed' | 'gatewayOffline';

@@ -1,22 +1,17 @@
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
   type notificationRoutes,
-  type SiteNotification,
-  type User,
 } from '@noonwatt/core/contract';
 import type { HandlersOf } from '../handler.ts';
 import { keptFor } from '../memory-state.ts';
 
-/** Newest first. Nothing here raises one, so a test adds its own. */
-export const notificationsOf = keptFor<User, SiteNotification[]>(() => []);
-
 const settingsOf = keptFor(() => ({ ...DEFAULT_NOTIFICATION_SETTINGS }));
 
 export const notificationHandlers: HandlersOf<typeof notificationRoutes> = {
-  listNotifications: ({ user }) => notificationsOf(user),
+  listNotifications: ({ state }) => state.notifications,
 
-  markNotificationsRead({ user, body }) {
-    for (const each of notificationsOf(user)) {
+  markNotificationsRead({ state, body }) {
+    for (const each of state.notifications) {
       each.read ||= Date.parse(each.createdAt) <= Date.parse(body.upTo);
     }
   },
