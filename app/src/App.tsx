@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import type { Services } from './domain';
 import { RootStack } from './presentation/navigation/RootStack';
-import { Surroundings } from './presentation/providers/Surroundings';
+import { RootProviders } from './presentation/providers/RootProviders';
 import { launch } from './presentation/store/launch';
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -11,5 +11,5 @@ export function App({ services }: { services: Services }): ReactNode {
     void launch(services).then(() => setLaunched(true));
   }, [services]);
 
-  return <Surroundings>{isLaunched && <RootStack />}</Surroundings>;
+  return <RootProviders>{isLaunched && <RootStack />}</RootProviders>;
 }

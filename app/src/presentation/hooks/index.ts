@@ -1,9 +1,12 @@
 export { type Action, useAction } from './useAction';
 export { useAppNavigation } from './useAppNavigation';
-export { type Controls, useControls } from './useControls';
+export { type Commander, useCommand } from './useCommand';
+export { useControls } from './useControls';
 export { useFormats } from './useFormats';
+export { useIsVisible } from './useIsVisible';
 export { useLive } from './useLive';
 export { useNow } from './useNow';
+export { type RecordedDays, useRecordedDays } from './useRecordedDays';
 export { type Remote, useRemote } from './useRemote';
 export { useSite } from './useSite';
 export { themedStyles, useTheme } from './useTheme';

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showBanner } from '../components/ResultBanner';
+import { showBanner } from '../components/feedback/ResultBanner';
 import { confirm, type Question } from '../store/confirmation.store';
 import { explainFailure } from '../store/explain-failure';
 

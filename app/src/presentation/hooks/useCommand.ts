@@ -4,8 +4,8 @@ import type {
   CommandRequest,
 } from '@noonwatt/core/contract';
 import { useEffect, useState } from 'react';
-import type { NoticeProps } from '../components/Notice';
-import { showBanner } from '../components/ResultBanner';
+import type { NoticeProps } from '../components/feedback/Notice';
+import { showBanner } from '../components/feedback/ResultBanner';
 import {
   sendCommand,
   targetKey,

@@ -1,7 +1,7 @@
 import { useConnection } from '../store/connection.store';
 import { useLive } from './useLive';
 
-export interface Controls {
+interface Controls {
   isUsable: boolean;
   /** Why not, to show beside the disabled controls. */
   reason: 'No connection' | 'Installation offline' | null;

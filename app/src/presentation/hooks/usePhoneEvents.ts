@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showBanner } from '../components/ResultBanner';
+import { showBanner } from '../components/feedback/ResultBanner';
 import { useConnection } from '../store/connection.store';
 import { explainFailure } from '../store/explain-failure';
 import { notificationsStore } from '../store/notifications.store';

@@ -5,7 +5,7 @@ import type {
   ReactElement,
   ReactNode,
 } from 'react';
-import { CrashGuard } from '../components/CrashGuard';
+import { CrashGuard } from '../components/feedback/CrashGuard';
 
 interface Props {
   screens: Record<string, (props: never) => ReactNode>;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { Choice, ChoiceValue } from '../choice';
-import { ChoiceRows } from '../ChoiceRows';
-import { FilterPills } from '../FilterPills';
-import { Segmented } from '../Segmented';
-import { Select } from '../Select';
+import type { Choice, ChoiceValue } from '../choices/choice';
+import { ChoiceRows } from '../choices/ChoiceRows';
+import { FilterPills } from '../choices/FilterPills';
+import { Segmented } from '../choices/Segmented';
+import { Select } from '../choices/Select';
 import { FieldFrame } from './FieldFrame';
 import { type FieldProps, useFormField } from './useFormField';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { Button, type ButtonProps } from '../Button';
 import { Column } from '../Layout';
-import { Notice } from '../Notice';
+import { Notice } from '../feedback/Notice';
 
 function firstMessageIn(errors: unknown): string | undefined {
   if (typeof errors === 'string') return errors;

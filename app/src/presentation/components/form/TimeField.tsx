@@ -1,8 +1,8 @@
 import type { LocalTime } from '@noonwatt/core/time';
 import type { ReactNode } from 'react';
-import type { Choice } from '../choice';
+import type { Choice } from '../choices/choice';
 import { Column, Row } from '../Layout';
-import { Select } from '../Select';
+import { Select } from '../choices/Select';
 import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { type FieldProps, useFormField } from './useFormField';

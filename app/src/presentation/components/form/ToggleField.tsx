@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ToggleRow } from '../Toggle';
+import { ToggleRow } from '../choices/Toggle';
 import { type FieldProps, useFormField } from './useFormField';
 
 export function ToggleField({ name, label, hint }: FieldProps): ReactNode {

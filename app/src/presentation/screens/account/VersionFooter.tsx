@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Column, Mark, Text } from '../../components';
+import { Column, Logo, Text } from '../../components';
 import { ICON } from '../../constants/theme';
 import { services } from '../../store';
 
 export function VersionFooter(): ReactNode {
   return (
     <Column gap="xs" align="center">
-      <Mark size={ICON.lg} />
+      <Logo size={ICON.lg} />
       <Text variant="caption" tone="muted">
         Noonwatt {services().deviceInfo.appVersion}
       </Text>

@@ -1,7 +1,7 @@
 import type { FileSummary, ImportPreview } from '@noonwatt/core/contract';
 import { formatDateRange, type Formats } from '@noonwatt/core/format';
 import { localDateAt, type TimeZone } from '@noonwatt/core/time';
-import type { NoticeProps } from '../../components/Notice';
+import type { NoticeProps } from '../../components';
 
 const QUARTER_HOUR_MINUTES = 15;
 const STEP_NAMES: Record<number, string> = {

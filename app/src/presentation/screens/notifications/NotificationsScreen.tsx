@@ -1,8 +1,7 @@
 import type { SiteNotification } from '@noonwatt/core/contract';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Empty, IconButton, Loaded, RowGroup, Screen } from '../../components';
-import { useAppNavigation, useRemote } from '../../hooks';
-import { useIsVisible } from '../../hooks/useIsVisible';
+import { useAppNavigation, useIsVisible, useRemote } from '../../hooks';
 import {
   markNotificationsRead,
   notificationsStore,

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { useAction } from '../../hooks';
 import { resendCode, signInByCode } from '../../store/sign-in.store';
-import { Doorway } from './Doorway';
+import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
 const codeSchema = confirmationSchema.pick({ code: true });
@@ -31,7 +31,7 @@ export function CodeScreen({
     { success: 'A new code is on its way' },
   );
   return (
-    <Doorway
+    <SignInLayout
       title="Check your e-mail"
       message={`Open the link we sent to ${route.params.email}, or enter its code.`}
       onBack={navigation.goBack}
@@ -63,6 +63,6 @@ export function CodeScreen({
           />
         </Column>
       </Form>
-    </Doorway>
+    </SignInLayout>
   );
 }

@@ -2,7 +2,7 @@ import { magicLinkSchema } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { EmailField, Form, SubmitButton } from '../../components';
 import { requestCode } from '../../store/sign-in.store';
-import { Doorway } from './Doorway';
+import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
 const TO_SIGN_IN = {
@@ -20,7 +20,7 @@ export function MagicLinkScreen({
 }: SignInScreenProps<'MagicLink'>): ReactNode {
   const { wantsNewPassword } = route.params;
   return (
-    <Doorway
+    <SignInLayout
       {...(wantsNewPassword ? TO_RESET : TO_SIGN_IN)}
       onBack={navigation.goBack}
     >
@@ -36,6 +36,6 @@ export function MagicLinkScreen({
         <EmailField submitsForm />
         <SubmitButton label="Send link" />
       </Form>
-    </Doorway>
+    </SignInLayout>
   );
 }

@@ -8,11 +8,11 @@ import {
   SubmitButton,
 } from '../../components';
 import { setPassword, skipNewPassword } from '../../store/account.store';
-import { Doorway } from './Doorway';
+import { SignInLayout } from './SignInLayout';
 
 export function NewPasswordScreen(): ReactNode {
   return (
-    <Doorway
+    <SignInLayout
       title="Choose a new password"
       message="This signs you out on every other phone."
     >
@@ -28,6 +28,6 @@ export function NewPasswordScreen(): ReactNode {
           <Button variant="plain" label="Not now" onPress={skipNewPassword} />
         </Column>
       </Form>
-    </Doorway>
+    </SignInLayout>
   );
 }

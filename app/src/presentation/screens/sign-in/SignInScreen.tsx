@@ -12,7 +12,7 @@ import {
   TextLink,
 } from '../../components';
 import { signIn } from '../../store/sign-in.store';
-import { Doorway } from './Doorway';
+import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
 export function SignInScreen({
@@ -27,7 +27,7 @@ export function SignInScreen({
       asksBeforeLeaving={false}
     >
       {({ email }) => (
-        <Doorway
+        <SignInLayout
           title="Welcome"
           footer={
             <Row wrap justify="center">
@@ -62,7 +62,7 @@ export function SignInScreen({
               }
             />
           </Column>
-        </Doorway>
+        </SignInLayout>
       )}
     </Form>
   );

@@ -7,7 +7,7 @@ import {
   SubmitButton,
 } from '../../components';
 import { requestCode } from '../../store/sign-in.store';
-import { Doorway } from './Doorway';
+import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
 export function SignUpScreen({
@@ -15,7 +15,7 @@ export function SignUpScreen({
   route,
 }: SignInScreenProps<'SignUp'>): ReactNode {
   return (
-    <Doorway
+    <SignInLayout
       title="Create your account"
       message="Your energy data stays yours. Only people you invite can see it."
       onBack={navigation.goBack}
@@ -33,6 +33,6 @@ export function SignUpScreen({
         <PasswordField isNew submitsForm />
         <SubmitButton label="Create account" />
       </Form>
-    </Doorway>
+    </SignInLayout>
   );
 }

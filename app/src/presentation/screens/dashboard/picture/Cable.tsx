@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import { HERO_FLOWS } from '../../../constants/theme';
-import { useIsVisible } from '../../../hooks/useIsVisible';
+import { useIsVisible } from '../../../hooks';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

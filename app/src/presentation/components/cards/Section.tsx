@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../constants/theme';
-import type { Offer } from './Button';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { TextLink } from './TextLink';
+import { SPACE } from '../../constants/theme';
+import type { Offer } from '../Button';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { TextLink } from '../TextLink';
 
 interface Props extends PropsWithChildren {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { CORNER, GUTTER, SPACE } from '../constants/theme';
-import { themedStyles } from '../hooks/useTheme';
-import { Touchable } from './Touchable';
+import { CORNER, GUTTER, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { Touchable } from '../Touchable';
 
 interface Props extends Pick<
   ViewProps,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CORNER, SPACE, type Tone } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
-import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { CORNER, SPACE, type Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Layout';
+import { Text } from '../Text';
 
 interface Props {
   label: string;

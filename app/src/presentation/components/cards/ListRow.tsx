@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SPACE, type Tone } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
-import { Icon, type IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SPACE, type Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export interface RowContentProps {
   title: string;

@@ -5,11 +5,11 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../constants/theme';
-import { themedStyles } from '../hooks/useTheme';
+import { SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
 import { Card } from './Card';
-import { Column } from './Layout';
-import { Text } from './Text';
+import { Column } from '../Layout';
+import { Text } from '../Text';
 
 interface Props extends PropsWithChildren {
   /** In small capitals above the card. */

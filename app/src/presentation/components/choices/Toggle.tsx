@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
-import { useTheme } from '../hooks/useTheme';
-import { ListRow, type RowContentProps } from './ListRow';
+import { useTheme } from '../../hooks/useTheme';
+import { ListRow, type RowContentProps } from '../cards/ListRow';
 
 interface ToggleState {
   isOn: boolean;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER } from '../constants/theme';
-import { Column, Row } from './Layout';
-import { Text, type TextTone } from './Text';
+import { CORNER } from '../../constants/theme';
+import { Column, Row } from '../Layout';
+import { Text, type TextTone } from '../Text';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { ChoiceValue, ChooserProps } from './choice';
-import { Text, type TextTone } from './Text';
-import { Touchable } from './Touchable';
+import { Text, type TextTone } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface Props<Value extends ChoiceValue> extends ChooserProps<Value> {
   /** `face` is what shows of an option, inside its larger touch `target`. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE, type Tone } from '../constants/theme';
-import { Button, type Offer } from './Button';
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Column } from './Layout';
-import { Text } from './Text';
+import { SPACE, type Tone } from '../../constants/theme';
+import { Button, type Offer } from '../Button';
+import type { IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Column } from '../Layout';
+import { Text } from '../Text';
 
 interface Props {
   icon: IconName;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useControls } from '../hooks/useControls';
-import { useLive } from '../hooks/useLive';
-import { useNow } from '../hooks/useNow';
-import { useSite } from '../hooks/useSite';
+import { useControls } from '../../hooks/useControls';
+import { useLive } from '../../hooks/useLive';
+import { useNow } from '../../hooks/useNow';
+import { useSite } from '../../hooks/useSite';
 import { Notice } from './Notice';
 
 /** Shows while the gateway is silent. `Screen` tells of a phone that is offline. */

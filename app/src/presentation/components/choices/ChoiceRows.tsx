@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChoiceValue, ChooserProps } from './choice';
-import { Icon } from './Icon';
-import { RowContent } from './ListRow';
-import { RowGroup } from './RowGroup';
-import { Touchable } from './Touchable';
+import { Icon } from '../Icon';
+import { RowContent } from '../cards/ListRow';
+import { RowGroup } from '../cards/RowGroup';
+import { Touchable } from '../Touchable';
 
 /** One of a few, each with a line that explains it. It is its own card. */
 export function ChoiceRows<Value extends ChoiceValue>({

@@ -4,10 +4,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { CORNER, SPACE } from '../constants/theme';
-import { Row } from './Layout';
+import { CORNER, SPACE } from '../../constants/theme';
+import { Row } from '../Layout';
 import { Notice, type NoticeProps } from './Notice';
-import { LinkWords } from './TextLink';
+import { LinkWords } from '../TextLink';
 
 const GLANCE_MS = 3 * SECOND;
 const READ_AND_ACT_MS = 8 * SECOND;

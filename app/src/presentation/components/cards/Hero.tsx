@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { CORNER, SPACE, withOpacity } from '../constants/theme';
-import { themedStyles } from '../hooks/useTheme';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { CORNER, SPACE, withOpacity } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
 
 interface Props extends PropsWithChildren {
   /** A few words above the answer. */

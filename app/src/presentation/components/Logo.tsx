@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { SUN } from '../constants/theme';
 
 /** Noonwatt's mark: the noon sun, with a bolt in it. */
-export function Mark({ size }: { size: number }): ReactNode {
+export function Logo({ size }: { size: number }): ReactNode {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
       <Circle cx={48} cy={48} r={24} fill={SUN} />

@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Column, IconButton, Mark, Text } from '../../components';
+import { Card, Column, IconButton, Logo, Text } from '../../components';
 import { CORNER, SPACE } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks';
 
@@ -19,7 +19,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** The frame of the sign-in screens: the brand, and a card that overlaps it. */
-export function Doorway({
+export function SignInLayout({
   title,
   message,
   onBack,
@@ -39,7 +39,7 @@ export function Doorway({
         contentContainerStyle={{ paddingBottom: bottom + SPACE.md }}
       >
         <Column gap="xs" align="center" style={styles.brand}>
-          <Mark size={84} />
+          <Logo size={84} />
           <Text variant="display" tone="inverse">
             Noonwatt
           </Text>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import PickerSelect from 'react-native-picker-select';
-import { GUTTER, SPACE, TYPEFACE } from '../constants/theme';
-import { themedStyles, useTheme } from '../hooks/useTheme';
+import { GUTTER, SPACE, TYPEFACE } from '../../constants/theme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import type { ChoiceValue, ChooserProps } from './choice';
-import { inputBox, inputText } from './form/input-look';
-import { Icon } from './Icon';
+import { inputBox, inputText } from '../form/input-look';
+import { Icon } from '../Icon';
 
 function Arrow(): ReactNode {
   return <Icon name="chevron-down" size="sm" />;

@@ -4,8 +4,8 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { CORNER, withOpacity } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
+import { CORNER, withOpacity } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 
 interface Props {
   /** Spoken, not shown. */

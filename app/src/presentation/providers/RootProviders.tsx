@@ -5,9 +5,9 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { ConfirmSheet } from '../components/ConfirmSheet';
-import { CrashGuard } from '../components/CrashGuard';
-import { BannerLayer } from '../components/ResultBanner';
+import { ConfirmSheet } from '../components/feedback/ConfirmSheet';
+import { CrashGuard } from '../components/feedback/CrashGuard';
+import { BannerLayer } from '../components/feedback/ResultBanner';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -22,7 +22,7 @@ function Page({ children }: PropsWithChildren): ReactNode {
 }
 
 /** What every screen counts on: theme, insets, gestures, banners and questions. */
-export function Surroundings({ children }: PropsWithChildren): ReactNode {
+export function RootProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeProvider>
       <Page>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useConfirmation } from '../store/confirmation.store';
-import { Button } from './Button';
-import { Column } from './Layout';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { useConfirmation } from '../../store/confirmation.store';
+import { Button } from '../Button';
+import { Column } from '../Layout';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 
 /** Mounted once; shows what `confirm` asks. */
 export function ConfirmSheet(): ReactNode {

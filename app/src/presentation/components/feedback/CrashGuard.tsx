@@ -1,5 +1,5 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { reportError } from '../store/services';
+import { reportError } from '../../store/services';
 import { Empty } from './Empty';
 
 interface State {

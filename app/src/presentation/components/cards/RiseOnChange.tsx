@@ -11,27 +11,27 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const SETTLE_MS = 350;
-const RISE = 6;
+const RISE_MS = 350;
+const RISE_POINTS = 6;
 
 /** Lets a figure rise into place when it changes, so that the eye finds it. */
-export function Settle({
-  on,
+export function RiseOnChange({
+  value,
   children,
-}: PropsWithChildren<{ on: string }>): ReactNode {
+}: PropsWithChildren<{ value: string }>): ReactNode {
   const offset = useSharedValue(0);
-  const shown = useRef(on);
+  const shown = useRef(value);
 
   useEffect(() => {
-    if (shown.current === on) return;
-    shown.current = on;
+    if (shown.current === value) return;
+    shown.current = value;
     offset.set(
       withSequence(
-        withTiming(RISE, { duration: 0 }),
-        withTiming(0, { duration: SETTLE_MS }),
+        withTiming(RISE_POINTS, { duration: 0 }),
+        withTiming(0, { duration: RISE_MS }),
       ),
     );
-  }, [on, offset]);
+  }, [value, offset]);
 
   const style = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],

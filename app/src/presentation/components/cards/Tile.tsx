@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GUTTER, SPACE } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
+import { GUTTER, SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Column, Row } from './Layout';
-import { Settle } from './Settle';
-import { Text } from './Text';
+import { Icon, type IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Column, Row } from '../Layout';
+import { RiseOnChange } from './RiseOnChange';
+import { Text } from '../Text';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -57,7 +57,7 @@ export function Tile({
       <Column gap="none" style={styles.words}>
         <Row gap="none">
           <Column grow>
-            <Settle on={value}>
+            <RiseOnChange value={value}>
               <Text variant="title" tone={isStale ? 'muted' : 'text'}>
                 {figure}
                 {unit ? (
@@ -66,7 +66,7 @@ export function Tile({
                   </Text>
                 ) : null}
               </Text>
-            </Settle>
+            </RiseOnChange>
           </Column>
           {onPress && <Icon name="chevron-right" size="sm" />}
         </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { CORNER, GUTTER, MIN_TOUCH, SPACE } from '../constants/theme';
-import { themedStyles } from '../hooks/useTheme';
+import { CORNER, GUTTER, MIN_TOUCH, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
 import type { ChoiceValue, ChooserProps } from './choice';
 import { RadioGroup } from './RadioGroup';
 

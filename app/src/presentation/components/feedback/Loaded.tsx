@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { NetworkError } from '../../domain';
-import { SPACE } from '../constants/theme';
-import { useAction } from '../hooks/useAction';
-import type { Remote } from '../hooks/useRemote';
-import { useTheme } from '../hooks/useTheme';
-import { messageOf } from '../store/explain-failure';
+import { NetworkError } from '../../../domain';
+import { SPACE } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import type { Remote } from '../../hooks/useRemote';
+import { useTheme } from '../../hooks/useTheme';
+import { messageOf } from '../../store/explain-failure';
 import { Empty } from './Empty';
 import { Notice } from './Notice';
 

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CORNER, GUTTER, type Tone, withOpacity } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
-import type { Offer } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { TextLink } from './TextLink';
+import { CORNER, GUTTER, type Tone, withOpacity } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import type { Offer } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { TextLink } from '../TextLink';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
