@@ -40,6 +40,10 @@ export function colourLoads(
   });
 }
 
+export function minorLabel(minor: readonly ColouredLoad[]): string {
+  return countOf(minor.length, 'smaller device');
+}
+
 export function loadSeries(
   readings: Readings | undefined,
   theme: Theme,
@@ -56,7 +60,7 @@ export function loadSeries(
     });
     return {
       key: 'minor',
-      label: countOf(minor.length, 'smaller device'),
+      label: minorLabel(minor),
       color,
       ...plotted(readings, together),
     };

@@ -1,8 +1,9 @@
 import type { LoadReadings, Readings } from '@noonwatt/core/contract';
-import { memo, type ReactNode } from 'react';
+import { sum } from 'd3-array';
+import { memo, type ReactNode, useState } from 'react';
 import { Section } from '../../../components';
 import { useTheme } from '../../../hooks';
-import { colourLoads } from '../load-series';
+import { colourLoads, minorLabel } from '../load-series';
 import { Shares } from './Shares';
 
 function detailOf({ kind, removed }: LoadReadings): string | undefined {
@@ -17,18 +18,34 @@ export const LoadFigures = memo(function PeriodLoadFigures({
 }: {
   readings: Readings;
 }): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
   const loads = colourLoads(readings.loads ?? [], useTheme());
+  const minor = loads.filter(({ isMinor }) => isMinor);
   if (loads.length === 0) return null;
 
-  const parts = loads.map(load => ({
-    key: load.key,
-    label: load.name,
-    detail: detailOf(load),
-    color: load.color,
-    wh: load.totalWh,
-  }));
+  const parts = loads.flatMap(load => {
+    const { key, name, color, totalWh } = load;
+    if (showsAll || !load.isMinor)
+      return { key, color, label: name, detail: detailOf(load), wh: totalWh };
+    return load === minor[0]
+      ? {
+          key,
+          color,
+          label: minorLabel(minor),
+          wh: sum(minor, each => each.totalWh),
+        }
+      : [];
+  });
+  const unfold = {
+    label: showsAll ? 'Show fewer' : 'Show all',
+    onPress: () => setShowsAll(!showsAll),
+  };
+
   return (
-    <Section title="Where it went">
+    <Section
+      title="Where it went"
+      action={minor.length > 0 ? unfold : undefined}
+    >
       <Shares parts={parts} wholeWh={readings.totals.consumptionWh} />
     </Section>
   );
