@@ -7,8 +7,14 @@ export const idSchema = z.uuid();
 const isInCalendar = (text: string): boolean => text >= '1970' && text < '2200';
 const OUT_OF_CALENDAR = 'Use a year from 1970 to 2199';
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Use a time like 2026-03-29T07:00:00Z' })
+export const instantSchema = z
+  .union(
+    [
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ],
+    'Use a time like 2026-03-29T07:00:00Z',
+  )
   .refine(isInCalendar, OUT_OF_CALENDAR);
 
 export const localDateSchema = z.iso
@@ -16,7 +22,7 @@ export const localDateSchema = z.iso
   .refine(isInCalendar, OUT_OF_CALENDAR);
 
 export const localTimeSchema = z.iso.time({
-  precision: -1,
+  precision: z.TimePrecision.Minute,
   error: 'Use a time like 07:00',
 });
 

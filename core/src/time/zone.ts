@@ -20,12 +20,30 @@ export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
-/** How many milliseconds local clocks are ahead of UTC. */
-export function offsetAt(instant: Instant, zone: TimeZone): number {
+/** The zones that some country keeps, by name. */
+export function timeZoneNames(): TimeZone[] {
+  const names = moment.tz
+    .countries()
+    .flatMap(country => moment.tz.zonesForCountry(country));
+  return [...new Set(names)].sort();
+}
+
+// moment's own look-up tidies the name at every call, which costs more than the rest.
+const rulesByZone = new Map<TimeZone, moment.MomentZone>();
+
+function rulesOf(zone: TimeZone): moment.MomentZone {
+  const known = rulesByZone.get(zone);
+  if (known) return known;
   const rules = moment.tz.zone(zone);
   if (!rules) throw new RangeError(`Unknown time zone ${zone}`);
+  rulesByZone.set(zone, rules);
+  return rules;
+}
+
+/** How many milliseconds local clocks are ahead of UTC. */
+export function offsetAt(instant: Instant, zone: TimeZone): number {
   // moment counts minutes behind UTC; subtracting from 0 avoids a negative zero.
-  return 0 - rules.utcOffset(instant) * MINUTE;
+  return 0 - rulesOf(zone).utcOffset(instant) * MINUTE;
 }
 
 export function wallClockAt(instant: Instant, zone: TimeZone): WallClock {
@@ -71,16 +89,30 @@ export function instantsShowing(
  * The one instant that a local time stands for. A repeated time is its first
  * showing; a skipped one moves on by the length of the skip.
  */
+export function instantOfWallClock(
+  wallClock: WallClock,
+  zone: TimeZone,
+): Instant {
+  return (
+    instantsShowing(wallClock, zone)[0] ??
+    wallClock - offsetAt(wallClock - DAY, zone)
+  );
+}
+
 export function instantAt(
   date: LocalDate,
   time: LocalTime,
   zone: TimeZone,
 ): Instant {
-  const wallClock = Date.parse(date) + minutesOf(time) * MINUTE;
-  return (
-    instantsShowing(wallClock, zone)[0] ??
-    wallClock - offsetAt(wallClock - DAY, zone)
-  );
+  return instantOfWallClock(Date.parse(date) + minutesOf(time) * MINUTE, zone);
+}
+
+/** 1 January 1970 was a Thursday. */
+const FIRST_WEEKDAY = 4;
+
+/** 0 is Sunday. */
+export function weekdayAt(wallClock: WallClock): number {
+  return (Math.floor(wallClock / DAY) + FIRST_WEEKDAY) % 7;
 }
 
 export function localDateAt(instant: Instant, zone: TimeZone): LocalDate {
