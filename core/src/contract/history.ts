@@ -126,9 +126,9 @@ interface DeviceLabel {
   name: string;
 }
 
-/** The name comes last, so that a spreadsheet never takes it for a formula. */
+/** On one line, and name last, so that a spreadsheet never sees a formula. */
 export function deviceHeading({ kind, name }: DeviceLabel): string {
-  return `${kind}_wh:${name}`;
+  return `${kind}_wh:${name.replace(/[\r\n]+/g, ' ')}`;
 }
 
 export function parseDeviceHeading(heading: string): DeviceLabel | null {

@@ -1,10 +1,10 @@
-import { HOUR } from '../time/index.ts';
+import { DAY, HOUR } from '../time/index.ts';
 import type { Column } from './column.ts';
 import type { Flow } from './flows.ts';
 import type { DeviceKind } from './loads.ts';
 
-/** The longest row of a file: the day on which clocks go back. */
-export const LONGEST_ROW_MS = 25 * HOUR;
+/** The longest row of a file: the month in which clocks go back. */
+export const LONGEST_ROW_MS = 31 * DAY + HOUR;
 
 /**
  * What a file holds, one value a row in every column. Rows ascend, start and

@@ -1,6 +1,6 @@
-export { type EnergyFile, readEnergyFile } from './energy-file.ts';
+export { type EnergyFile, readEnergyFile } from './energy/energy-file.ts';
 export { FileError, quoted } from './file-error.ts';
-export { readColumns } from './header.ts';
-export type { MarketPrice, PriceFile } from './market-price.ts';
-export { readPriceFile } from './price-file.ts';
-export { readRows } from './rows.ts';
+export { readColumns } from './csv/header.ts';
+export type { MarketPrice, PriceFile } from './prices/market-price.ts';
+export { readPriceFile } from './prices/price-file.ts';
+export { readRows } from './csv/rows.ts';

@@ -7,7 +7,8 @@ export const MAX_LINES = 1_500_000;
 export const MAX_LINE_LENGTH = 32_768;
 /** Empty rows of another width than the table's, on which the parser is slow. */
 export const MAX_STRAY_ROWS = 10_000;
-export const MAX_COLUMNS = 500;
+/** Room for the export of a site with as many devices as it can have. */
+export const MAX_COLUMNS = 600;
 /** Rows times columns. Each value takes eight bytes until the file is stored. */
 export const MAX_VALUES = 16_000_000;
 

@@ -1,12 +1,17 @@
 import { isKnown, UNKNOWN } from '@noonwatt/core/energy';
 import type { TimeZone } from '@noonwatt/core/time';
+import { type RawTable, RawTableBuilder } from './cells/raw-table.ts';
+import {
+  findColumn,
+  findTable,
+  type Header,
+  missingColumn,
+} from './csv/header.ts';
+import { forEachRow, type OpenText } from './csv/rows.ts';
 import { FileError, quoted } from './file-error.ts';
-import { findColumn, findTable, type Header, missingColumn } from './header.ts';
 import { inTurns } from './in-turns.ts';
+import { type TimedRows, timedRowsOf } from './intervals/timed-rows.ts';
 import type { Layout, ValueColumn } from './layout.ts';
-import { type RawTable, RawTableBuilder } from './raw-table.ts';
-import { forEachRow, type OpenText } from './rows.ts';
-import { type Timeline, timelineOf } from './timeline.ts';
 
 /** A kind of table, such as energy or prices, and the layouts that it comes in. */
 interface TableKind<Known extends Layout, Found extends ValueColumn> {
@@ -16,7 +21,7 @@ interface TableKind<Known extends Layout, Found extends ValueColumn> {
   unknownLayout: string;
 }
 
-export interface ReadTable<Known, Found> extends Timeline {
+export interface ReadTable<Known, Found> extends TimedRows {
   layout: Known;
   /** What each column of `values` is. */
   columns: Found[];
@@ -45,11 +50,11 @@ export async function readTable<
   const table = builder.finish();
   await checkRanges(table, match.columns, header);
 
-  const timeline = await timelineOf(table, match.layout, siteZone);
-  if (!timeline.values.some(column => column.some(isKnown))) {
+  const timed = await timedRowsOf(table, match.layout, siteZone);
+  if (!timed.values.some(column => column.some(isKnown))) {
     throw new FileError('The file has a header, but no values under it.');
   }
-  return { ...timeline, ...match };
+  return { ...timed, ...match };
 }
 
 function fits(header: Header, layout: Layout): boolean {

@@ -241,3 +241,14 @@ describe('a running counter', () => {
     expect(Object.values(await rowsOf(file))).toEqual([10_000, 10_000, 10_000]);
   });
 });
+
+test("Enphase's row of zeros is an outage, unless nothing meters consumption", async () => {
+  const report = consumedWh =>
+    lines(
+      'Date/Time,Energy Produced (Wh),Energy Consumed (Wh)',
+      `2025-07-20 22:00:00 +0200,3,${consumedWh}`,
+      '2025-07-20 22:15:00 +0200,0,0',
+    );
+  expect(Object.values(await rowsOf(report(40), 'solarWh'))).toEqual([3, NaN]);
+  expect(Object.values(await rowsOf(report(0), 'solarWh'))).toEqual([3, 0]);
+});

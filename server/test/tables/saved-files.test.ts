@@ -79,6 +79,24 @@ test('the chunks in which a file arrives make no difference', async () => {
   );
 });
 
+test('the order of the rows makes no difference', async () => {
+  const rows = Array.from(
+    { length: 24 },
+    (_, hour) => `1970-01-01 ${hour}:00,${hour}`,
+  );
+  const inOrder = await rowsOf(lines('start,import_wh', ...rows));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.shuffledSubarray(rows, { minLength: rows.length }),
+      async shuffled => {
+        const file = lines('start,import_wh', ...shuffled);
+        expect(await rowsOf(file)).toEqual(inOrder);
+      },
+    ),
+    { numRuns: 20 },
+  );
+});
+
 const plain = (...rows) => lines('start_utc;import_wh', ...rows);
 const hourly = (...numbers) =>
   plain(...numbers.map((text, hour) => `2025-01-20 1${hour}:00;${text}`));
@@ -224,6 +242,31 @@ test.each([
     'one of two counters',
     ENERGY_FILES.HomeWizard.replace('Import T2', 'Gas'),
     /“Import T2 kWh” is missing/,
+  ],
+  [
+    'UTF-16 text',
+    Buffer.from(`\ufeff${ENERGY_FILES.Noonwatt}`, 'utf16le'),
+    /not UTF-8 text.*UTF-16/,
+  ],
+  [
+    "a device's name in a Windows code page",
+    Buffer.from(ENERGY_FILES.Noonwatt.replace('Boiler', 'Büro'), 'latin1'),
+    /Line 1: “B.ro” is not UTF-8/,
+  ],
+  [
+    'a thousand columns',
+    lines(`start${';dryer_wh'.repeat(1000)}`),
+    /Line 1: this row has more than 600 columns/,
+  ],
+  [
+    'a header that never ends',
+    `start;import_wh;${'x'.repeat(100_000)}`,
+    /Line 1: .*too long/,
+  ],
+  [
+    'a row of two months',
+    lines('start;end;import_wh', '2025-01-01;2025-03-01;1'),
+    /Line 2: .*more than a month/,
   ],
   ['only a header', plain(), /no values/],
   ['nothing', '', /empty/],

@@ -1,11 +1,6 @@
-import {
-  type Column,
-  isKnown,
-  LONGEST_ROW_MS,
-  unknownColumn,
-} from '@noonwatt/core/energy';
+import { type Column, isKnown, unknownColumn } from '@noonwatt/core/energy';
 import { DAY, HOUR, SECOND } from '@noonwatt/core/time';
-import { at, inTurns } from './in-turns.ts';
+import { at, inTurns } from '../in-turns.ts';
 
 /** Far above any home's connection: a jump like that is a change of meter. */
 const MAX_POWER_W = 250_000;
@@ -60,7 +55,7 @@ function edgesOf(readAt: Float64Array): {
   const edges: number[] = [];
   const edgeOf = readAt.map(instant => {
     let last = edges.at(-1) ?? instant;
-    while (instant - last > LONGEST_ROW_MS) edges.push((last += DAY));
+    while (instant - last > DAY + HOUR) edges.push((last += DAY));
     return edges.push(instant) - 1;
   });
   return { edges: new Float64Array(edges), edgeOf };

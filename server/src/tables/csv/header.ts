@@ -1,8 +1,9 @@
 import type { Readable } from 'node:stream';
-import { FileError } from './file-error.ts';
-import { MAX_COLUMNS } from './limits.ts';
+import { FileError } from '../file-error.ts';
+import { MAX_COLUMNS, MAX_LINE_LENGTH } from '../limits.ts';
 import {
   cellsOf,
+  endlessRow,
   forEachRow,
   type OpenText,
   openText,
@@ -47,6 +48,19 @@ export function missingColumn(name: string, header: Header): FileError {
   return new FileError(`the column “${name}” is missing.`, header.line);
 }
 
+function notPlainText(): FileError {
+  return new FileError(
+    'The file is not UTF-8 text. It may be a workbook, an archive or UTF-16. Save it as “CSV UTF-8”.',
+  );
+}
+
+function tooManyColumns(line: number): FileError {
+  return new FileError(
+    `this row has more than ${MAX_COLUMNS} columns. Remove those that are not needed.`,
+    line,
+  );
+}
+
 /** Finds the first line that, cut at one of the usual separators, is a header. */
 export function findTable<Match>(
   text: OpenText,
@@ -56,10 +70,13 @@ export function findTable<Match>(
   const lines = text.head.split(/(?<=\n|\r(?!\n))/, LINES_SEARCHED);
   let preamble = '';
   for (const [index, candidate] of lines.entries()) {
+    if (candidate.includes('\0')) throw notPlainText();
+    const line = index + 1;
+    if (candidate.length > MAX_LINE_LENGTH) throw endlessRow(line);
     for (const separator of SEPARATORS) {
       const headings = cellsOf(candidate, separator);
-      if (headings.length > MAX_COLUMNS) continue;
-      const [keys, line] = [headings.map(keyOf), index + 1];
+      if (headings.length > MAX_COLUMNS) throw tooManyColumns(line);
+      const keys = headings.map(keyOf);
       const header = { headings, keys, separator, line, preamble };
       const match = recognise(header);
       if (match === undefined) continue;

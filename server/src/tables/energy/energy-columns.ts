@@ -5,10 +5,15 @@ import {
 } from '@noonwatt/core/contract';
 import { type FileDevice, type Flow, FLOWS } from '@noonwatt/core/energy';
 import { capitalise } from '@noonwatt/core/format';
+import {
+  findColumn,
+  type Header,
+  keyOf,
+  missingColumn,
+} from '../csv/header.ts';
+import { FileError, quoted } from '../file-error.ts';
+import type { ValueColumn } from '../layout.ts';
 import type { EnergyLayout, EnergyUnit } from './energy-layouts.ts';
-import { FileError, quoted } from './file-error.ts';
-import { findColumn, type Header, keyOf, missingColumn } from './header.ts';
-import type { ValueColumn } from './layout.ts';
 
 /** The largest value of each column of our export that does not hold energy. */
 const NOTE_LIMITS = {
@@ -28,7 +33,8 @@ export interface EnergyColumn extends ValueColumn {
 
 /** A day of a 400 MW plant. */
 const MAX_ROW_WH = 1e10;
-const MAX_DEVICE_NAME_LENGTH = 40;
+/** Our export names a device that nobody has added by its gateway's key. */
+const MAX_DEVICE_NAME_LENGTH = 64;
 const NAME_AND_UNIT = /^(.{1,200}?)[\s_([]{1,3}(k?)wh[)\]]?$/i;
 const SPEAKS_OF_ENERGY = /wh(?![a-z])/i;
 
@@ -43,7 +49,13 @@ export function energyColumnsIn(
     (_, place) => selfDescribedColumn(header, place) ?? [],
   );
   checkDistinct(columns, header);
-  return columns.length > 0 ? [...columns, ...noteColumns(header)] : [];
+  if (columns.length === 0) return [];
+  const notes = noteColumns(header);
+  // In our export any flow may have been worked out from consumption.
+  if (notes.length === NOTES.length) {
+    for (const column of columns) column.min = -column.max;
+  }
+  return [...columns, ...notes];
 }
 
 function energyColumn(
@@ -108,6 +120,12 @@ function selfDescribedColumn(
 }
 
 function deviceName(written: string, { line }: Header): string {
+  if (written.includes('\ufffd')) {
+    throw new FileError(
+      `${quoted(written)} is not UTF-8 text. Save the file as “CSV UTF-8”.`,
+      line,
+    );
+  }
   const name = textUpTo(MAX_DEVICE_NAME_LENGTH).safeParse(written.normalize());
   if (name.success) return name.data;
   throw new FileError(

@@ -4,8 +4,8 @@ import {
   instantsShowing,
   type TimeZone,
 } from '@noonwatt/core/time';
-import { at, inTurns } from './in-turns.ts';
-import type { RawTable, StampColumn } from './raw-table.ts';
+import type { RawTable, StampColumn } from '../cells/raw-table.ts';
+import { at, inTurns } from '../in-turns.ts';
 
 function candidatesOf(
   { wallClocks, offsets }: StampColumn,

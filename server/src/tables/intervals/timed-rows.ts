@@ -8,17 +8,17 @@ import {
   startOfDay,
   type TimeZone,
 } from '@noonwatt/core/time';
-import { FileError } from './file-error.ts';
-import { at, columnInTurns, inTurns } from './in-turns.ts';
-import type { Layout } from './layout.ts';
-import { checkSpan } from './limits.ts';
+import type { RawTable } from '../cells/raw-table.ts';
+import { FileError } from '../file-error.ts';
+import { at, columnInTurns, inTurns } from '../in-turns.ts';
+import type { Layout } from '../layout.ts';
+import { checkSpan } from '../limits.ts';
+import { groupByStamp } from './group-by-stamp.ts';
 import { placeEnd, placeStamps } from './local-times.ts';
-import { momentsOf } from './moments.ts';
-import type { RawTable } from './raw-table.ts';
-import { closestSpacing, stepFrom, stepsAfter } from './steps.ts';
+import { closestSpacing, stepFrom, stepsAfter } from './spacing.ts';
 
 /** A table's rows in order of time, one an interval, none overlapping. */
-export interface Timeline {
+export interface TimedRows {
   lines: Float64Array;
   starts: Float64Array;
   /** A reading of counters ends where it starts. */
@@ -26,11 +26,12 @@ export interface Timeline {
   values: Column[];
 }
 
-export async function timelineOf(
+/** Gives each row its interval, or refuses the first that cannot have one. */
+export async function timedRowsOf(
   table: RawTable,
   layout: Layout,
   siteZone: TimeZone,
-): Promise<Timeline> {
+): Promise<TimedRows> {
   const zone = layout.zone ?? siteZone;
   const instants = await placeStamps(table, zone);
   if (layout.marks === 'day') {
@@ -39,31 +40,31 @@ export async function timelineOf(
       instants[row] = startOfDay(localDateAt(at(instants, row), zone), zone);
     });
   }
-  const { rows, stamps, values } = await momentsOf(table, instants, zone);
+  const { rows, stamps, values } = await groupByStamp(table, instants, zone);
   const lines = await columnInTurns(rows.length, index =>
     table.lines.get(at(rows, index)),
   );
 
-  const timeline: Timeline = { starts: stamps, ends: stamps, lines, values };
+  const timed: TimedRows = { starts: stamps, ends: stamps, lines, values };
   if (table.ends.wallClocks.length > 0) {
-    timeline.ends = await columnInTurns(rows.length, index =>
+    timed.ends = await columnInTurns(rows.length, index =>
       placeEnd(table, at(rows, index), at(stamps, index), zone),
     );
   } else if (layout.marks !== 'reading') {
-    Object.assign(timeline, await edgesFromSpacing(timeline, layout, siteZone));
+    Object.assign(timed, await edgesFromSpacing(timed, layout, siteZone));
   }
-  await checkIntervals(timeline, layout);
-  return timeline;
+  await checkIntervals(timed, layout);
+  return timed;
 }
 
 async function edgesFromSpacing(
-  { starts: stamps, lines }: Timeline,
+  { starts: stamps, lines }: TimedRows,
   layout: Layout,
   zone: TimeZone,
-): Promise<Pick<Timeline, 'starts' | 'ends'>> {
+): Promise<Pick<TimedRows, 'starts' | 'ends'>> {
   if (stamps.length > 1 && closestSpacing(stamps) > DAY) {
     throw new FileError(
-      'the rows are more than a day apart. Use a file by quarter-hour, hour or day.',
+      'the rows are more than a day apart, and do not say when they end. Use a file by quarter-hour, hour or day.',
       lines[1],
     );
   }
@@ -83,17 +84,17 @@ async function edgesFromSpacing(
   return { starts: stamps, ends };
 }
 
-function checkIntervals(timeline: Timeline, layout: Layout): Promise<void> {
-  const { starts, ends, lines } = timeline;
+function checkIntervals(timed: TimedRows, layout: Layout): Promise<void> {
+  const { starts, ends, lines } = timed;
   return inTurns(starts.length, index => {
-    const fault = faultOf(timeline, index, layout);
+    const fault = faultOf(timed, index, layout);
     if (fault) throw new FileError(fault, lines[index]);
     checkSpan(at(ends, index) - at(starts, 0), at(lines, index));
   });
 }
 
 function faultOf(
-  { starts, ends, lines }: Timeline,
+  { starts, ends, lines }: TimedRows,
   index: number,
   { shortestStep = MINUTE, longestStep = LONGEST_ROW_MS }: Layout,
 ): string | undefined {
@@ -106,7 +107,7 @@ function faultOf(
     return 'rows must start and end on a quarter-hour, such as 18:45. Use a file by quarter-hour, hour or day.';
   }
   if (end - start > longestStep) {
-    return `this row covers more than ${longestStep < DAY ? 'an hour' : 'a day'}. Use a file with shorter steps.`;
+    return `this row covers more than ${longestStep < DAY ? 'an hour' : 'a month'}. Use a file with shorter steps.`;
   }
   if (index > 0 && start < at(ends, index - 1)) {
     return `this row overlaps the one on line ${at(lines, index - 1)}.`;

@@ -7,7 +7,7 @@ import {
   type TimeZone,
   wallClockAt,
 } from '@noonwatt/core/time';
-import { at, columnInTurns } from './in-turns.ts';
+import { at, columnInTurns } from '../in-turns.ts';
 
 const COMMON_STEPS = [QUARTER_HOUR, 2 * QUARTER_HOUR, HOUR, DAY];
 /** So many equal spacings in a row are a new step, and no longer gaps. */

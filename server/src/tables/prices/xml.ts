@@ -1,6 +1,6 @@
 import { SaxesParser } from 'saxes';
-import { FileError } from './file-error.ts';
-import { type OpenText, slicesOf } from './rows.ts';
+import { type OpenText, slicesOf } from '../csv/rows.ts';
+import { FileError } from '../file-error.ts';
 
 const MAX_DEPTH = 16;
 const MAX_DOCUMENT_LENGTH = 100_000_000;

@@ -1,14 +1,14 @@
 import type { Readable } from 'node:stream';
 import { isKnown } from '@noonwatt/core/energy';
+import { findColumn, type Header, keyOf } from '../csv/header.ts';
+import { openText } from '../csv/rows.ts';
+import { FileError, quoted } from '../file-error.ts';
+import { at } from '../in-turns.ts';
+import type { ValueColumn } from '../layout.ts';
+import { readTable } from '../read-table.ts';
 import { readA44 } from './a44.ts';
-import { FileError, quoted } from './file-error.ts';
-import { findColumn, type Header, keyOf } from './header.ts';
-import { at } from './in-turns.ts';
-import type { ValueColumn } from './layout.ts';
 import { MAX_PRICE_PER_MWH, type PriceFile } from './market-price.ts';
 import { PRICE_LAYOUTS, type PriceLayout } from './price-layouts.ts';
-import { readTable } from './read-table.ts';
-import { openText } from './rows.ts';
 
 interface PriceColumn extends ValueColumn {
   heading: string;

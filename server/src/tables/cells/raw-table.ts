@@ -1,13 +1,13 @@
 import { isKnown, UNKNOWN } from '@noonwatt/core/energy';
+import { findColumn, type Header, keyOf } from '../csv/header.ts';
+import type { Row } from '../csv/rows.ts';
+import { FileError, quoted } from '../file-error.ts';
+import type { Layout, ValueColumn } from '../layout.ts';
+import { checkSpan, MAX_VALUES } from '../limits.ts';
 import { type Cell, Convention } from './convention.ts';
-import { FileError, quoted } from './file-error.ts';
-import { findColumn, type Header, keyOf } from './header.ts';
-import type { Layout, ValueColumn } from './layout.ts';
-import { checkSpan, MAX_VALUES } from './limits.ts';
+import { parseStamp } from './dates.ts';
 import { NumberList } from './number-list.ts';
 import { holdsNoValue, meaningsOfNumber, withoutUnit } from './numbers.ts';
-import type { Row } from './rows.ts';
-import { parseStamp } from './stamps.ts';
 
 export interface StampColumn {
   wallClocks: NumberList;

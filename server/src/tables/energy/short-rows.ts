@@ -7,7 +7,7 @@ import {
   UNKNOWN,
 } from '@noonwatt/core/energy';
 import { ceilTo, floorTo, QUARTER_HOUR, SECOND } from '@noonwatt/core/time';
-import { at, columnInTurns, inTurns } from './in-turns.ts';
+import { at, columnInTurns, inTurns } from '../in-turns.ts';
 
 /** Adds up rows of a few minutes to the quarter-hours that history is kept in. */
 export async function inQuarterHours(

@@ -1,5 +1,5 @@
 import { HOUR, QUARTER_HOUR } from '@noonwatt/core/time';
-import type { Layout } from './layout.ts';
+import type { Layout } from '../layout.ts';
 
 export interface PriceLayout extends Layout {
   /** Which headings stand over prices a MWh. */

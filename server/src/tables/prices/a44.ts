@@ -1,13 +1,13 @@
 import { HOUR, type Instant, QUARTER_HOUR, toIso } from '@noonwatt/core/time';
-import { FileError, quoted } from './file-error.ts';
-import { checkSpan, MAX_LINES } from './limits.ts';
+import { parseStamp } from '../cells/dates.ts';
+import type { OpenText } from '../csv/rows.ts';
+import { FileError, quoted } from '../file-error.ts';
+import { checkSpan, MAX_LINES } from '../limits.ts';
 import {
   type MarketPrice,
   MAX_PRICE_PER_MWH,
   type PriceFile,
 } from './market-price.ts';
-import type { OpenText } from './rows.ts';
-import { parseStamp } from './stamps.ts';
 import { childOf, childrenOf, forEachSection, type XmlElement } from './xml.ts';
 
 const STEPS = new Map([

@@ -5,6 +5,7 @@ import {
   type Column,
   type FileReadings,
   FLOWS,
+  UNKNOWN,
 } from '@noonwatt/core/energy';
 import { listOf } from '@noonwatt/core/format';
 import {
@@ -14,6 +15,10 @@ import {
   QUARTER_HOUR,
   type TimeZone,
 } from '@noonwatt/core/time';
+import { openText } from '../csv/rows.ts';
+import { FileError } from '../file-error.ts';
+import { at, inTurns } from '../in-turns.ts';
+import { type ReadTable, readTable } from '../read-table.ts';
 import { risesOf } from './counters.ts';
 import {
   type EnergyColumn,
@@ -21,11 +26,7 @@ import {
   type Series,
 } from './energy-columns.ts';
 import { ENERGY_LAYOUTS, type EnergyLayout } from './energy-layouts.ts';
-import { FileError } from './file-error.ts';
-import { inQuarterHours } from './fine-rows.ts';
-import { at, inTurns } from './in-turns.ts';
-import { type ReadTable, readTable } from './read-table.ts';
-import { openText } from './rows.ts';
+import { inQuarterHours } from './short-rows.ts';
 
 type EnergyTable = ReadTable<EnergyLayout, EnergyColumn>;
 
@@ -66,6 +67,7 @@ export async function readEnergyFile(
       : undefined;
   const readings = readingsOf({ ...table, ...rises });
   readings.stepSeconds ??= rises?.stepSeconds;
+  if (table.layout.outagesAsZeros) await blankOutages(readings);
   if (readings.starts.length === 0) {
     throw new FileError('The file covers no time that has passed.');
   }
@@ -95,6 +97,16 @@ function untilNow(table: EnergyTable, now: Instant): EnergyTable {
     ends,
     values: table.values.map(column => column.subarray(0, count)),
   };
+}
+
+/** Without a consumption meter, a row of zeros is only a night. */
+async function blankOutages({ flows, starts }: FileReadings): Promise<void> {
+  if (!flows.consumptionWh?.some(Boolean)) return;
+  const columns = Object.values(flows);
+  await inTurns(starts.length, row => {
+    if (columns.some(wh => wh[row])) return;
+    for (const wh of columns) wh[row] = UNKNOWN;
+  });
 }
 
 async function convertToWh(table: EnergyTable): Promise<void> {

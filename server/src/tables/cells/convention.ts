@@ -1,5 +1,5 @@
 import { isKnown } from '@noonwatt/core/energy';
-import { FileError, quoted } from './file-error.ts';
+import { FileError, quoted } from '../file-error.ts';
 import { NumberList } from './number-list.ts';
 
 export interface Cell {

@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
-import { FileError } from './file-error.ts';
-import { MAX_LINE_LENGTH, MAX_LINES, MAX_STRAY_ROWS } from './limits.ts';
+import { FileError } from '../file-error.ts';
+import { MAX_LINE_LENGTH, MAX_LINES, MAX_STRAY_ROWS } from '../limits.ts';
 
 /** A few milliseconds of parsing, after which other requests get their turn. */
 const SLICE_LENGTH = 8192;
@@ -117,7 +117,7 @@ export async function forEachRow(
   }
 }
 
-function endlessRow(line: number): FileError {
+export function endlessRow(line: number): FileError {
   return new FileError(
     'this row does not end. It is too long, or opens a quote that is never closed.',
     line,

@@ -1,7 +1,7 @@
 import { EXPORT_COLUMNS } from '@noonwatt/core/contract';
 import type { Flow } from '@noonwatt/core/energy';
 import { DAY, HOUR, QUARTER_HOUR } from '@noonwatt/core/time';
-import type { Layout } from './layout.ts';
+import type { Layout } from '../layout.ts';
 
 /** `W` is the mean power over a row. */
 export type EnergyUnit = 'Wh' | 'kWh' | 'W';
@@ -13,6 +13,8 @@ export interface EnergyLayout extends Layout {
    */
   flows?: Partial<Record<Flow, string[]>>;
   unit: EnergyUnit;
+  /** The publisher writes zeros throughout a row that it did not measure. */
+  outagesAsZeros?: true;
 }
 
 const ENEDIS = {
@@ -85,6 +87,7 @@ export const ENERGY_LAYOUTS: EnergyLayout[] = [
     marks: 'start',
     usualStep: QUARTER_HOUR,
     unit: 'Wh',
+    outagesAsZeros: true,
     flows: {
       solarWh: ['Energy Produced (Wh)'],
       consumptionWh: ['Energy Consumed (Wh)'],
