@@ -46,11 +46,14 @@ export class GatewayReplacementService {
       where: { siteId },
       order: { name: 'ASC' },
     });
-    return devices.flatMap(({ id, name, kind, key, formerKey }) =>
-      name && kind && !reported.has(key)
-        ? { id, name, kind, lastKey: key ?? formerKey }
-        : [],
-    );
+    return devices.flatMap(({ id, name, kind, key, formerKey, removedAt }) => {
+      const lastKey = key ?? formerKey;
+      // One that only a file has named never had a key, and is stored as removed.
+      const isRemovedByUser = removedAt !== null && lastKey !== null;
+      return name && kind && !reported.has(key) && !isRemovedByUser
+        ? { id, name, kind, lastKey }
+        : [];
+    });
   }
 
   /** The old device takes the new one's key and readings, and so keeps its rules. */

@@ -110,6 +110,20 @@ test('a device with an old key counts as the old one only once it is matched', a
   expect(await boilerWh()).toBe(3000);
 });
 
+test('a removed device is not offered for matching, but one from a file is', async () => {
+  const { api, siteId, deviceId, replace } = await siteWithBoiler();
+  await replace();
+  await api.removeDevice({ siteId, deviceId });
+  await api.importFile({
+    siteId,
+    query: {},
+    body: 'start_utc,dryer_wh\n2025-01-20T10:00:00Z,40\n',
+  });
+  expect(await api.listSilentDevices({ siteId })).toMatchObject([
+    { name: 'Dryer', lastKey: null },
+  ]);
+});
+
 test("a device is carried on once, and only by one of its own site's", async () => {
   const [site, other] = [await siteWithBoiler(), await siteWithBoiler()];
   const { api, siteId, deviceId, gateway } = site;
