@@ -15,6 +15,8 @@ export interface QuarterSeries extends Record<Flow, Column> {
   measuredSeconds: Column;
   /** The step of the source. Above 900, its energy was spread evenly. */
   stepSeconds: Column;
+  /** The step of import alone, where flows can come from different sources. */
+  importStepSeconds?: Column;
 }
 
 /** The same stretch with the loads that have a meter of their own. */
@@ -36,5 +38,11 @@ export function sliceQuarters(
     start: series.start + from * QUARTER_HOUR,
     length: to - from,
     ...byName(COLUMNS, name => series[name].subarray(from, to)),
+    importStepSeconds: series.importStepSeconds?.subarray(from, to),
   };
+}
+
+/** A meter's quarter-hours keep their timing beside an inverter's days. */
+export function importStepsOf(series: QuarterSeries): Column {
+  return series.importStepSeconds ?? series.stepSeconds;
 }

@@ -9,6 +9,7 @@ import {
 import {
   addKnown,
   byName,
+  type Column,
   isKnown,
   sumKnown,
   UNKNOWN,
@@ -17,6 +18,7 @@ import {
 import { FLOWS, meanPowerW } from './flows.ts';
 import { localDaysOf } from './local-days.ts';
 import {
+  importStepsOf,
   QUARTER_SECONDS,
   type QuarterSeries,
   sliceQuarters,
@@ -95,10 +97,11 @@ export function alwaysOnW(summary: AlwaysOn): number {
 
 /** Energy that was spread evenly has no peak of its own. */
 export function peakOf(series: QuarterSeries): Peak | null {
+  const steps = importStepsOf(series);
   let peak: Peak | null = null;
   for (let index = 0; index < series.length; index++) {
     const powerW = meanPowerW(valueAt(series.importWh, index), QUARTER_HOUR);
-    if (!isSpread(series, index) && powerW > (peak?.powerW ?? 0)) {
+    if (!isSpread(steps, index) && powerW > (peak?.powerW ?? 0)) {
       peak = { start: series.start + index * QUARTER_HOUR, powerW };
     }
   }
@@ -111,7 +114,8 @@ export function alwaysOnOf(day: QuarterSeries): AlwaysOn {
   for (let index = 0; index < day.length; index++) {
     const wh = valueAt(day.consumptionWh, index);
     const isWhole = day.measuredSeconds[index] === QUARTER_SECONDS;
-    if (isKnown(wh) && isWhole && !isSpread(day, index)) quartersWh.push(wh);
+    if (isKnown(wh) && isWhole && !isSpread(day.stepSeconds, index))
+      quartersWh.push(wh);
   }
   const count = quartersWh.length;
   if (count < ALWAYS_ON_LEAST_QUARTERS) {
@@ -125,6 +129,6 @@ export function alwaysOnOf(day: QuarterSeries): AlwaysOn {
   };
 }
 
-function isSpread(series: QuarterSeries, index: number): boolean {
-  return valueAt(series.stepSeconds, index) > QUARTER_SECONDS;
+function isSpread(stepSeconds: Column, index: number): boolean {
+  return valueAt(stepSeconds, index) > QUARTER_SECONDS;
 }

@@ -5,6 +5,7 @@ const NOTES = [
   'batterySoc',
   'measuredSeconds',
   'stepSeconds',
+  'importStepSeconds',
   // For a file's long rows: how many quarter-hours of the row came before.
   'rowOffset',
 ] as const;

@@ -2,11 +2,11 @@ import type { Correction, RecordedSpan } from '@noonwatt/core/contract';
 import {
   type Block,
   datesTouchedBy,
-  figuresOfDays,
-  figuresOfRecord,
+  totalsOfDays,
+  totalsOfRecord,
   joinBlocks,
   mergeRecord,
-  type PeriodFigures,
+  type PeriodTotals,
   quartersFrom,
   recordByMinute,
   type RecordCorrection,
@@ -71,12 +71,12 @@ export function figuresOf(
   site: MemorySite,
   timeline: Timeline,
   now: Instant,
-): PeriodFigures {
+): PeriodTotals {
   const { resolution, zone } = timeline;
   if (resolution === 'minute') {
     const minutes = simulate(site, wholeQuartersAround(timeline), MINUTE, now);
     const quarters = corrected(site, quartersFrom(minutes));
-    return figuresOfRecord(
+    return totalsOfRecord(
       timeline,
       quarters,
       recordByMinute(quarters, minutes),
@@ -84,8 +84,8 @@ export function figuresOf(
   }
   const record = recordOf(site, timeline, now);
   return resolution === 'day' || resolution === 'month'
-    ? figuresOfDays(timeline, recordedDaysOf(record, zone))
-    : figuresOfRecord(timeline, record);
+    ? totalsOfDays(timeline, recordedDaysOf(record, zone))
+    : totalsOfRecord(timeline, record);
 }
 
 function corrected(site: MemorySite, gateway: Block): Block {

@@ -38,6 +38,7 @@ interface QuarterRow extends BlockRow, OfStretch {
   /** The import's, and not above zero in the gateway's blocks. */
   sequence: number;
   absentFlows: MeteredFlow[] | null;
+  derivedFlows: MeteredFlow[] | null;
 }
 
 /**
@@ -146,8 +147,11 @@ function joinBySource(
         start: Math.max(stretch.start, min(pieces, piece => piece.start) ?? 0),
         end: Math.min(stretch.end, max(pieces, piece => piece.end) ?? 0),
       };
-      const absentFlows = ofImport[0]?.absentFlows ?? [];
-      return { ...joinBlocks(extent, QUARTER_HOUR, pieces), absentFlows };
+      return {
+        ...joinBlocks(extent, QUARTER_HOUR, pieces),
+        absentFlows: ofImport[0]?.absentFlows ?? [],
+        derivedFlows: ofImport[0]?.derivedFlows ?? [],
+      };
     }),
   };
 }

@@ -38,20 +38,22 @@ export const READ_MINUTES = prepared(
 export const READ_QUARTERS = prepared(
   'read-quarter-blocks',
   `SELECT ${BLOCK_HEAD}, block.sequence, block.absent_flows AS "absentFlows",
+     block.derived_flows AS "derivedFlows",
      CASE WHEN $4 THEN block.data
        ELSE substr(block.data, 1, block.length * 8 * ${SITE_SERIES.length})
      END AS data
    FROM ${STRETCHES}, LATERAL (
      SELECT import_blocks.start, length, series, data, sequence,
-       to_json(absent_flows) AS absent_flows
+       to_json(absent_flows) AS absent_flows,
+       to_json(derived_flows) AS derived_flows
      FROM import_blocks JOIN imports ON imports.id = import_id
      WHERE ${overlapping('import_blocks', '24 hours')}
        AND imports.site_id = stretch.site_id
      UNION ALL
-     SELECT start, length, series, data, 0, NULL FROM sealed_blocks
+     SELECT start, length, series, data, 0, NULL, NULL FROM sealed_blocks
      WHERE ${overlapping('sealed_blocks', '24 hours')}
      UNION ALL
-     SELECT start, length, series, data, -1, NULL FROM recent_blocks
+     SELECT start, length, series, data, -1, NULL, NULL FROM recent_blocks
      WHERE ${overlapping('recent_blocks', '1 hour')}
      ORDER BY sequence DESC) block`,
 );

@@ -30,7 +30,7 @@ import {
   READ_SUMS_OF_SITES,
   type SumsRow,
 } from './days.queries.ts';
-import { MergedRecord } from './merged-record.ts';
+import { MergedRecord, type MergedStretch } from './merged-record.ts';
 import type { RecordSite } from './stretch.ts';
 
 /** Local days from `from` up to, and without, `to`. */
@@ -105,6 +105,44 @@ export class DayCache {
    * each site's record lock.
    */
   async rebuild(stale: SiteDays[], manager: EntityManager): Promise<void> {
+    const records = await this.sumAnew(stale, manager);
+    // A file's long row keeps its total, so a write to one of its days changes
+    // the share of the others.
+    for (const [index, { site, start, end }] of stale.entries()) {
+      const rows = records[index]?.wholeRows;
+      if (rows && (rows.start < start || rows.end > end)) {
+        await this.rebuildAround(site, rows, manager);
+      }
+    }
+  }
+
+  /** `rebuild` for the days that an interval of any length touches. */
+  async rebuildAround(
+    site: RecordSite,
+    interval: Interval,
+    manager: EntityManager,
+  ): Promise<void> {
+    for (const days of runsOfDays(interval, site.timezone)) {
+      await this.sumAnew([{ site, ...days }], manager);
+    }
+  }
+
+  /** `rebuild` for every day of a site, in whichever zone they were summed. */
+  async rebuildAll(site: RecordSite, manager: EntityManager): Promise<void> {
+    for (const { from, to } of await this.recordedSpans(site.id, manager)) {
+      // No zone is a whole day away from UTC.
+      const interval = {
+        start: Date.parse(from) - DAY,
+        end: Date.parse(to) + DAY,
+      };
+      await this.rebuildAround(site, interval, manager);
+    }
+  }
+
+  private async sumAnew(
+    stale: SiteDays[],
+    manager: EntityManager,
+  ): Promise<MergedStretch[]> {
     const records = await this.record.ofStretches(
       stale.map(({ site, start, end }) => ({ siteId: site.id, start, end })),
       { withLoads: true, manager },
@@ -124,29 +162,7 @@ export class DayCache {
       manager,
     );
     await this.db.query(INSERT_DAYS, [JSON.stringify(rows)], manager);
-  }
-
-  /** `rebuild` for the days that an interval of any length touches. */
-  async rebuildAround(
-    site: RecordSite,
-    interval: Interval,
-    manager: EntityManager,
-  ): Promise<void> {
-    for (const days of runsOfDays(interval, site.timezone)) {
-      await this.rebuild([{ site, ...days }], manager);
-    }
-  }
-
-  /** `rebuild` for every day of a site, in whichever zone they were summed. */
-  async rebuildAll(site: RecordSite, manager: EntityManager): Promise<void> {
-    for (const { from, to } of await this.recordedSpans(site.id, manager)) {
-      // No zone is a whole day away from UTC.
-      const interval = {
-        start: Date.parse(from) - DAY,
-        end: Date.parse(to) + DAY,
-      };
-      await this.rebuildAround(site, interval, manager);
-    }
+    return records;
   }
 }
 

@@ -85,7 +85,7 @@ export class ImportStore {
     const inFile = sum(overlaps, overlap => overlap.inFile);
     return {
       ...intervalOfFile(file),
-      totals: totalsOfFile(readings, file),
+      totals: totalsOfFile(file),
       gatewayShare: sum(overlaps, overlap => overlap.fromGateway) / inFile,
       importedShare: sum(overlaps, overlap => overlap.fromImports) / inFile,
     };
@@ -105,8 +105,9 @@ export class ImportStore {
         siteId,
         rows: file.starts.length,
         ...label,
-        totals: totalsOfFile(readings, file),
+        totals: totalsOfFile(file),
         absentFlows: file.absentFlows,
+        derivedFlows: file.derivedFlows,
         deviceIds: devices.map(({ id }) => id),
         createdAt: this.clock.now(),
       });

@@ -21,6 +21,9 @@ export class ImportEntity {
   /** The flows that the site did not have when the file came in. */
   @Column('text', { array: true }) absentFlows!: MeteredFlow[];
 
+  /** The flows that were worked out from the file's consumption. */
+  @Column('text', { array: true }) derivedFlows!: MeteredFlow[];
+
   @Column('uuid', { array: true }) deviceIds!: string[];
   @InstantColumn() createdAt!: Instant;
 }

@@ -15,6 +15,11 @@ import type { Interval } from '@noonwatt/core/time';
 import { BlockStore, type ReadOptions, type SiteBlock } from './block-store.ts';
 import type { Stretch } from './stretch.ts';
 
+export interface MergedStretch extends SiteBlock {
+  /** The stretch and the long file rows that it cuts, which a write to it changes. */
+  wholeRows: Interval;
+}
+
 /** Merges the sources as they are read, so none ever overwrites another. */
 @Injectable()
 export class MergedRecord {
@@ -33,11 +38,15 @@ export class MergedRecord {
   async ofStretches(
     stretches: Stretch[],
     options: ReadOptions,
-  ): Promise<SiteBlock[]> {
-    const records: SiteBlock[] = [];
+  ): Promise<MergedStretch[]> {
+    const records: MergedStretch[] = [];
     for (const found of await this.blocks.sources(stretches, options)) {
       const record = mergeRecord(await this.withWholeRows(found, options));
-      records.push({ siteId: found.siteId, ...sliceBlock(record, found) });
+      records.push({
+        siteId: found.siteId,
+        ...sliceBlock(record, found),
+        wholeRows: { start: record.start, end: record.end },
+      });
     }
     return records;
   }

@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Readings, ReadingsQuery } from '@noonwatt/core/contract';
 import {
   type DaySums,
-  figuresOfDays,
-  figuresOfRecord,
-  type PeriodFigures,
+  totalsOfDays,
+  totalsOfRecord,
+  type PeriodTotals,
   recordedDaysOf,
   splitAtWholeDays,
   type Timeline,
@@ -43,10 +43,10 @@ export class ReadingsService {
     siteId: string,
     timeline: Timeline,
     withLoads: boolean,
-  ): Promise<PeriodFigures> {
+  ): Promise<PeriodTotals> {
     const { resolution } = timeline;
     if (resolution === 'day' || resolution === 'month') {
-      return figuresOfDays(
+      return totalsOfDays(
         timeline,
         await this.daySums(siteId, timeline, resolution, withLoads),
       );
@@ -57,9 +57,9 @@ export class ReadingsService {
         timeline,
         { withLoads },
       );
-      return figuresOfRecord(timeline, quarters, minutes);
+      return totalsOfRecord(timeline, quarters, minutes);
     }
-    return figuresOfRecord(
+    return totalsOfRecord(
       timeline,
       await this.record.ofSite(siteId, timeline, { withLoads }),
     );

@@ -139,6 +139,33 @@ describe('imports', () => {
     await expectTotalEverywhere(site, { importWh: 23_100 });
   });
 
+  test("and one that lies across the site's midnight, when messages for it come late", async () => {
+    const site = await world.newSite({ pvKwp: 0 });
+    await site.store(fileOf('2026-06-13T12:00Z', { importWh: [2400] }, DAY));
+    await site.report(steady(at('10:00'), at('11:00'), { gridW: 1250 }));
+    const { importWh } = await site.read('day', '2026-06-13', '2026-06-15');
+    expect(importWh).toEqual([500, 1900]);
+  });
+
+  test("a flow worked out from consumption gives way to an older meter's", async () => {
+    const site = await world.newSite();
+    await site.store(fileOf(at('10:00'), { importWh: [100], exportWh: [60] }));
+    await site.store(
+      fileOf(at('10:00'), { consumptionWh: [540, 7], solarWh: [500, 0] }),
+    );
+    await expectTotalEverywhere(site, { importWh: 107, exportWh: 60 });
+  });
+
+  test("a meter's quarter-hours keep their peak beside an inverter's days", async () => {
+    const site = await world.newSite();
+    await site.store(fileOf(at('10:00'), { importWh: [100, 700, 200] }));
+    await site.store(fileOf('2026-06-13T22:00Z', { solarWh: [9000] }, DAY));
+    for (const resolution of ['hour', 'day'] as const) {
+      const { summary } = await site.read(resolution, ...THE_DAY);
+      expect(summary.peak.powerW).toBe(2800);
+    }
+  });
+
   test('an import that fails at its end leaves nothing behind', async () => {
     const site = await world.newSite();
     await world.server.sql(

@@ -216,6 +216,42 @@ test("a site's full export gives a new site the same history, devices too", asyn
   }
 });
 
+test('an export by month keeps its totals in a new site, spread over the days', async () => {
+  const [old, fresh] = [await newSite(), await newSite()];
+  const cells = { import_wh: 300, export_wh: 20, solar_wh: 125 };
+  await old.upload(
+    steadyFile(cells, 24 * 45, Date.parse('2025-09-24T05:00Z'), HOUR),
+  );
+  const query = { resolution: 'month', from: '2025-01-01', to: '2026-01-01' };
+  await fresh.upload(
+    await old.api.exportReadings({ siteId: old.siteId, query }),
+  );
+
+  const { consumptionWh, coverage } = await old.read(query);
+  expect(await fresh.read(query)).toMatchObject({ consumptionWh, coverage });
+  const day = await fresh.read({ from: '2025-10-05', to: '2025-10-06' });
+  expect(day.spread).toEqual([true]);
+});
+
+test('an export is taken back with odd device names, and a flow worked out below zero', async () => {
+  const [old, fresh] = [await newSite(), await newSite()];
+  await old.upload(
+    steadyFile({ consumption_wh: 99, import_wh: 100, export_wh: 0 }),
+  );
+  const keys = ['k'.repeat(64), 'two\nlines'];
+  await old.gateway.send({
+    devices: keys.map(id => ({ id, powerW: 120, isOn: true })),
+  });
+  await server.runJobs('roll-up');
+  await fresh.upload(
+    await old.api.exportReadings({ siteId: old.siteId, query: {} }),
+  );
+
+  expect((await fresh.read()).totals.consumptionWh).toBe(396);
+  const { loads } = await fresh.read({ to: '2026-07-01', loads: true });
+  expect(loads.filter(({ totalWh }) => totalWh === 1)).toHaveLength(2);
+});
+
 test.each([3, 20_000])(
   'a bad row on line %i is named, and nothing is stored',
   async line => {

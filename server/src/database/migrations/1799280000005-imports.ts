@@ -14,6 +14,7 @@ export class Imports1799280000005 implements MigrationInterface {
         rows integer NOT NULL,
         totals jsonb NOT NULL,
         absent_flows text[] NOT NULL,
+        derived_flows text[] NOT NULL,
         device_ids uuid[] NOT NULL,
         created_at timestamptz NOT NULL
       );

@@ -2,7 +2,7 @@ import {
   historyErrors,
   type QueryOf,
   type RecordedSpan,
-} from '../contract/index.ts';
+} from '../../contract/index.ts';
 import {
   addDays,
   DAY,
@@ -12,9 +12,9 @@ import {
   localDateAt,
   resolveRange,
   type TimeZone,
-} from '../time/index.ts';
-import { spansOf } from './block.ts';
-import { type Timeline, timelineOf, timelineOver } from './timeline.ts';
+} from '../../time/index.ts';
+import { spansOf } from '../block.ts';
+import { type Timeline, timelineOf, timelineOver } from '../totals/timeline.ts';
 
 /** Quarter-hours are read a piece at a time, so any number of them can go out. */
 const PIECE_MS = 32 * DAY;

@@ -5,7 +5,7 @@ import {
   type PeriodSummary,
   type Readings,
   type ReadingsQuery,
-} from '../contract/index.ts';
+} from '../../contract/index.ts';
 import {
   addColumns,
   alwaysOnW,
@@ -18,14 +18,14 @@ import {
   sumKnown,
   unknownColumn,
   valueAt,
-} from '../energy/index.ts';
-import { type Instant, MINUTE, SECOND, toIso } from '../time/index.ts';
-import { listOf, rounded, toFigure, toFigures } from './figures.ts';
-import type { PeriodFigures } from './period-figures.ts';
-import { CHARGER, EVERYTHING_ELSE, MISMATCH } from './series-names.ts';
-import { utcStampWriter } from './stamps.ts';
-import type { Table } from './table.ts';
-import type { Timeline } from './timeline.ts';
+} from '../../energy/index.ts';
+import { type Instant, MINUTE, SECOND, toIso } from '../../time/index.ts';
+import { CHARGER, EVERYTHING_ELSE, MISMATCH } from '../series-names.ts';
+import type { IntervalTotals } from '../totals/interval-totals.ts';
+import type { PeriodTotals } from '../totals/period-totals.ts';
+import type { Timeline } from '../totals/timeline.ts';
+import { utcStampWriter } from './iso-writers.ts';
+import { listOf, rounded, toFigure, toFigures } from './json-numbers.ts';
 
 /** The last minute may still be on its way into the record, so it is no gap. */
 const ROLL_UP_DELAY_MS = MINUTE;
@@ -39,7 +39,7 @@ export interface RecordedDevice {
   removed: boolean;
 }
 
-export function toReadings(period: PeriodFigures, now: Instant): Readings {
+export function toReadings(period: PeriodTotals, now: Instant): Readings {
   const {
     timeline,
     table: { site },
@@ -64,7 +64,7 @@ export function toReadings(period: PeriodFigures, now: Instant): Readings {
 
 /** The parts of a reply that a query asks for beside the site's own flows. */
 export function toLoadReadings(
-  { timeline, table }: PeriodFigures,
+  { timeline, table }: PeriodTotals,
   query: Pick<ReadingsQuery, 'loads' | 'deviceId'>,
   devices: RecordedDevice[],
 ): Pick<Readings, 'loads' | 'device'> {
@@ -79,7 +79,7 @@ export function toLoadReadings(
 }
 
 function toPeriodSummary(
-  { timeline, table, summary }: PeriodFigures,
+  { timeline, table, summary }: PeriodTotals,
   now: Instant,
 ): PeriodSummary {
   const elapsedMs =
@@ -99,7 +99,10 @@ function toPeriodSummary(
   };
 }
 
-function allLoads(table: Table, devices: RecordedDevice[]): LoadReadings[] {
+function allLoads(
+  table: IntervalTotals,
+  devices: RecordedDevice[],
+): LoadReadings[] {
   const metered = devices.filter(({ id }) => table.loads.has(id));
   const added = metered.filter(device => device.added);
   const otherWh = metered
@@ -139,7 +142,7 @@ function toLoad(
 }
 
 function deviceLoad(
-  table: Table,
+  table: IntervalTotals,
   { id, name, removed }: RecordedDevice,
 ): LoadReadings {
   return {
@@ -149,11 +152,11 @@ function deviceLoad(
   };
 }
 
-function energyOf(table: Table, series: string): Column {
+function energyOf(table: IntervalTotals, series: string): Column {
   return table.loads.get(series)?.wh ?? blankIn(table);
 }
 
-function blankIn(table: Table): Column {
+function blankIn(table: IntervalTotals): Column {
   return unknownColumn(table.site.measuredSeconds.length);
 }
 

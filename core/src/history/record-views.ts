@@ -33,12 +33,14 @@ export function addConsumption(block: Block): void {
 export function recordOfGateway(gateway: Block): Block {
   const length = lengthOf(gateway);
   const seconds = seriesOf(gateway, 'measuredSeconds');
+  const steps = new Float64Array(length).fill(QUARTER_SECONDS);
   const columns = new Map(gateway.columns)
     .set(
       'measuredSeconds',
       columnOf(length, index => knownOr(valueAt(seconds, index), 0)),
     )
-    .set('stepSeconds', new Float64Array(length).fill(QUARTER_SECONDS));
+    .set('stepSeconds', steps)
+    .set('importStepSeconds', steps);
   const record = { ...gateway, columns };
   addConsumption(record);
   return record;
@@ -58,6 +60,7 @@ export function toQuarterSeries(record: Block): QuarterSeries {
     ...byName(FLOWS, flow => seriesOf(record, flow)),
     measuredSeconds: seriesOf(record, 'measuredSeconds'),
     stepSeconds: seriesOf(record, 'stepSeconds'),
+    importStepSeconds: record.columns.get('importStepSeconds'),
   };
 }
 

@@ -1,39 +1,33 @@
 import {
   byName,
-  type Column,
   consumptionColumn,
-  type FileReadings,
   type Flow,
   FLOWS,
   METERED_FLOWS,
   QUARTER_SECONDS,
   sumKnown,
-  UNKNOWN,
+  unknownColumn,
   valueAt,
-} from '../energy/index.ts';
-import { type Block, indexIn, seriesOf } from './block.ts';
-import { toFigure } from './figures.ts';
-import type { SiteFile } from './file-flows.ts';
-import type { RecordSources } from './merge.ts';
+} from '../../energy/index.ts';
+import { type Block, indexIn, seriesOf } from '../block.ts';
+import type { RecordSources } from '../merge/merge.ts';
+import { toFigure } from '../replies/json-numbers.ts';
+import type { SiteFile } from './fit-to-site.ts';
 
-/** The sums of a file's own columns, and of those that follow from them. */
-export function totalsOfFile(
-  readings: FileReadings,
-  file: SiteFile,
-): Record<Flow, number | null> {
-  const isComplete = METERED_FLOWS.every(
-    flow => file.flows[flow] ?? file.absentFlows.includes(flow),
+/** A file's totals as History will show them, were it the only source. */
+export function totalsOfFile(file: SiteFile): Record<Flow, number | null> {
+  const { length } = file.starts;
+  const flows = byName(METERED_FLOWS, flow =>
+    file.absentFlows.includes(flow)
+      ? undefined
+      : (file.flows[flow] ?? unknownColumn(length)),
   );
-  const columns: Partial<Record<Flow, Column>> = {
+  const columns = {
     ...file.flows,
-    consumptionWh:
-      readings.flows.consumptionWh ??
-      (isComplete
-        ? consumptionColumn(file.flows, file.starts.length)
-        : undefined),
+    consumptionWh: consumptionColumn(flows, length),
   };
   return byName(FLOWS, flow =>
-    toFigure(columns[flow] ? sumKnown(columns[flow]) : UNKNOWN),
+    columns[flow] ? toFigure(sumKnown(columns[flow])) : null,
   );
 }
 

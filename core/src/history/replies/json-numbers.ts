@@ -1,4 +1,4 @@
-import { type Column, isKnown, valueAt } from '../energy/index.ts';
+import { type Column, isKnown, valueAt } from '../../energy/index.ts';
 
 /** Fine enough that a week of minutes still adds up; it hides binary noise. */
 const MILLIONTHS = 1e6;

@@ -1,11 +1,11 @@
-import { deviceHeading, EXPORT_COLUMNS } from '../contract/index.ts';
-import { isKnown, UNKNOWN, valueAt } from '../energy/index.ts';
-import { listOf, toFigure } from './figures.ts';
-import type { PeriodFigures } from './period-figures.ts';
+import { deviceHeading, EXPORT_COLUMNS } from '../../contract/index.ts';
+import { isKnown, UNKNOWN, valueAt } from '../../energy/index.ts';
+import { CHARGER } from '../series-names.ts';
+import { TABLE_COLUMNS } from '../totals/interval-totals.ts';
+import type { PeriodTotals } from '../totals/period-totals.ts';
+import { siteStampWriter } from './iso-writers.ts';
+import { listOf, toFigure } from './json-numbers.ts';
 import type { RecordedDevice } from './readings.ts';
-import { CHARGER } from './series-names.ts';
-import { siteStampWriter } from './stamps.ts';
-import { TABLE_COLUMNS } from './table.ts';
 
 /** An interval's start and end, and then its figures. Null is left blank. */
 export type ExportRow = (string | number | null)[];
@@ -20,7 +20,7 @@ export function exportHeader(devices: RecordedDevice[]): string[] {
 
 /** One row an interval. A gap has its times and no figures. */
 export function exportRows(
-  { timeline: { edges, zone }, table }: PeriodFigures,
+  { timeline: { edges, zone }, table }: PeriodTotals,
   devices: RecordedDevice[],
 ): ExportRow[] {
   const loads = [CHARGER, ...devices.map(({ id }) => id)].map(

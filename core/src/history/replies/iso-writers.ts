@@ -5,7 +5,7 @@ import {
   type TimeZone,
   toIso,
   wallClockReader,
-} from '../time/index.ts';
+} from '../../time/index.ts';
 
 // `toIso` is the slowest step of a long list, so these reuse its pieces.
 

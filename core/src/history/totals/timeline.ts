@@ -5,8 +5,8 @@ import {
   MINUTES_SHOWN_DAYS,
   type ReadingsRange,
   type Resolution,
-} from '../contract/index.ts';
-import { firstQuarterOf, localDaysOf } from '../energy/index.ts';
+} from '../../contract/index.ts';
+import { firstQuarterOf, localDaysOf } from '../../energy/index.ts';
 import {
   addDays,
   ceilTo,
@@ -24,7 +24,7 @@ import {
   startOfMonth,
   type TimeZone,
   wallClockReader,
-} from '../time/index.ts';
+} from '../../time/index.ts';
 
 /** A range, cut into the intervals of a resolution. */
 export interface Timeline extends Interval {

@@ -9,8 +9,8 @@ import {
   sumKnown,
   UNKNOWN,
   valueAt,
-} from '../energy/index.ts';
-import { HOUR } from '../time/index.ts';
+} from '../../energy/index.ts';
+import { HOUR } from '../../time/index.ts';
 
 export interface Equipment {
   hasSolar: boolean;
@@ -24,6 +24,8 @@ export interface SiteFile extends Omit<FileReadings, 'flows'> {
   flows: FlowColumns;
   /** Zero for want of equipment. Any other flow that is left out is unknown. */
   absentFlows: MeteredFlow[];
+  /** Those of `flows` that were worked out from the file's consumption. */
+  derivedFlows: MeteredFlow[];
 }
 
 export function absentFlowsOf({
@@ -47,15 +49,17 @@ export function fitToSite(file: FileReadings, site: Equipment): SiteFile {
     if (file.flows[flow]?.some(isKnown)) flows[flow] = file.flows[flow];
   }
   const absentFlows = absentFlowsOf(equipmentBehind(flows, site)).filter(
-    flow => !flows[flow],
+    flow => !flows[flow]?.every(isKnown),
   );
   const missing = METERED_FLOWS.filter(
     flow => !flows[flow] && !absentFlows.includes(flow),
   );
+  const derived = flowsFromConsumption(file, flows, missing);
   return {
     ...file,
-    flows: { ...flows, ...flowsFromConsumption(file, flows, missing) },
+    flows: { ...flows, ...derived },
     absentFlows,
+    derivedFlows: missing.filter(flow => derived[flow]),
   };
 }
 

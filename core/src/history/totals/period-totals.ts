@@ -2,26 +2,26 @@ import {
   combineSummaries,
   type EnergySummary,
   summarise,
-} from '../energy/index.ts';
-import type { Block } from './block.ts';
-import { type DaySums, tabulateDays } from './days.ts';
-import { toQuarterSeries } from './record.ts';
-import { type Table, tabulate } from './table.ts';
+} from '../../energy/index.ts';
+import type { Block } from '../block.ts';
+import { toQuarterSeries } from '../record-views.ts';
+import { type DaySums, tabulateDays } from './day-sums.ts';
+import { type IntervalTotals, tabulate } from './interval-totals.ts';
 import type { Timeline } from './timeline.ts';
 
 /** All that a reply or an export says about a period. */
-export interface PeriodFigures {
+export interface PeriodTotals {
   timeline: Timeline;
-  table: Table;
+  table: IntervalTotals;
   summary: EnergySummary;
 }
 
 /** A timeline of minutes needs the record by minute too. */
-export function figuresOfRecord(
+export function totalsOfRecord(
   timeline: Timeline,
   quarters: Block,
   minutes?: Block,
-): PeriodFigures {
+): PeriodTotals {
   return {
     timeline,
     table: tabulate(minutes ?? quarters, timeline.edges),
@@ -30,10 +30,10 @@ export function figuresOfRecord(
 }
 
 /** Takes the days oldest first. */
-export function figuresOfDays(
+export function totalsOfDays(
   timeline: Timeline,
   days: DaySums[],
-): PeriodFigures {
+): PeriodTotals {
   return {
     timeline,
     table: tabulateDays(days, timeline.edges),

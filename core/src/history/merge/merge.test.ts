@@ -1,8 +1,8 @@
 import { cumsum, sum } from 'd3-array';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { FLOWS, sumKnown } from '../energy/index.ts';
-import { HOUR, QUARTER_HOUR, SECOND } from '../time/index.ts';
+import { FLOWS, isKnown, sumKnown } from '../../energy/index.ts';
+import { HOUR, QUARTER_HOUR, SECOND } from '../../time/index.ts';
 import {
   type Block,
   fitToSite,
@@ -12,11 +12,37 @@ import {
   recordByMinute,
   seriesOf,
   spreadFile,
-} from './index.ts';
+} from '../index.ts';
 
 const STRETCH = { start: 0, end: 6 * HOUR };
 const totalOf = (block: Block, name: string) =>
   sumKnown(seriesOf(block, name)) || 0;
+
+/** A file whose rows share the stretch equally. */
+function blockOf(flows, { hasSolar = true, ...notes } = {}) {
+  const columns = Object.entries(flows).map(([flow, wh]) => [
+    flow,
+    Float64Array.from(wh),
+  ]);
+  const [[, first]] = columns;
+  const stepMs = STRETCH.end / first.length;
+  const readings = {
+    starts: first.map((_, row) => row * stepMs),
+    ends: first.map((_, row) => (row + 1) * stepMs),
+    flows: Object.fromEntries(columns),
+    devices: [],
+    ...notes,
+  };
+  const file = fitToSite(readings, { hasSolar, hasBattery: false });
+  return spreadFile(file, [], STRETCH);
+}
+
+const recordOfFiles = (...imports) =>
+  mergeRecord({
+    gateway: quartersFrom(minutesFrom([], STRETCH)),
+    imports,
+    corrections: [],
+  });
 
 /** Each quarter-hour is missed, measured in part, or measured in full. */
 const gatewayMinutes = fc
@@ -157,4 +183,41 @@ test('minutes add up to the quarter-hours, whatever was imported or corrected', 
       },
     ),
   );
+});
+
+test("the gateway's own total, brought back as a file, fills none of its gaps", () => {
+  fc.assert(
+    fc.property(gatewayMinutes, minutes => {
+      const gateway = quartersFrom(minutes);
+      const importWh = seriesOf(gateway, 'importWh');
+      fc.pre(importWh.some(isKnown));
+      const total = blockOf(
+        { importWh: [sum(importWh)] },
+        { measuredSeconds: [totalOf(gateway, 'measuredSeconds')] },
+      );
+      const sources = { gateway, imports: [total], corrections: [] };
+      expect(seriesOf(mergeRecord(sources), 'importWh')).toEqual(importWh);
+    }),
+  );
+});
+
+test("an inverter's balance never nets what a meter measured, whichever came first", () => {
+  const meter = blockOf({ importWh: [100], exportWh: [60] });
+  const inverter = blockOf({ consumptionWh: [540], solarWh: [500] });
+  for (const record of [
+    recordOfFiles(meter, inverter),
+    recordOfFiles(inverter, meter),
+  ]) {
+    expect(FLOWS.map(flow => Math.round(totalOf(record, flow)))).toEqual([
+      540, 500, 100, 60, 0, 0,
+    ]);
+  }
+});
+
+test('a blank is zero under a flow that the site cannot have', () => {
+  const flows = { importWh: [120, 240], exportWh: [0, NaN] };
+  const consumptionWith = hasSolar =>
+    totalOf(recordOfFiles(blockOf(flows, { hasSolar })), 'consumptionWh');
+  expect(consumptionWith(false)).toBe(360);
+  expect(consumptionWith(true)).toBe(0);
 });

@@ -6,11 +6,11 @@ import {
   METERED_FLOWS,
   UNKNOWN,
   valueAt,
-} from '../energy/index.ts';
-import { MINUTE, SECOND } from '../time/index.ts';
-import { type Block, emptyBlock, lengthOf, seriesOf } from './block.ts';
-import { addConsumption } from './record.ts';
-import { MINUTES_A_QUARTER, quartersFrom } from './samples.ts';
+} from '../../energy/index.ts';
+import { MINUTE, SECOND } from '../../time/index.ts';
+import { type Block, emptyBlock, lengthOf, seriesOf } from '../block.ts';
+import { addConsumption } from '../record-views.ts';
+import { MINUTES_A_QUARTER, quartersFrom } from '../samples.ts';
 
 interface MinuteFacts {
   /** The gateway's value for the minute. */
@@ -54,7 +54,7 @@ export function recordByMinute(record: Block, minutes: Block): Block {
   const mended = mendedQuarters(record, gateway);
   const result = emptyBlock(minutes, MINUTE);
   for (const [name, recordedValues] of record.columns) {
-    if (name === 'consumptionWh') continue;
+    if (name === 'consumptionWh' || name === 'importStepSeconds') continue;
     const rule = NOTE_RULES[name] ?? energyOfMinute;
     const measuredValues = seriesOf(minutes, name);
     const gatewayValues = seriesOf(gateway, name);

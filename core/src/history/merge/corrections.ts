@@ -3,8 +3,8 @@ import {
   historyErrors,
   MAX_CORRECTION_DAYS,
   type NewCorrection,
-} from '../contract/index.ts';
-import { sumKnown } from '../energy/index.ts';
+} from '../../contract/index.ts';
+import { sumKnown } from '../../energy/index.ts';
 import {
   ceilTo,
   DAY,
@@ -12,10 +12,10 @@ import {
   QUARTER_HOUR,
   resolveRange,
   type TimeZone,
-} from '../time/index.ts';
-import { type Block, seriesOf } from './block.ts';
-import { toFigure } from './figures.ts';
-import { absentFlowsOf, type Equipment } from './file-flows.ts';
+} from '../../time/index.ts';
+import { type Block, seriesOf } from '../block.ts';
+import { absentFlowsOf, type Equipment } from '../files/fit-to-site.ts';
+import { toFigure } from '../replies/json-numbers.ts';
 import { ALL_SERIES, type RecordCorrection } from './merge.ts';
 
 /** What an owner's request does to the record, or its refusal. */

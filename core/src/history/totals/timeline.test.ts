@@ -2,9 +2,9 @@ import { pairs } from 'd3-array';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
-import { runsOfDays, wholeDaysAround } from '../energy/index.ts';
-import { DAY, QUARTER_HOUR, toIso } from '../time/index.ts';
-import { siteStampWriter, utcStampWriter } from './stamps.ts';
+import { runsOfDays, wholeDaysAround } from '../../energy/index.ts';
+import { DAY, QUARTER_HOUR, toIso } from '../../time/index.ts';
+import { siteStampWriter, utcStampWriter } from '../replies/iso-writers.ts';
 import { timelineOver } from './timeline.ts';
 
 const zones = fc.constantFrom(

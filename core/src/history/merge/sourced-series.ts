@@ -5,7 +5,7 @@ import {
   QUARTER_SECONDS,
   UNKNOWN,
   valueAt,
-} from '../energy/index.ts';
+} from '../../energy/index.ts';
 
 /** One series, with what each quarter-hour's source says of itself. */
 export interface SourcedSeries {
@@ -20,6 +20,15 @@ interface ImportedSeries extends SourcedSeries {
   rowOffsets: Column | undefined;
 }
 
+/** What one quarter-hour gets of a row's energy and of its measured time. */
+interface Share {
+  value: number;
+  seconds: number;
+}
+
+/** Less than this is the rounding of a file's measured time. */
+const LEAST_GAIN_SECONDS = 0.001;
+
 /**
  * Takes the quarter-hours that an import measured better than any source so
  * far. A long row keeps its total: what those sources measured is taken off it,
@@ -31,52 +40,47 @@ export function fillFrom(merged: SourcedSeries, file: ImportedSeries): void {
     to = from + 1;
     while (rowOffsets && valueAt(rowOffsets, to) > 0) to++;
     const value = valueAt(values, from);
+    const seconds = valueAt(measuredSeconds, from);
     if (!isKnown(value)) continue;
-    if (to - from > 1) fillLongRow(merged, file, from, to);
-    else if (isOpen(merged, at + from, valueAt(measuredSeconds, from))) {
-      take(merged, file, from, value);
+    const share =
+      to - from > 1
+        ? shareOfLongRow(merged, at + from, at + to, { value, seconds })
+        : { value, seconds };
+    for (let index = at + from; share && index < at + to; index++) {
+      if (!isOpen(merged, index, seconds)) continue;
+      merged.values[index] = share.value;
+      merged.measuredSeconds[index] = share.seconds;
+      merged.stepSeconds[index] = valueAt(file.stepSeconds, from);
     }
   }
 }
 
-function take(
+/** Null if the row measured no time beyond what is there already. */
+function shareOfLongRow(
   merged: SourcedSeries,
-  file: ImportedSeries,
-  index: number,
-  value: number,
-): void {
-  merged.values[file.at + index] = value;
-  merged.measuredSeconds[file.at + index] = valueAt(
-    file.measuredSeconds,
-    index,
-  );
-  merged.stepSeconds[file.at + index] = valueAt(file.stepSeconds, index);
-}
-
-function fillLongRow(
-  merged: SourcedSeries,
-  file: ImportedSeries,
   from: number,
   to: number,
-): void {
-  const evenShare = valueAt(file.values, from);
-  const seconds = valueAt(file.measuredSeconds, from);
-  let openCount = 0;
-  let leftOver = 0;
-  for (let index = file.at + from; index < file.at + to; index++) {
-    if (isOpen(merged, index, seconds)) openCount++;
-    else
-      leftOver += evenShare - knownOr(valueAt(merged.values, index), evenShare);
-  }
-  // Better sources may have measured more than the whole row holds.
-  const share = Math.max(
-    Math.min(0, evenShare),
-    evenShare + leftOver / openCount,
-  );
+  even: Share,
+): Share | null {
+  const open = { count: 0, seconds: 0 };
+  const leftOver = { value: 0, seconds: 0 };
   for (let index = from; index < to; index++) {
-    if (isOpen(merged, file.at + index, seconds))
-      take(merged, file, index, share);
+    const seconds = valueAt(merged.measuredSeconds, index);
+    if (isOpen(merged, index, even.seconds)) {
+      open.count++;
+      open.seconds += seconds;
+    } else {
+      const value = knownOr(valueAt(merged.values, index), even.value);
+      leftOver.value += even.value - value;
+      leftOver.seconds += even.seconds - seconds;
+    }
   }
+  if (open.count === 0) return null;
+  const seconds = even.seconds + leftOver.seconds / open.count;
+  if (seconds * open.count < open.seconds + LEAST_GAIN_SECONDS) return null;
+  const value = even.value + leftOver.value / open.count;
+  // Better sources may have measured more than the whole row holds.
+  return { value: Math.max(Math.min(0, even.value), value), seconds };
 }
 
 function isOpen(
@@ -97,7 +101,8 @@ export function correct(
   const share = ((wh ?? UNKNOWN) * QUARTER_SECONDS) / stepSeconds;
   merged.values.fill(share, from, to);
   merged.measuredSeconds.fill(wh === null ? 0 : QUARTER_SECONDS, from, to);
-  merged.stepSeconds.fill(stepSeconds, from, to);
+  // A total of zero is exact in each of its quarter-hours.
+  merged.stepSeconds.fill(wh ? stepSeconds : QUARTER_SECONDS, from, to);
 }
 
 /** The zero of a flow that the site lacks, which says nothing about coverage. */

@@ -6,12 +6,12 @@ import {
   remainderOf,
   UNKNOWN,
   valueAt,
-} from '../energy/index.ts';
-import { SECOND } from '../time/index.ts';
-import { type Block, indexIn, seriesOf } from './block.ts';
-import { meteredLoadsOf } from './record.ts';
-import { regroup } from './regroup.ts';
-import { EVERYTHING_ELSE, MISMATCH } from './series-names.ts';
+} from '../../energy/index.ts';
+import { SECOND } from '../../time/index.ts';
+import { type Block, indexIn, seriesOf } from '../block.ts';
+import { meteredLoadsOf } from '../record-views.ts';
+import { regroup } from '../regroup.ts';
+import { EVERYTHING_ELSE, MISMATCH } from '../series-names.ts';
 
 export const TABLE_COLUMNS = [
   ...FLOWS,
@@ -26,16 +26,16 @@ export interface LoadColumns {
 }
 
 /** The record added up by interval: what readings and exports are made from. */
-export interface Table {
+export interface IntervalTotals {
   site: Record<(typeof TABLE_COLUMNS)[number], Column>;
   /** By the name of the series, with everything else and the mismatch. */
   loads: Map<string, LoadColumns>;
 }
 
 /** Adds up a record from each of the edges to the next. */
-export function tabulate(record: Block, edges: Float64Array): Table {
+export function tabulate(record: Block, edges: Float64Array): IntervalTotals {
   const cuts = edges.map(edge => indexIn(record, edge));
-  let loads: Table['loads'] | undefined;
+  let loads: IntervalTotals['loads'] | undefined;
   return {
     site: byName(TABLE_COLUMNS, name =>
       regroup(name, seriesOf(record, name), cuts),
@@ -47,7 +47,7 @@ export function tabulate(record: Block, edges: Float64Array): Table {
   };
 }
 
-function tabulateLoads(record: Block, cuts: Column): Table['loads'] {
+function tabulateLoads(record: Block, cuts: Column): IntervalTotals['loads'] {
   const loads = new Map<string, LoadColumns>();
   for (const [name, wh] of allLoadsOf(record)) {
     loads.set(name, {

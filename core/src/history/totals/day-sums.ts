@@ -11,16 +11,16 @@ import {
   summariseDay,
   unknownColumn,
   valueAt,
-} from '../energy/index.ts';
-import type { Instant, LocalDate, TimeZone } from '../time/index.ts';
-import type { Block } from './block.ts';
-import { toQuarterSeries } from './record.ts';
+} from '../../energy/index.ts';
+import type { Instant, LocalDate, TimeZone } from '../../time/index.ts';
+import type { Block } from '../block.ts';
+import { toQuarterSeries } from '../record-views.ts';
 import {
   type LoadColumns,
-  type Table,
+  type IntervalTotals,
   TABLE_COLUMNS,
   tabulate,
-} from './table.ts';
+} from './interval-totals.ts';
 
 export type LoadTotal = [name: string, wh: number, measuredSeconds: number];
 
@@ -56,7 +56,10 @@ export function recordedDaysOf(record: Block, zone: TimeZone): RecordedDay[] {
 }
 
 /** Adds each of the sums to the interval in which it starts. */
-export function tabulateDays(days: DaySums[], edges: Float64Array): Table {
+export function tabulateDays(
+  days: DaySums[],
+  edges: Float64Array,
+): IntervalTotals {
   const blank = (): Column => unknownColumn(edges.length - 1);
   const site = byName(TABLE_COLUMNS, blank);
   const loads = new Map<string, LoadColumns>();
@@ -81,7 +84,7 @@ function addAt(column: Column, index: number, amount: number): void {
   column[index] = addKnown(valueAt(column, index), amount);
 }
 
-function loadTotalsAt({ loads }: Table, index: number): LoadTotal[] {
+function loadTotalsAt({ loads }: IntervalTotals, index: number): LoadTotal[] {
   return [...loads]
     .map(([name, { wh, measuredSeconds }]): LoadTotal => [
       name,

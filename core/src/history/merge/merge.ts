@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import {
   byName,
   type Column,
@@ -7,8 +8,8 @@ import {
   QUARTER_SECONDS,
   unknownColumn,
   valueAt,
-} from '../energy/index.ts';
-import { type Interval, QUARTER_HOUR, SECOND } from '../time/index.ts';
+} from '../../energy/index.ts';
+import { type Interval, QUARTER_HOUR, SECOND } from '../../time/index.ts';
 import {
   type Block,
   emptyBlock,
@@ -16,22 +17,24 @@ import {
   indexRangeIn,
   lengthOf,
   seriesOf,
-} from './block.ts';
+} from '../block.ts';
+import { addConsumption, recordOfGateway } from '../record-views.ts';
+import { isLoad } from '../series-names.ts';
 import {
   correct,
   fillFrom,
   isMeasured,
   markAbsent,
   type SourcedSeries,
-} from './merged-series.ts';
-import { addConsumption, recordOfGateway } from './record.ts';
-import { isLoad } from './series-names.ts';
+} from './sourced-series.ts';
 
 export const ALL_SERIES = 'all';
 
 export interface ImportedBlock extends Block {
   /** The flows that the site did not have: zero, unless a source knows better. */
   absentFlows: MeteredFlow[];
+  /** Worked out from consumption, so any file that measured them knows better. */
+  derivedFlows: MeteredFlow[];
 }
 
 export interface RecordCorrection extends Interval {
@@ -69,6 +72,7 @@ export function mergeRecord(sources: RecordSources): Block {
     record.columns.set(flow, flows[flow].values);
   addConsumption(record);
   addCoverage(record, Object.values(flows));
+  record.columns.set('importStepSeconds', flows.importWh.stepSeconds);
 
   for (const name of ['batterySoc', ...loadNamesOf(sources)]) {
     const series = mergeSeries(name, sources);
@@ -108,7 +112,10 @@ function mergeSeries(
   { gateway, imports }: RecordSources,
 ): SourcedSeries {
   const merged = gatewaySeries(name, gateway);
-  for (const block of imports) {
+  const measuredFirst = sort(imports, ({ derivedFlows }) =>
+    derivedFlows.some(flow => flow === name),
+  );
+  for (const block of measuredFirst) {
     const values = block.columns.get(name);
     if (!values) continue;
     fillFrom(merged, {
@@ -136,7 +143,8 @@ function gatewaySeries(name: string, gateway: Block): SourcedSeries {
       measuredSeconds[index] = seconds;
     }
   }
-  return { values, measuredSeconds, stepSeconds: new Float64Array(length) };
+  const stepSeconds = new Float64Array(length).fill(QUARTER_SECONDS);
+  return { values, measuredSeconds, stepSeconds };
 }
 
 function applyCorrection(

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { DAY, QUARTER_HOUR } from '../time/index.ts';
-import { fitToSite } from './file-flows.ts';
+import { DAY, QUARTER_HOUR } from '../../time/index.ts';
+import { fitToSite } from './fit-to-site.ts';
 
 const METER_ONLY = { hasSolar: false, hasBattery: false };
 const SOLAR = { hasSolar: true, hasBattery: false };

@@ -4,8 +4,8 @@ import {
   isKnown,
   QUARTER_SECONDS,
   valueAt,
-} from '../energy/index.ts';
-import { type Interval, QUARTER_HOUR, SECOND } from '../time/index.ts';
+} from '../../energy/index.ts';
+import { type Interval, QUARTER_HOUR, SECOND } from '../../time/index.ts';
 import {
   type Block,
   emptyBlock,
@@ -14,10 +14,10 @@ import {
   lengthOf,
   seriesOf,
   writableSeries,
-} from './block.ts';
-import type { SiteFile } from './file-flows.ts';
-import type { ImportedBlock, RecordSources } from './merge.ts';
-import { CHARGER } from './series-names.ts';
+} from '../block.ts';
+import type { ImportedBlock, RecordSources } from '../merge/merge.ts';
+import { CHARGER } from '../series-names.ts';
+import type { SiteFile } from './fit-to-site.ts';
 
 export function intervalOfFile({ starts, ends }: SiteFile): Interval {
   return { start: valueAt(starts, 0), end: valueAt(ends, ends.length - 1) };
@@ -56,7 +56,8 @@ export function spreadFile(
     }
     noteRow(block, file, row);
   }
-  return { ...block, absentFlows: file.absentFlows };
+  const { absentFlows, derivedFlows } = file;
+  return { ...block, absentFlows, derivedFlows };
 }
 
 /** The stretch, widened to take in the whole of each file row that it cuts. */
