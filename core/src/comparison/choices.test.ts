@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { ZONE } from '../tariffs/pricing.fixture.ts';
 import { customPeriod } from '../time/index.ts';
-import { shortNames } from './answer.ts';
 import { baseChoices, periodsAt, stepBoth, withUsualBase } from './choices.ts';
 import { comparisonOf, day, month, week, year } from './comparison.fixture.ts';
+import { shortNames } from './display/answer.ts';
 import { matchupOf } from './periods.ts';
 
 const always = () => true;

@@ -10,9 +10,9 @@ import {
   type Usage,
 } from '../tariffs/pricing.fixture.ts';
 import { addDays, customPeriod } from '../time/index.ts';
-import { billWalkOf } from './bill-steps.ts';
 import { comparisonOf, format, month, week } from './comparison.fixture.ts';
-import { shownParts } from './shown.ts';
+import { billWalkOf } from './display/bill-steps.ts';
+import { shownParts } from './display/shown-figures.ts';
 import { differenceOf, forBoth } from './sides.ts';
 
 const RUNS = { numRuns: 40 };

@@ -16,22 +16,27 @@ import {
 } from '../energy/index.ts';
 import type { Pricing } from '../tariffs/index.ts';
 import { type Instant, startOfDay, type TimeZone } from '../time/index.ts';
-import { align } from './alignment.ts';
-import { basisOf } from './basis.ts';
-import { billOf } from './bill.ts';
+import { billOf } from './breakdown/bill.ts';
+import {
+  byPosition,
+  gridOf,
+  positionsOf,
+  toOverlaySeries,
+} from './breakdown/overlay.ts';
+import { partsOf } from './breakdown/parts.ts';
+import { timingOf } from './breakdown/timing.ts';
+import { basisOf } from './pairing/basis.ts';
+import { tally } from './pairing/column-loops.ts';
 import {
   changeOf,
   energyChangeOf,
   type Figure,
-  judge,
-  type Stretches,
-} from './fairness.ts';
-import { tally } from './masks.ts';
-import { byPosition, gridOf, positionsOf, toOverlaySeries } from './overlay.ts';
-import { partsOf } from './parts.ts';
+  fairFigureOf,
+  type Pairing,
+  pairingOf,
+} from './pairing/fairness.ts';
 import type { Matchup } from './periods.ts';
 import { type Both, differenceOf, forBoth } from './sides.ts';
-import { timingOf } from './timing.ts';
 
 /** What the answer speaks of. A meter's or inverter's file lacks the first. */
 const LEADS = ['consumption', 'import', 'solar', 'export'] as const;
@@ -52,23 +57,22 @@ export function compare(input: ComparisonInput): Comparison {
   const hasEnded = forBoth(
     side => startOfDay(matchup[side].to, site.timezone) <= now,
   );
-  const stretches = {
-    ...align(matchup, records, site.timezone),
+  const pairing = pairingOf(matchup, {
     records,
     haveEnded: hasEnded.period && hasEnded.base,
     zone: site.timezone,
-  };
+  });
   const flows = byName(COMPARED_FLOWS, flow => {
     const columns = forBoth(side => records[side][`${flow}Wh`]);
-    return judge(stretches, columns);
+    return fairFigureOf(pairing, columns);
   });
   const leadFlow = leadOf(flows);
   const lead = flows[leadFlow];
-  const sources = sourcesOf(stretches);
-  const { cost, bill } = billOf(stretches, pricing);
-  const costChange = changeOf(stretches, cost);
+  const sources = sourcesOf(pairing);
+  const { cost, bill } = billOf(pairing, pricing);
+  const costChange = changeOf(pairing, cost);
   const measures = { ...flows, cost };
-  const grid = gridOf(stretches, matchup.step);
+  const grid = gridOf(pairing, matchup.step);
 
   return {
     ...forBoth(side => ({
@@ -79,26 +83,26 @@ export function compare(input: ComparisonInput): Comparison {
     })),
     currency: site.currency,
     hasTariff: pricing.period.tariffs.length > 0,
-    basis: basisOf(stretches, leadFlow, lead),
+    basis: basisOf(pairing, leadFlow, lead),
     change: {
-      ...byName(COMPARED_FLOWS, flow => energyChangeOf(stretches, flows[flow])),
+      ...byName(COMPARED_FLOWS, flow => energyChangeOf(pairing, flows[flow])),
       cost: { amount: differenceOf(costChange), ...costChange },
       selfConsumption: selfConsumptionChange(sources),
     },
     overlay: {
       step: matchup.step,
-      positions: positionsOf(stretches, grid, lead, now),
+      positions: positionsOf(pairing, grid, lead, now),
       series: byName(MEASURES, name =>
         toOverlaySeries(byPosition(grid, measures[name])),
       ),
     },
-    ...partsOf(stretches, grid, flows.consumption, input.deviceNames),
+    ...partsOf(pairing, grid, flows.consumption, input.deviceNames),
     sources: {
-      solar: energyChangeOf(stretches, sources.fromSolarWh),
-      battery: energyChangeOf(stretches, sources.fromBatteryWh),
-      grid: energyChangeOf(stretches, sources.fromGridWh),
+      solar: energyChangeOf(pairing, sources.fromSolarWh),
+      battery: energyChangeOf(pairing, sources.fromBatteryWh),
+      grid: energyChangeOf(pairing, sources.fromGridWh),
     },
-    timing: timingOf(stretches, flows, lead),
+    timing: timingOf(pairing, flows, lead),
     bill,
   };
 }
@@ -109,11 +113,11 @@ function leadOf(flows: Record<ComparedFlow, Figure>): ComparedFlow {
   return LEADS.find(flow => flows[flow].countedPairs >= most / 2) ?? LEADS[0];
 }
 
-function sourcesOf(stretches: Stretches): Record<SourcePart, Figure> {
-  const split = forBoth(side => sourceColumns(stretches.records[side]));
+function sourcesOf(pairing: Pairing): Record<SourcePart, Figure> {
+  const split = forBoth(side => sourceColumns(pairing.records[side]));
   return byName(SOURCE_PARTS, part => {
     const columns = forBoth(side => split[side][part]);
-    return judge(stretches, columns);
+    return fairFigureOf(pairing, columns);
   });
 }
 

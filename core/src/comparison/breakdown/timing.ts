@@ -1,9 +1,10 @@
 import { sort, sum } from 'd3-array';
-import type { ComparedFlow, Timing } from '../contract/index.ts';
+import type { ComparedFlow, Timing } from '../../contract/index.ts';
 import {
   alwaysOnOf,
   alwaysOnW,
   type Column,
+  importStepsOf,
   knownOrNull,
   localDaysOf,
   meanPowerW,
@@ -12,7 +13,7 @@ import {
   type QuarterSeries,
   sliceQuarters,
   valueAt,
-} from '../energy/index.ts';
+} from '../../energy/index.ts';
 import {
   DAY,
   HOUR,
@@ -20,9 +21,16 @@ import {
   SECOND,
   type TimeZone,
   toIso,
-} from '../time/index.ts';
-import { SLOTS_PER_DAY } from './alignment.ts';
-import { type Figure, judge, keepWhere, type Stretches } from './fairness.ts';
+} from '../../time/index.ts';
+import { LEAST_SHOWN_WH } from '../display/shown-figures.ts';
+import { SLOTS_PER_DAY } from '../pairing/alignment.ts';
+import {
+  type Figure,
+  fairFigureOf,
+  keepWhere,
+  type Pairing,
+} from '../pairing/fairness.ts';
+import { type Both, differenceOf, forBoth, SIDES } from '../sides.ts';
 import {
   countInto,
   gridOf,
@@ -30,49 +38,46 @@ import {
   sumInto,
   toValues,
 } from './overlay.ts';
-import { LEAST_SHOWN_WH } from './shown.ts';
-import { type Both, differenceOf, forBoth, SIDES } from './sides.ts';
 
 export const HOUR_SECONDS = HOUR / SECOND;
+const LONGEST_DAY_SECONDS = 25 * HOUR_SECONDS;
 const DAYS_LISTED = 4;
 
 export function timingOf(
-  stretches: Stretches,
+  pairing: Pairing,
   flows: Record<ComparedFlow, Figure>,
   lead: Figure,
 ): Timing {
   return {
-    averageDayW: averageDayOf(stretches, lead),
-    ...extremesOf(stretches, flows),
-    days: daysThatDiffer(stretches, lead),
+    averageDayW: averageDayOf(pairing, lead),
+    ...extremesOf(pairing, flows),
+    days: daysThatDiffer(pairing, lead),
   };
 }
 
 /** The counted time in which neither period was spread over a longer step. */
 export function resolvedTo(
   stepSeconds: number,
-  stretches: Stretches,
+  pairing: Pairing,
   { counted }: Figure,
+  stepsOf = (series: QuarterSeries): Column => series.stepSeconds,
 ): Both<Column> {
-  const steps = forBoth(side => stretches.records[side].stepSeconds);
+  const steps = forBoth(side => stepsOf(pairing.records[side]));
   const resolved = keepWhere(counted, steps, { atMost: stepSeconds });
   const isAll = SIDES.every(side => resolved[side] === counted[side]);
-  return isAll ? counted : judge(stretches, resolved).counted;
+  return isAll ? counted : fairFigureOf(pairing, resolved).counted;
 }
 
-function averageDayOf(
-  stretches: Stretches,
-  figure: Figure,
-): Timing['averageDayW'] {
+function averageDayOf(pairing: Pairing, figure: Figure): Timing['averageDayW'] {
   const hours = {
     length: DAY / HOUR,
     binOf: forBoth(side =>
-      stretches.slots[side].map(slot =>
+      pairing.slots[side].map(slot =>
         Math.floor((slot % SLOTS_PER_DAY) / SLOTS_PER_HOUR),
       ),
     ),
   };
-  const energy = resolvedTo(HOUR_SECONDS, stretches, figure);
+  const energy = resolvedTo(HOUR_SECONDS, pairing, figure);
   const sums = sumInto(hours, energy);
   const quarters = countInto(hours, energy);
   return toValues(
@@ -85,19 +90,24 @@ function averageDayOf(
 }
 
 function extremesOf(
-  stretches: Stretches,
+  pairing: Pairing,
   flows: Record<ComparedFlow, Figure>,
 ): Pick<Timing, 'alwaysOnW' | 'peak'> {
-  const used = resolvedTo(QUARTER_SECONDS, stretches, flows.consumption);
-  const imported = resolvedTo(QUARTER_SECONDS, stretches, flows.import);
+  const used = resolvedTo(QUARTER_SECONDS, pairing, flows.consumption);
+  const imported = resolvedTo(
+    QUARTER_SECONDS,
+    pairing,
+    flows.import,
+    importStepsOf,
+  );
   const counted = forBoth(side => ({
-    ...stretches.records[side],
+    ...pairing.records[side],
     consumptionWh: used[side],
     importWh: imported[side],
   }));
   return {
     alwaysOnW: forBoth(side =>
-      knownOrNull(alwaysOnOver(counted[side], stretches.zone)),
+      knownOrNull(alwaysOnOver(counted[side], pairing.zone)),
     ),
     peak: forBoth(side => {
       const peak = peakOf(counted[side]);
@@ -118,10 +128,11 @@ function alwaysOnOver(series: QuarterSeries, zone: TimeZone): number {
   });
 }
 
-function daysThatDiffer(stretches: Stretches, figure: Figure): Timing['days'] {
-  if (stretches.days.length === 1) return [];
-  const sums = sumInto(gridOf(stretches, 'day'), figure.counted);
-  const days = stretches.days.flatMap(({ period, base }, row) => {
+function daysThatDiffer(pairing: Pairing, figure: Figure): Timing['days'] {
+  if (pairing.days.length === 1) return [];
+  const energy = resolvedTo(LONGEST_DAY_SECONDS, pairing, figure);
+  const sums = sumInto(gridOf(pairing, 'day'), energy);
+  const days = pairing.days.flatMap(({ period, base }, row) => {
     const totals = forBoth(side => valueAt(sums[side], row));
     const wh = differenceOf(totals);
     const differs = period && base && Math.abs(wh) >= LEAST_SHOWN_WH;

@@ -1,6 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { answerOf } from './answer.ts';
-import { basisNote, lengthNote } from './basis-words.ts';
 import {
   comparisonOf,
   day,
@@ -9,9 +7,11 @@ import {
   STEADY,
   week,
   year,
-} from './comparison.fixture.ts';
-import { runningTotals } from './running-total.ts';
-import { ownShareOf } from './shown.ts';
+} from '../comparison.fixture.ts';
+import { answerOf } from '../display/answer.ts';
+import { basisNote, lengthNote } from '../display/basis-words.ts';
+import { runningTotals } from '../display/running-total.ts';
+import { ownShareOf } from '../display/shown-figures.ts';
 
 const steadyExcept = isMissing => moment => (isMissing(moment) ? null : STEADY);
 
@@ -201,5 +201,31 @@ describe("against a meter's file that lacks solar", () => {
     });
     expect(comparison.basis?.flow).toBe('import');
     expect(ownShareOf(comparison, 'consumption')).toBeCloseTo(0.1);
+  });
+});
+
+describe('daily totals', () => {
+  // Both periods use 9.6 kWh a day, all of it after noon.
+  const usage = ({ date, time }) =>
+    date < '2026'
+      ? { importWh: 100, stepSeconds: 86_400 }
+      : { importWh: time < '12:00' ? 0 : 200 };
+  const now = '2026-01-03 12:00';
+
+  test('are not held against a morning', () => {
+    const today = comparisonOf(day('2026-01-03'), day('2025-01-03'), {
+      usage,
+      now,
+    });
+    expect(today.basis).toBeNull();
+  });
+
+  test('count for the whole days of a running month', () => {
+    const comparison = comparisonOf(month('2026-01'), month('2025-01'), {
+      usage,
+      now,
+    });
+    expect(comparison.change.consumption.percent).toBe(0);
+    expect(basisNote(comparison, format)).toBe('First 2 days of each');
   });
 });

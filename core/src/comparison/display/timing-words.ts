@@ -1,9 +1,9 @@
 import { greatest, range, sum } from 'd3-array';
-import type { Comparison } from '../contract/index.ts';
-import type { Formats } from '../format/index.ts';
-import { HOUR, localTimeAt } from '../time/index.ts';
-import { differenceOf, forBoth } from './sides.ts';
-import { LEAST_SHOWN_WH } from './shown.ts';
+import type { Comparison } from '../../contract/index.ts';
+import type { Formats } from '../../format/index.ts';
+import { HOUR, localTimeAt } from '../../time/index.ts';
+import { differenceOf, forBoth } from '../sides.ts';
+import { LEAST_SHOWN_WH } from './shown-figures.ts';
 
 const STRETCH_HOURS = 3;
 

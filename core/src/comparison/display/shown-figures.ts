@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
-import type { ChangePart, Comparison, Measure } from '../contract/index.ts';
+import type { ChangePart, Comparison, Measure } from '../../contract/index.ts';
+import { type Both, differenceOf, forBoth, SIDES } from '../sides.ts';
 import { roundParts, roundTo } from './rounding.ts';
-import { type Both, differenceOf, forBoth, SIDES } from './sides.ts';
 
 // Figures as the screen gives them, so that every part of it shows the same.
 

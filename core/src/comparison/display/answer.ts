@@ -2,17 +2,17 @@ import type {
   ChangePart,
   ComparedFlow,
   Comparison,
-} from '../contract/index.ts';
+} from '../../contract/index.ts';
 import {
   capitalise,
   formatDate,
   formatPeriod,
   type Formats,
-} from '../format/index.ts';
-import { dayCountOf, type Period } from '../time/index.ts';
-import { EVERYTHING_ELSE } from './parts.ts';
-import { LEAST_SHOWN_WH, shownChange, shownParts } from './shown.ts';
-import { type Both, forBoth } from './sides.ts';
+} from '../../format/index.ts';
+import { dayCountOf, type Period } from '../../time/index.ts';
+import { EVERYTHING_ELSE } from '../breakdown/parts.ts';
+import { type Both, forBoth } from '../sides.ts';
+import { LEAST_SHOWN_WH, shownChange, shownParts } from './shown-figures.ts';
 
 /** Within this, two totals are called about the same. */
 export const SAME_WITHIN_PERCENT = 1;

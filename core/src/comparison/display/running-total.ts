@@ -1,6 +1,6 @@
 import { cumsum } from 'd3-array';
-import type { OverlaySeries } from '../contract/index.ts';
-import { type Both, forBoth, SIDES } from './sides.ts';
+import type { OverlaySeries } from '../../contract/index.ts';
+import { type Both, forBoth, SIDES } from '../sides.ts';
 
 type Values = (number | null)[];
 

@@ -4,9 +4,7 @@ import {
   fixed,
   pricingOf,
   timeOfUse,
-} from '../tariffs/pricing.fixture.ts';
-import { answerOf } from './answer.ts';
-import { billSentence } from './bill-steps.ts';
+} from '../../tariffs/pricing.fixture.ts';
 import {
   comparisonOf,
   day,
@@ -14,8 +12,10 @@ import {
   month,
   STEADY,
   week,
-} from './comparison.fixture.ts';
-import { timingSentence } from './timing-words.ts';
+} from '../comparison.fixture.ts';
+import { answerOf } from '../display/answer.ts';
+import { billSentence } from '../display/bill-steps.ts';
+import { timingSentence } from '../display/timing-words.ts';
 
 const [JANUARY, DECEMBER] = [month('2026-01'), month('2025-12')];
 const [TUESDAY, MONDAY] = [day('2026-05-05'), day('2026-05-04')];
@@ -148,6 +148,13 @@ describe('when', () => {
       usage: at => (at.date === '2026-05-08' ? null : usage(at)),
     });
     expect(timing.peak.period?.powerW).toBe(240);
+  });
+
+  test("singles out no day of a month's total", () => {
+    const { timing } = comparisonOf(...weeks, {
+      usage: at => ({ ...usage(at), stepSeconds: 31 * 86_400 }),
+    });
+    expect(timing.days).toEqual([]);
   });
 
   test('claims no hours, peak or timing from daily totals', () => {

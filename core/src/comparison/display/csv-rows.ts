@@ -4,11 +4,11 @@ import {
   type Measure,
   MEASURES,
   type OverlaySeries,
-} from '../contract/index.ts';
-import { lastDayOf } from '../time/index.ts';
+} from '../../contract/index.ts';
+import { lastDayOf } from '../../time/index.ts';
+import { type Both, differenceOf, forBoth, percentChange } from '../sides.ts';
 import { BILL_STEPS, type BillStepName } from './bill-steps.ts';
 import { roundTo } from './rounding.ts';
-import { type Both, differenceOf, forBoth, percentChange } from './sides.ts';
 
 export const MEASURE_NAMES: Record<Measure, string> = {
   consumption: 'Consumption',

@@ -3,28 +3,22 @@ import type {
   ChangePart,
   Comparison,
   SetAsideLoad,
-} from '../contract/index.ts';
+} from '../../contract/index.ts';
 import {
   type Column,
   isKnown,
   remainderOf,
   unknownColumn,
   valueAt,
-} from '../energy/index.ts';
+} from '../../energy/index.ts';
+import { countKnown } from '../pairing/column-loops.ts';
 import {
   type Figure,
   keepPairs,
   keepWhere,
-  type Stretches,
+  type Pairing,
   totalsOf,
-} from './fairness.ts';
-import { countKnown } from './masks.ts';
-import {
-  byPosition,
-  type FigureColumns,
-  type Grid,
-  toOverlaySeries,
-} from './overlay.ts';
+} from '../pairing/fairness.ts';
 import {
   type Both,
   differenceOf,
@@ -32,7 +26,13 @@ import {
   OTHER_SIDE,
   percentChange,
   SIDES,
-} from './sides.ts';
+} from '../sides.ts';
+import {
+  byPosition,
+  type FigureColumns,
+  type Grid,
+  toOverlaySeries,
+} from './overlay.ts';
 
 export const CAR = { key: 'car', name: 'Car' };
 export const EVERYTHING_ELSE = { key: 'other', name: 'Everything else' };
@@ -50,7 +50,7 @@ type SummedLoad = Load & FigureColumns;
 
 /** Splits the change in consumption over the loads that were metered well. */
 export function partsOf(
-  stretches: Stretches,
+  pairing: Pairing,
   grid: Grid,
   consumption: Figure,
   deviceNames: Map<string, string>,
@@ -59,15 +59,15 @@ export function partsOf(
   const compared = forBoth(side => countKnown(consumption.counted[side]));
   const metered: SummedLoad[] = [];
   const setAside: SetAsideLoad[] = [];
-  for (const load of loadsOf(stretches, deviceNames)) {
+  for (const load of loadsOf(pairing, deviceNames)) {
     const { key, name } = load;
     const inComparedTime = keepWhere(load.measured, consumption.counted);
     const sums = byPosition(grid, {
       measured: keepWhere(load.measured, consumption.measured),
-      counted: keepPairs(stretches, inComparedTime, 'kept'),
+      counted: keepPairs(pairing, inComparedTime, 'kept'),
     });
     if (missedTooMuch(inComparedTime, compared)) {
-      const reason = reasonFor(stretches, load);
+      const reason = reasonFor(pairing, load);
       setAside.push({ key, name, reason, overlay: toOverlaySeries(sums) });
     } else {
       metered.push({ key, name, ...sums });
@@ -80,7 +80,7 @@ export function partsOf(
 
 /** The car and the devices that used anything in either period. */
 function loadsOf(
-  { records }: Stretches,
+  { records }: Pairing,
   deviceNames: Map<string, string>,
 ): Load[] {
   const devices = Array.from(deviceNames, ([id, name]) => ({
@@ -105,7 +105,7 @@ function missedTooMuch(metered: Both<Column>, compared: Both<number>): boolean {
 }
 
 function reasonFor(
-  { records }: Stretches,
+  { records }: Pairing,
   { measured }: Load,
 ): SetAsideLoad['reason'] {
   const absentFrom = SIDES.find(side => !measured[side].some(isKnown));

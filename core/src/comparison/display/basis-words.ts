@@ -1,13 +1,13 @@
-import type { Basis, Comparison } from '../contract/index.ts';
-import { countOf, formatDate, type Formats } from '../format/index.ts';
+import type { Basis, Comparison } from '../../contract/index.ts';
+import { countOf, formatDate, type Formats } from '../../format/index.ts';
 import {
   addDays,
   dayCountOf,
   daysBetween,
   type LocalDate,
   type Period,
-} from '../time/index.ts';
-import { SLOTS_PER_DAY } from './alignment.ts';
+} from '../../time/index.ts';
+import { SLOTS_PER_DAY } from '../pairing/alignment.ts';
 import { SAME_WITHIN_PERCENT, shortNames } from './answer.ts';
 
 /** With this much compared, what is missing is not worth a remark. */

@@ -1,4 +1,4 @@
-import type { Column } from '../energy/index.ts';
+import type { Column } from '../../energy/index.ts';
 import { NO_PARTNER } from './alignment.ts';
 
 // Two years go through these loops over a hundred times. They index columns

@@ -1,5 +1,9 @@
 import { range } from 'd3-array';
-import type { Overlay, OverlaySeries, OverlayStep } from '../contract/index.ts';
+import type {
+  Overlay,
+  OverlaySeries,
+  OverlayStep,
+} from '../../contract/index.ts';
 import {
   addKnown,
   type Column,
@@ -8,17 +12,17 @@ import {
   knownOrNull,
   unknownColumn,
   valueAt,
-} from '../energy/index.ts';
+} from '../../energy/index.ts';
 import {
   HOUR,
   type Instant,
   localTimeAt,
   QUARTER_HOUR,
-} from '../time/index.ts';
-import { type Alignment, SLOTS_PER_DAY } from './alignment.ts';
-import type { Figure, Stretches } from './fairness.ts';
-import { type Tally, tally } from './masks.ts';
-import { type Both, forBoth, SIDES } from './sides.ts';
+} from '../../time/index.ts';
+import { type Alignment, SLOTS_PER_DAY } from '../pairing/alignment.ts';
+import { type Tally, tally } from '../pairing/column-loops.ts';
+import type { Figure, Pairing } from '../pairing/fairness.ts';
+import { type Both, forBoth, SIDES } from '../sides.ts';
 
 export const SLOTS_PER_HOUR = HOUR / QUARTER_HOUR;
 const SLOTS_PER_STEP = { quarter: 1, hour: SLOTS_PER_HOUR, day: SLOTS_PER_DAY };
@@ -106,7 +110,7 @@ export function toOverlaySeries({
 }
 
 export function positionsOf(
-  { days, records }: Stretches,
+  { days, records }: Pairing,
   grid: Grid,
   lead: Figure,
   now: Instant,

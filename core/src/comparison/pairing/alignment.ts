@@ -1,5 +1,5 @@
 import { sort, union } from 'd3-array';
-import type { QuarterSeries } from '../energy/index.ts';
+import type { QuarterSeries } from '../../energy/index.ts';
 import {
   datesBetween,
   DAY,
@@ -8,8 +8,8 @@ import {
   QUARTER_HOUR,
   type TimeZone,
   wallClockReader,
-} from '../time/index.ts';
-import { type Both, forBoth, OTHER_SIDE } from './sides.ts';
+} from '../../time/index.ts';
+import { type Both, forBoth, OTHER_SIDE } from '../sides.ts';
 
 export const SLOTS_PER_DAY = DAY / QUARTER_HOUR;
 export const NO_PARTNER = -1;

@@ -1,12 +1,13 @@
-import type { Bill } from '../contract/index.ts';
+import type { Bill } from '../../contract/index.ts';
 import {
   type Column,
   columnOf,
+  importStepsOf,
   knownOr,
   knownOrNull,
   localDaysOf,
   valueAt,
-} from '../energy/index.ts';
+} from '../../energy/index.ts';
 import {
   costColumn,
   costOf,
@@ -14,18 +15,18 @@ import {
   type Pricing,
   standingChargeOn,
   tariffSpans,
-} from '../tariffs/index.ts';
-import { type Interval, QUARTER_HOUR } from '../time/index.ts';
+} from '../../tariffs/index.ts';
+import { type Interval, QUARTER_HOUR } from '../../time/index.ts';
+import { countKnown, tally } from '../pairing/column-loops.ts';
 import {
   type Figure,
-  judge,
+  fairFigureOf,
   keepWhere,
-  type Stretches,
+  type Pairing,
   totalsOf,
   keepPairs,
-} from './fairness.ts';
-import { countKnown, tally } from './masks.ts';
-import { type Both, differenceOf, forBoth } from './sides.ts';
+} from '../pairing/fairness.ts';
+import { type Both, differenceOf, forBoth } from '../sides.ts';
 import { HOUR_SECONDS, resolvedTo } from './timing.ts';
 
 /** With less of the time known by the hour, no effect of timing is claimed. */
@@ -33,18 +34,18 @@ const LEAST_TIMED_SHARE = 0.9;
 
 /** The net cost of both periods, and the steps from one to the other. */
 export function billOf(
-  stretches: Stretches,
+  pairing: Pairing,
   pricing: Both<Pricing>,
 ): { cost: Figure; bill: Bill | null } {
-  const { records } = stretches;
+  const { records } = pairing;
   const intervals = forBoth(side => {
     const { start, length } = records[side];
     return { start, end: start + length * QUARTER_HOUR };
   });
   const prices = forBoth(side => pricesBetween(pricing[side], intervals[side]));
   const importPrice = forBoth(side => prices[side].importPrice);
-  const purchases = judge(
-    stretches,
+  const purchases = fairFigureOf(
+    pairing,
     forBoth(side => costColumn(records[side].importWh, importPrice[side])),
   );
   const revenue = forBoth(side =>
@@ -54,7 +55,7 @@ export function billOf(
     standingChargeColumn(pricing[side], intervals[side]),
   );
   const countedRevenue = keepPairs(
-    stretches,
+    pairing,
     keepWhere(revenue, purchases.counted),
     'kept',
   );
@@ -69,11 +70,7 @@ export function billOf(
   const exported = forBoth(side => records[side].exportWh);
   const exportWh = totalsOf(keepWhere(exported, countedRevenue));
   const standingCharges = totalsOf(keepWhere(standing, purchases.counted));
-  const { steps, ...facts } = explainPurchases(
-    stretches,
-    purchases,
-    importPrice,
-  );
+  const { steps, ...facts } = explainPurchases(pairing, purchases, importPrice);
   const bill = {
     steps: {
       ...steps,
@@ -127,12 +124,12 @@ interface Purchases extends Pick<Bill, 'importWh' | 'averagePrice'> {
 }
 
 function explainPurchases(
-  stretches: Stretches,
+  pairing: Pairing,
   purchases: Figure,
   importPrice: Both<Column>,
 ): Purchases {
   const { counted } = purchases;
-  const imported = forBoth(side => stretches.records[side].importWh);
+  const imported = forBoth(side => pairing.records[side].importWh);
   const importWh = totalsOf(keepWhere(imported, counted));
   const prices = keepWhere(importPrice, counted);
   const averagePrice = forBoth(side => {
@@ -145,7 +142,7 @@ function explainPurchases(
   );
   const byPrices = costOf(importWh.period, differenceOf(averagePrice));
   const byTiming = savedByTiming.base - savedByTiming.period;
-  const timed = resolvedTo(HOUR_SECONDS, stretches, purchases);
+  const timed = resolvedTo(HOUR_SECONDS, pairing, purchases, importStepsOf);
   const isTimed =
     countKnown(timed.period) >= LEAST_TIMED_SHARE * countKnown(counted.period);
   return {

@@ -1,9 +1,9 @@
 import { greatest } from 'd3-array';
-import type { Bill, Comparison } from '../contract/index.ts';
-import type { Formats } from '../format/index.ts';
+import type { Bill, Comparison } from '../../contract/index.ts';
+import type { Formats } from '../../format/index.ts';
+import { type Both, forBoth } from '../sides.ts';
 import { roundParts } from './rounding.ts';
-import { decimalsOf, ownShareOf, shownChange } from './shown.ts';
-import { type Both, forBoth } from './sides.ts';
+import { decimalsOf, ownShareOf, shownChange } from './shown-figures.ts';
 
 export const BILL_STEPS = [
   'amount',
