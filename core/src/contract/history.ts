@@ -18,6 +18,8 @@ import { CSV_FILE, type RouteTable } from './route.ts';
 export const MINUTES_SHOWN_DAYS = 7;
 /** Room for all the minutes there are, a year by hour or thirty by day. */
 export const MAX_READING_POINTS = 12_000;
+/** Devices times intervals. Room for all the minutes of a site with eighty. */
+export const MAX_DEVICE_VALUES = 1_000_000;
 
 /** Every import of a day is kept, and read whenever that day is. */
 export const MAX_OVERLAPPING_IMPORTS = 30;
@@ -151,6 +153,12 @@ export const historyErrors = {
       400,
       'too_many_points',
       `That is more than ${MAX_READING_POINTS} intervals. Choose a shorter period or a coarser resolution.`,
+    ),
+  tooManyDeviceValues: () =>
+    new ApiError(
+      400,
+      'too_many_device_values',
+      'This site has too many devices to show them for so long a period. Choose a shorter one.',
     ),
   deviceUnknown: () =>
     new ApiError(404, 'device_not_found', 'This site has no such device.'),

@@ -6,7 +6,8 @@ import {
   matchupOf,
 } from '@noonwatt/core/comparison';
 import type { Comparison, ComparisonQuery } from '@noonwatt/core/contract';
-import { daysInterval } from '@noonwatt/core/time';
+import { checkDeviceValues } from '@noonwatt/core/history';
+import { daysInterval, HOUR } from '@noonwatt/core/time';
 import { Clock } from '../clock/clock.ts';
 import { RecordReader } from '../history/record-reader.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
@@ -32,12 +33,13 @@ export class ComparisonService {
     const days = forBoth(side =>
       daysInterval(matchup[side].from, matchup[side].to, site.timezone),
     );
-    const [records, pricing, devices] = await Promise.all([
+    const devices = await this.reader.devices(site.id);
+    checkDeviceValues(devices, (days.period.end - days.period.start) / HOUR);
+    const [records, pricing] = await Promise.all([
       awaitBoth(
         forBoth(side => this.reader.quartersWithLoads(site, days[side])),
       ),
       awaitBoth(forBoth(side => this.prices.pricing(site, days[side]))),
-      this.reader.devices(site.id),
     ]);
     const added = devices.filter(device => device.added);
     const deviceNames = new Map(added.map(({ id, name }) => [id, name]));

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { QueryOf } from '@noonwatt/core/contract';
 import {
+  checkDeviceValues,
   exportHeader,
   type ExportRow,
   exportRows,
@@ -40,6 +41,9 @@ export class ExportService {
     const devices = (await this.reader.devices(site.id)).filter(({ id }) =>
       recorded.has(id),
     );
+    for (const { edges } of timelines) {
+      checkDeviceValues(devices, edges.length - 1);
+    }
     return this.stream(
       site.id,
       timelines,
@@ -58,8 +62,8 @@ export class ExportService {
     yield exportHeader(devices);
     let gap: ExportRow[] | undefined;
     for (const timeline of timelines) {
-      const figures = await this.readings.figures(siteId, timeline, true);
-      for (const row of exportRows(figures, devices)) {
+      const totals = await this.readings.totals(siteId, timeline, true);
+      for (const row of exportRows(totals, devices)) {
         if (trimmed && isGap(row)) {
           gap?.push(row);
           continue;

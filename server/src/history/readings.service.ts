@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Readings, ReadingsQuery } from '@noonwatt/core/contract';
 import {
+  checkDeviceValues,
   type DaySums,
   totalsOfDays,
   totalsOfRecord,
@@ -31,15 +32,16 @@ export class ReadingsService {
     const now = this.clock.now();
     const timeline = timelineOf(query, site.timezone, now);
     const withLoads = Boolean(query.loads || query.deviceId);
-    const figures = await this.figures(site.id, timeline, withLoads);
     const devices = withLoads ? await this.reader.devices(site.id) : [];
+    checkDeviceValues(devices, timeline.edges.length - 1);
+    const totals = await this.totals(site.id, timeline, withLoads);
     return {
-      ...toReadings(figures, now),
-      ...toLoadReadings(figures, query, devices),
+      ...toReadings(totals, now),
+      ...toLoadReadings(totals, query, devices),
     };
   }
 
-  async figures(
+  async totals(
     siteId: string,
     timeline: Timeline,
     withLoads: boolean,

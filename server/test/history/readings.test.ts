@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@noonwatt/core/time';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { MAX_DEVICES_A_SITE } from '../../src/devices/register-devices.ts';
 import { useHistoryServer } from './history.fixture.ts';
 
 const world = useHistoryServer();
@@ -284,6 +285,35 @@ describe('refusals', () => {
     expect(
       (await site.read('month', '1970-01-01', '2199-01-01')).ts,
     ).toHaveLength(229 * 12);
+  });
+
+  test('hundreds of devices are refused for a year by hour, but can all be exported', async () => {
+    const site = await world.newSite();
+    const { api, siteId } = site;
+    const devices = Object.fromEntries(
+      Array.from({ length: MAX_DEVICES_A_SITE }, (_, at) => [`Plug ${at}`, 1]),
+    );
+    await site.fill({ start: '2025-01-01', end: '2025-01-02' }, () => ({
+      devices,
+    }));
+    const [from, to] = ['2025-01-01', '2026-01-01'];
+    const query = { from, to, baseFrom: '2024-01-01', baseTo: from };
+    const refusal = { status: 400, code: 'too_many_device_values' };
+
+    await expect(
+      site.read('hour', from, to, { loads: true }),
+    ).rejects.toMatchObject(refusal);
+    await expect(api.getComparison({ siteId, query })).rejects.toMatchObject(
+      refusal,
+    );
+    expect(
+      (await site.read('day', from, to, { loads: true })).loads,
+    ).toHaveLength(MAX_DEVICES_A_SITE + 2);
+
+    await site.fill({ start: '2025-01-02', end: '2025-02-15' }, () => ({}));
+    expect(await api.exportReadings({ siteId, query: {} })).toContain(
+      '2025-02-14T23:45',
+    );
   });
 
   test("another site's device is not found", async () => {

@@ -16,8 +16,11 @@ import {
 import { spansOf } from '../block.ts';
 import { type Timeline, timelineOf, timelineOver } from '../totals/timeline.ts';
 
-/** Quarter-hours are read a piece at a time, so any number of them can go out. */
-const PIECE_MS = 32 * DAY;
+/**
+ * Quarter-hours are read a piece at a time, so any number of them can go out.
+ * With all the devices that a site can have, a piece is within `MAX_DEVICE_VALUES`.
+ */
+const PIECE_MS = 20 * DAY;
 
 interface ExportPlan {
   /** The local days that the export touches. */

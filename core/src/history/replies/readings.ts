@@ -2,6 +2,7 @@ import { sort } from 'd3-array';
 import {
   historyErrors,
   type LoadReadings,
+  MAX_DEVICE_VALUES,
   type PeriodSummary,
   type Readings,
   type ReadingsQuery,
@@ -60,6 +61,16 @@ export function toReadings(period: PeriodTotals, now: Instant): Readings {
     totals: byName(FLOWS, flow => toFigure(sumKnown(site[flow]))),
     summary: toPeriodSummary(period, now),
   };
+}
+
+/** Refuses a read that would take too much memory, before it is made. */
+export function checkDeviceValues(
+  devices: RecordedDevice[],
+  intervals: number,
+): void {
+  if (devices.length * intervals > MAX_DEVICE_VALUES) {
+    throw historyErrors.tooManyDeviceValues();
+  }
 }
 
 /** The parts of a reply that a query asks for beside the site's own flows. */
