@@ -4,6 +4,7 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@bugsnag',
+  '@dr.pogodin',
   'd3-[^/]+',
   'internmap',
   'suncalc',

@@ -53,16 +53,23 @@ export const filePicker: FilePicker = {
   },
 };
 
+/** The uploader rejects for a status of 400 or more, with the reply attached. */
+function refusalOf(error: { result?: fs.UploadResultT }): fs.UploadResultT {
+  if (error.result) return error.result;
+  throw error;
+}
+
 export const fileTransfer: FileTransfer = {
   async upload({ url, headers }, { name }, onProgress) {
-    const { statusCode, body } = await fs.uploadFiles({
+    const job = fs.uploadFiles({
       toUrl: url,
       headers,
       binaryStreamOnly: true,
       files: [{ filename: name, filepath: pathOf(name), filetype: CSV_FILE }],
       progress: sent =>
         onProgress?.(sent.totalBytesSent / sent.totalBytesExpectedToSend),
-    }).promise;
+    });
+    const { statusCode, body } = await job.promise.catch(refusalOf);
     return { status: statusCode, body };
   },
   async download({ url, headers }, fileName) {
