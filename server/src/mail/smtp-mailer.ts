@@ -7,10 +7,14 @@ import { type Mail, Mailer } from './mailer.ts';
 
 const TIMEOUT_MS = 10 * SECOND;
 
+/** Status 5.7.x, such as "relay access denied", comes in reply to the recipient. */
+const POLICY_REFUSAL = /^\d{3}[ -]5\.7\./;
+
 /** A refused login or sender is ours to mend, so only this failure is final. */
 const unknownRecipient = z.object({
   command: z.literal('RCPT TO'),
   responseCode: z.number().min(550),
+  response: z.string().refine(text => !POLICY_REFUSAL.test(text)),
 });
 
 @Injectable()
