@@ -12,6 +12,8 @@ import { readGeoNames } from './geonames-file.ts';
 import { normalisePostcode, PostcodeEntity } from './postcode.entity.ts';
 
 const ROWS_AN_INSERT = 2000;
+/** As in B-9000. */
+const COUNTRY_PREFIX = /^[A-Z]{1,2}-/i;
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 /** Hops from country to country in the index, where DISTINCT would read it all. */
@@ -22,6 +24,19 @@ const LIST_COUNTRIES = `
     SELECT (SELECT min(country) FROM postcodes WHERE country > code)
     FROM countries WHERE code IS NOT NULL)
   SELECT code FROM countries WHERE code IS NOT NULL`;
+
+/**
+ * What a typed postcode may be stored as, best first. For some countries GeoNames
+ * has only the first part: SW1A of SW1A 1AA, and 1012 of 1012 AB.
+ */
+function lookupKeys(typed: string): Set<string> {
+  const postcode = typed.replace(COUNTRY_PREFIX, '');
+  const lacksItsSpace = /^\w*[A-Z]\w*$/i.test(postcode);
+  const firstParts = lacksItsSpace
+    ? [postcode.slice(0, -3), postcode.slice(0, -2)]
+    : postcode.split(/[\s-]/, 1);
+  return new Set([typed, postcode, ...firstParts].map(normalisePostcode));
+}
 
 @Injectable()
 export class PostcodesService {
@@ -38,12 +53,8 @@ export class PostcodesService {
   }
 
   async find({ country, postcode }: QueryOf<'findPostcode'>): Promise<Place> {
-    // For some countries GeoNames has only a postcode's first part, like SW1A.
-    for (const spelling of [postcode, ...postcode.split(/[\s-]/, 1)]) {
-      const place = await this.postcodes.findOneBy({
-        country,
-        postcode: normalisePostcode(spelling),
-      });
+    for (const key of lookupKeys(postcode)) {
+      const place = await this.postcodes.findOneBy({ country, postcode: key });
       if (place) return { name: place.name, lat: place.lat, lon: place.lon };
     }
     throw siteErrors.postcodeUnknown();

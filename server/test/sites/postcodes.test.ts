@@ -33,6 +33,8 @@ beforeAll(async () => {
     row('BE', '4001', 'Nowhere', '', ''),
     row('GB', 'E1', 'Whitechapel', 51.52, -0.06),
     row('GB', 'E16', 'Canning Town', 51.51, 0.03),
+    row('NL', '1012', 'Amsterdam', 52.37, 4.9),
+    row('LU', 'L-1111', 'Luxembourg', 49.61, 6.13),
   );
 });
 afterAll(() => server.stop());
@@ -40,6 +42,8 @@ afterAll(() => server.stop());
 it('lists the countries that were loaded', async () => {
   expect(await user.api.listPostcodeCountries()).toEqual([
     { code: 'BE', name: 'Belgium' },
+    { code: 'LU', name: 'Luxembourg' },
+    { code: 'NL', name: 'Netherlands' },
     { code: 'GB', name: 'United Kingdom' },
   ]);
 });
@@ -55,8 +59,15 @@ it('places a postcode at the centre of its places', async () => {
   });
 });
 
-it('falls back on the first part of a postcode', async () => {
-  expect((await find('GB', 'e1 6an')).name).toBe('Whitechapel');
+it.each([
+  ['GB', 'e1 6an', 'Whitechapel'],
+  ['GB', 'e16an', 'Whitechapel'],
+  ['GB', 'E161AB', 'Canning Town'],
+  ['NL', '1012AB', 'Amsterdam'],
+  ['BE', 'B-4000', 'Liège, Glain'],
+  ['LU', 'L-1111', 'Luxembourg'],
+])('finds %s %s as people type it', async (country, typed, name) => {
+  expect((await find(country, typed)).name).toBe(name);
 });
 
 it('names the line of a bad row, and changes nothing', async () => {
