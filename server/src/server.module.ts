@@ -2,7 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD } from '@nestjs/core';
 import type { Clock } from './clock/clock.ts';
 import { FEATURE_MODULES } from './feature-modules.ts';
-import { FrameModule } from './frame.module.ts';
+import { CommonModule } from './common.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { AccessGuard } from './http/access.guard.ts';
 import { ErrorFilter } from './http/error.filter.ts';
@@ -22,7 +22,7 @@ export class ServerModule {
     return {
       module: ServerModule,
       global: true,
-      imports: [FrameModule.forRoot(settings, clock)],
+      imports: [CommonModule.forRoot(settings, clock)],
       providers: [{ provide: Settings, useValue: settings }],
       exports: [Settings],
     };

@@ -68,6 +68,11 @@ export const confirmationSchema = challengeSchema.extend({
     .string({ error: BAD_CODE })
     .trim()
     .regex(/^[\w-]{6,64}$/, BAD_CODE),
+  /**
+   * Set by a phone that opens a link which it did not ask for. The sign-up may be
+   * a stranger's, so the new account must not get its password.
+   */
+  discardPassword: z.boolean().optional(),
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
@@ -82,7 +87,9 @@ export const APP_SIGN_IN_LINK = 'noonwatt://sign-in';
 
 /** Reads a link that opened the app. A phone's `URL` cannot parse our scheme. */
 export function parseSignInLink(link: string): Confirmation | null {
-  const found = /\/sign-in[?#]challengeId=([\w-]+)&code=([\w-]+)$/.exec(link);
+  const found = /\/sign-in\/?[?#]challengeId=([\w-]+)&code=([\w-]+)$/.exec(
+    link,
+  );
   const parts = { challengeId: found?.[1], code: found?.[2] };
   return confirmationSchema.safeParse(parts).data ?? null;
 }

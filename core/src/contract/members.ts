@@ -20,17 +20,13 @@ const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const inviteSchema = z.object({
-  email: emailSchema,
-  role: roleSchema.default('member'),
-});
+export const inviteSchema = z.object({ email: emailSchema });
 
 const invitationSchema = z.object({
   id: idSchema,
   siteName: z.string(),
-  role: roleSchema,
-  /** The address of the owner who sent it, unless that account is gone. */
-  invitedBy: z.string().nullable(),
+  /** The address of the site's owner. */
+  invitedBy: z.string(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
@@ -55,10 +51,10 @@ export const memberErrors = {
       'invitation_not_found',
       'That invitation is no longer open.',
     ),
-  lastOwner: () =>
+  ownerCannotLeave: () =>
     new ApiError(
       409,
-      'last_owner',
+      'owner_cannot_leave',
       'A site needs an owner. Delete the site instead.',
     ),
 };
@@ -68,7 +64,7 @@ export const memberRoutes = {
     method: 'GET',
     path: 'sites/:siteId/members',
     access: 'member',
-    summary: "A site's members and, for owners, its open invitations",
+    summary: "A site's members and, for its owner, its open invitations",
     reply: z.array(memberSchema),
   },
   inviteMember: {

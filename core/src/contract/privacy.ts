@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { idSchema } from './fields.ts';
 import { CSV_FILE, type RouteTable } from './route.ts';
 
-/** A site that would go with the account, because nobody else owns it. */
-const soleOwnedSiteSchema = z.object({
+/** A site that would be deleted with its owner's account. */
+const ownedSiteSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** The addresses of those who would lose access. */
   otherMembers: z.array(z.string()),
 });
-export type SoleOwnedSite = z.infer<typeof soleOwnedSiteSchema>;
+export type OwnedSite = z.infer<typeof ownedSiteSchema>;
 
 export const privacyRoutes = {
   exportMyData: {
@@ -25,12 +25,12 @@ export const privacyRoutes = {
     path: 'me/deletion',
     access: 'user',
     summary: 'The sites that deleting the account would delete',
-    reply: z.array(soleOwnedSiteSchema),
+    reply: z.array(ownedSiteSchema),
   },
   deleteAccount: {
     method: 'DELETE',
     path: 'me',
     access: 'user',
-    summary: 'Delete the account, and the sites that it alone owns',
+    summary: 'Delete the account, and the sites that it owns',
   },
 } as const satisfies RouteTable;

@@ -9,7 +9,7 @@ import {
 } from '@noonwatt/core/contract';
 import { HOUR } from '@noonwatt/core/time';
 import { type EntityManager, MoreThan, Not, Repository } from 'typeorm';
-import { Attempts } from '../attempts/attempts.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import { fingerprint, randomSecret } from '../secrets/secrets.ts';
@@ -30,7 +30,7 @@ export class AccountsService {
     @InjectRepository(AccessTokenEntity)
     private readonly tokens: Repository<AccessTokenEntity>,
     private readonly challenges: Challenges,
-    private readonly attempts: Attempts,
+    private readonly limiter: RateLimiter,
     private readonly clock: Clock,
   ) {}
 
@@ -40,6 +40,7 @@ export class AccountsService {
       confirmation,
       ip,
     );
+    if (confirmation.discardPassword) challenge.passwordHash = null;
     return this.users.manager.transaction(async manager => {
       const spent = await manager.delete(ChallengeEntity, challenge.id);
       if (!spent.affected) throw accountErrors.codeExpired();
@@ -103,7 +104,7 @@ export class AccountsService {
     password: string,
     ip: string,
   ): Promise<boolean> {
-    return this.attempts.guess(
+    return this.limiter.guess(
       [
         ['wrongGuessesByNetwork', ip],
         ['wrongPasswordsByAddress', email],

@@ -9,7 +9,7 @@ import {
 } from '@noonwatt/core/contract';
 import { MINUTE } from '@noonwatt/core/time';
 import { LessThanOrEqual, MoreThan, Repository } from 'typeorm';
-import { Attempts } from '../attempts/attempts.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import { Jobs } from '../jobs/jobs.ts';
 import { Outbox } from '../mail/outbox.ts';
@@ -25,7 +25,7 @@ const TRIES_A_CODE = 5;
 
 interface Proof {
   challenge: ChallengeEntity;
-  /** Only whoever asked for a challenge knows the id that its code goes with. */
+  /** True for a typed code: only whoever asked for it has its challenge's id. */
   isByRequester: boolean;
 }
 
@@ -35,7 +35,7 @@ export class Challenges implements OnModuleInit {
   constructor(
     @InjectRepository(ChallengeEntity)
     private readonly challenges: Repository<ChallengeEntity>,
-    private readonly attempts: Attempts,
+    private readonly limiter: RateLimiter,
     private readonly outbox: Outbox,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -59,7 +59,7 @@ export class Challenges implements OnModuleInit {
     ip: string,
   ): Promise<{ challengeId: string }> {
     const { email, password, locale = 'en' } = request;
-    await this.attempts.spend([
+    await this.limiter.spend([
       ['signInMailsByNetwork', ip],
       ['signInMailsByAddress', email],
     ]);
@@ -94,7 +94,7 @@ export class Challenges implements OnModuleInit {
     if (given === challenge.linkHash)
       return { challenge, isByRequester: false };
 
-    const isRight = await this.attempts.guess(
+    const isRight = await this.limiter.guess(
       [
         ['wrongGuessesByNetwork', ip],
         ['wrongCodesByAddress', challenge.email],

@@ -11,7 +11,7 @@ export function hashPassword(password: string): Promise<string> {
 /** Takes as long without a hash, so that the time taken reveals no account. */
 export async function isRightPassword(
   password: string,
-  passwordHash: string | null | undefined,
+  passwordHash: string | null,
 ): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, normalise(password));
   await hashPassword(password);

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { gatewayErrors, isOnline } from '@noonwatt/core/contract';
 import { type EntityManager, Repository } from 'typeorm';
-import { Attempts } from '../attempts/attempts.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import { GatewayEntity } from './gateway.entity.ts';
 
@@ -17,7 +17,7 @@ export class Pairing {
   constructor(
     @InjectRepository(GatewayEntity)
     private readonly gateways: Repository<GatewayEntity>,
-    private readonly attempts: Attempts,
+    private readonly limiter: RateLimiter,
     private readonly clock: Clock,
   ) {}
 
@@ -32,7 +32,7 @@ export class Pairing {
       gateway: GatewayEntity,
     ) => Promise<Site>,
   ): Promise<Site> {
-    const gateway = await this.attempts.guess(
+    const gateway = await this.limiter.guess(
       [
         ['wrongGuessesByNetwork', ip],
         ['wrongPairingCodesByUser', userId],

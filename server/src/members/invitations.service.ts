@@ -8,29 +8,28 @@ import {
   memberErrors,
 } from '@noonwatt/core/contract';
 import { IsNull, Repository } from 'typeorm';
-import { Attempts } from '../attempts/attempts.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import type { Mail } from '../mail/mailer.ts';
 import { Outbox } from '../mail/outbox.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
-import { lockOwners } from './lock-owners.ts';
 import { MembershipEntity, toMember } from './membership.entity.ts';
 
 const LIST_INVITATIONS = `
-  SELECT memberships.id, sites.name AS "siteName", role, users.email AS "invitedBy"
-  FROM memberships
-  JOIN sites ON sites.id = site_id
-  LEFT JOIN users ON users.id = invited_by
-  WHERE memberships.email = $1 AND user_id IS NULL
-  ORDER BY memberships.created_at`;
+  SELECT invited.id, sites.name AS "siteName", owners.email AS "invitedBy"
+  FROM memberships invited
+  JOIN sites ON sites.id = invited.site_id
+  JOIN memberships owners ON owners.site_id = sites.id AND owners.role = 'owner'
+  WHERE invited.email = $1 AND invited.user_id IS NULL
+  ORDER BY invited.created_at`;
 
 @Injectable()
 export class InvitationsService {
   constructor(
     @InjectRepository(MembershipEntity)
     private readonly memberships: Repository<MembershipEntity>,
-    private readonly attempts: Attempts,
+    private readonly limiter: RateLimiter,
     private readonly outbox: Outbox,
     private readonly clock: Clock,
   ) {}
@@ -39,15 +38,19 @@ export class InvitationsService {
   async invite(
     owner: Caller,
     site: SiteEntity,
-    { email, role }: BodyOf<'inviteMember'>,
+    { email }: BodyOf<'inviteMember'>,
   ): Promise<Member> {
     const siteId = site.id;
-    await this.attempts.spend([
+    await this.limiter.spend([
       ['invitationsByUser', owner.id],
       ['invitationsBySiteAndAddress', siteId + email],
     ]);
     return this.memberships.manager.transaction(async manager => {
-      await lockOwners(manager, [siteId]);
+      // Invitations take turns on the owner's row, so none slips past a check.
+      await manager.findOneOrFail(MembershipEntity, {
+        where: { siteId, userId: owner.id },
+        lock: { mode: 'for_no_key_update' },
+      });
       const members = await manager.findBy(MembershipEntity, { siteId });
       if (members.some(member => member.email === email)) {
         throw memberErrors.alreadyInvited();
@@ -58,8 +61,7 @@ export class InvitationsService {
         siteId,
         userId: null,
         email,
-        role,
-        invitedBy: owner.id,
+        role: 'member',
         createdAt: this.clock.now(),
       });
       const mail = invitationMail(email, owner.email, site.name);

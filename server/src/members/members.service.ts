@@ -3,7 +3,6 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type Member, memberErrors } from '@noonwatt/core/contract';
 import { Repository } from 'typeorm';
 import type { MemberSite } from '../http/index.ts';
-import { lockOwners } from './lock-owners.ts';
 import { MembershipEntity, toMember } from './membership.entity.ts';
 
 @Injectable()
@@ -23,20 +22,13 @@ export class MembersService {
       .filter(({ status }) => status === 'active' || site.role === 'owner');
   }
 
-  remove(
+  async remove(
     siteId: string,
     who: { id: string } | { userId: string },
   ): Promise<void> {
-    return this.memberships.manager.transaction(async manager => {
-      const owners = await lockOwners(manager, [siteId]);
-      const leaver = await manager.findOneBy(MembershipEntity, {
-        ...who,
-        siteId,
-      });
-      if (!leaver) throw memberErrors.notFound();
-      if (owners.every(({ id }) => id === leaver.id))
-        throw memberErrors.lastOwner();
-      await manager.remove(leaver);
-    });
+    const member = await this.memberships.findOneBy({ ...who, siteId });
+    if (!member) throw memberErrors.notFound();
+    if (member.role === 'owner') throw memberErrors.ownerCannotLeave();
+    await this.memberships.delete(member.id);
   }
 }

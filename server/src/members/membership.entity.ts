@@ -3,6 +3,7 @@ import type { Instant } from '@noonwatt/core/time';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
 
+/** A site has one owner, who paired it, and any members whom they invite. */
 @Entity('memberships')
 export class MembershipEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
@@ -13,7 +14,6 @@ export class MembershipEntity {
 
   @Column('text') email!: string;
   @Column('text') role!: Role;
-  @Column('uuid', { nullable: true }) invitedBy!: string | null;
   @InstantColumn() createdAt!: Instant;
 }
 

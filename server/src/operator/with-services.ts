@@ -5,7 +5,7 @@ import {
 } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { SystemClock } from '../clock/clock.ts';
-import { FrameModule } from '../frame.module.ts';
+import { CommonModule } from '../common.module.ts';
 import { readDatabaseSettings } from '../settings/settings.ts';
 
 @Module({})
@@ -20,9 +20,9 @@ export async function withServices<Result>(
   work: (services: INestApplicationContext) => Promise<Result>,
 ): Promise<Result> {
   const settings = readDatabaseSettings(process.env);
-  const frame = FrameModule.forRoot(settings, new SystemClock());
+  const common = CommonModule.forRoot(settings, new SystemClock());
   const services = await NestFactory.createApplicationContext(
-    { module: CommandModule, imports: [frame, ...imports], providers },
+    { module: CommandModule, imports: [common, ...imports], providers },
     { logger: false, abortOnError: false },
   );
   try {

@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { SoleOwnedSite } from '@noonwatt/core/contract';
+import type { OwnedSite } from '@noonwatt/core/contract';
 import type { EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import type { Caller } from '../http/index.ts';
-import { lockOwners } from '../members/lock-owners.ts';
-import { MembershipEntity } from '../members/membership.entity.ts';
 import { SiteEraser } from '../sites/site-eraser.ts';
 
-const LIST_SOLE_OWNED_SITES = `
+const LIST_OWNED_SITES = `
   SELECT sites.id, sites.name,
     array_remove(array_agg(others.email ORDER BY others.email), NULL)
       AS "otherMembers"
@@ -17,8 +15,10 @@ const LIST_SOLE_OWNED_SITES = `
     ON others.site_id = sites.id AND others.user_id <> mine.user_id
   WHERE mine.user_id = $1 AND mine.role = 'owner'
   GROUP BY sites.id
-  HAVING count(*) FILTER (WHERE others.role = 'owner') = 0
   ORDER BY sites.name`;
+
+/** Waits for a pairing under way, whose site would be left without an owner. */
+const LOCK_USER = 'SELECT FROM users WHERE id = $1 FOR UPDATE';
 
 /** Some rows know only the address, so no cascade reaches them. */
 const DELETE_USER = `
@@ -28,6 +28,7 @@ const DELETE_USER = `
   mails AS (DELETE FROM outgoing_mails WHERE recipient = $1)
   DELETE FROM users WHERE email = $1`;
 
+/** Deletes an account with all that it owns. */
 @Injectable()
 export class AccountEraser {
   constructor(
@@ -35,21 +36,14 @@ export class AccountEraser {
     private readonly sites: SiteEraser,
   ) {}
 
-  soleOwnedSites(
-    userId: string,
-    manager?: EntityManager,
-  ): Promise<SoleOwnedSite[]> {
-    return this.db.query(LIST_SOLE_OWNED_SITES, [userId], manager);
+  ownedSites(userId: string, manager?: EntityManager): Promise<OwnedSite[]> {
+    return this.db.query(LIST_OWNED_SITES, [userId], manager);
   }
 
   async delete({ id: userId, email }: Caller): Promise<void> {
     const closed = await this.db.transaction(async manager => {
-      const memberships = await manager.findBy(MembershipEntity, { userId });
-      await lockOwners(
-        manager,
-        memberships.map(({ siteId }) => siteId),
-      );
-      const sites = await this.soleOwnedSites(userId, manager);
+      await this.db.query(LOCK_USER, [userId], manager);
+      const sites = await this.ownedSites(userId, manager);
       const siteIds = sites.map(({ id }) => id);
       await this.db.query(DELETE_USER, [email], manager);
       await this.sites.close(siteIds, manager);

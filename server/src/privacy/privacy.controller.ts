@@ -1,5 +1,5 @@
 import { Controller, Query, type StreamableFile } from '@nestjs/common';
-import type { QueryOf, SoleOwnedSite } from '@noonwatt/core/contract';
+import type { OwnedSite, QueryOf } from '@noonwatt/core/contract';
 import { type Caller, csvReply, CurrentUser, Handles } from '../http/index.ts';
 import { AccountEraser } from './account-eraser.ts';
 import { DataExport } from './data-export.ts';
@@ -20,8 +20,8 @@ export class PrivacyController {
   }
 
   @Handles('previewAccountDeletion')
-  previewDeletion(@CurrentUser() user: Caller): Promise<SoleOwnedSite[]> {
-    return this.eraser.soleOwnedSites(user.id);
+  previewDeletion(@CurrentUser() user: Caller): Promise<OwnedSite[]> {
+    return this.eraser.ownedSites(user.id);
   }
 
   @Handles('deleteAccount')

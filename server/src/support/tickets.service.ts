@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { BodyOf, Ticket } from '@noonwatt/core/contract';
 import { Repository } from 'typeorm';
-import { Attempts } from '../attempts/attempts.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import { Outbox } from '../mail/outbox.ts';
@@ -15,7 +15,7 @@ export class TicketsService {
   constructor(
     @InjectRepository(TicketEntity)
     private readonly tickets: Repository<TicketEntity>,
-    private readonly attempts: Attempts,
+    private readonly limiter: RateLimiter,
     private readonly outbox: Outbox,
     private readonly clock: Clock,
   ) {}
@@ -33,7 +33,7 @@ export class TicketsService {
     site: SiteEntity,
     form: BodyOf<'createTicket'>,
   ): Promise<Ticket> {
-    await this.attempts.spend([['ticketsByUser', user.id]]);
+    await this.limiter.spend([['ticketsByUser', user.id]]);
     const owners = { userId: user.id, siteId: site.id };
     return this.tickets.manager.transaction(async manager => {
       const ticket = await manager.save(TicketEntity, {

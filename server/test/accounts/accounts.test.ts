@@ -30,7 +30,10 @@ async function askForCode(email: string, password?: string) {
     link: link!,
     confirm,
     guessWrong: () => confirm(code === '000000' ? '000001' : '000000'),
-    followLink: () => server.api.confirmCode({ body: parseSignInLink(link!)! }),
+    followLink: (options = {}) =>
+      server.api.confirmCode({
+        body: { ...parseSignInLink(link!)!, ...options },
+      }),
   };
 }
 
@@ -58,6 +61,23 @@ describe('signing up', () => {
     await strangers.followLink();
 
     await signIn(email, 'my own password');
+    await expect(signIn(email, 'a stranger chose this')).rejects.toMatchObject({
+      code: 'wrong_credentials',
+    });
+  });
+
+  it('can be confirmed by the link too', async () => {
+    const email = newAddress();
+    await (await askForCode(email, 'my own password')).followLink();
+    expect((await signIn(email, 'my own password')).user.email).toBe(email);
+  });
+
+  it('gives a stranger no way in when their link is opened on another phone', async () => {
+    const email = newAddress();
+    const strangers = await askForCode(email, 'a stranger chose this');
+    const { user } = await strangers.followLink({ discardPassword: true });
+
+    expect(user.hasPassword).toBe(false);
     await expect(signIn(email, 'a stranger chose this')).rejects.toMatchObject({
       code: 'wrong_credentials',
     });

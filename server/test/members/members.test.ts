@@ -29,7 +29,6 @@ describe('an invitation', () => {
       {
         id: invited.id,
         siteName: 'Home',
-        role: 'member',
         invitedBy: owner.email,
       },
     ]);
@@ -73,7 +72,27 @@ describe('an invitation', () => {
     );
   });
 
-  it('is listed for owners only', async () => {
+  it('makes a member, whatever role is asked for', async () => {
+    const { owner, siteId } = await server.pairSite();
+    const body = { email: 'invited@example.com', role: 'owner' };
+    const { role } = await owner.api.inviteMember({ siteId, body });
+    expect(role).toBe('member');
+  });
+
+  it('is made once when it is sent twice at a time', async () => {
+    const { owner, siteId } = await server.pairSite();
+    const invite = () =>
+      owner.api
+        .inviteMember({ siteId, body: { email: 'invited@example.com' } })
+        .then(
+          ({ status }) => status,
+          ({ code }) => code,
+        );
+    const outcomes = await Promise.all([invite(), invite()]);
+    expect(outcomes.sort()).toEqual(['already_invited', 'pending']);
+  });
+
+  it('is listed for the owner only', async () => {
     const { owner, siteId } = await server.pairSite();
     const member = await server.addMember({ owner, siteId });
     await owner.api.inviteMember({
@@ -108,26 +127,15 @@ describe('membership', () => {
     ).rejects.toMatchObject({ status: 404 });
   });
 
-  it('keeps one owner when both leave at once', async () => {
+  it('cannot be given up by the owner', async () => {
     const { owner, siteId } = await server.pairSite();
-    const partner = await server.signUp();
-    const { id } = await owner.api.inviteMember({
-      siteId,
-      body: { email: partner.email, role: 'owner' },
-    });
-    await expect(owner.api.leaveSite({ siteId })).rejects.toMatchObject({
-      code: 'last_owner',
-    });
-    await partner.api.acceptInvitation({ invitationId: id });
-
-    const outcomes = await Promise.all(
-      [owner, partner].map(({ api }) =>
-        api.leaveSite({ siteId }).then(
-          () => 'left',
-          ({ code }) => code,
-        ),
-      ),
+    const [own] = await owner.api.listMembers({ siteId });
+    const refusal = { status: 409, code: 'owner_cannot_leave' };
+    await expect(owner.api.leaveSite({ siteId })).rejects.toMatchObject(
+      refusal,
     );
-    expect(outcomes.sort()).toEqual(['last_owner', 'left']);
+    await expect(
+      owner.api.removeMember({ siteId, memberId: own!.id }),
+    ).rejects.toMatchObject(refusal);
   });
 });

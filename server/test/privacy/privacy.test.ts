@@ -1,8 +1,13 @@
 import { Logger } from '@nestjs/common';
 import { DAY } from '@noonwatt/core/time';
-import { startTestServer, type TestServer } from '@noonwatt/dev/harness/index';
+import {
+  BRUSSELS_HOME,
+  startTestServer,
+  type TestServer,
+} from '@noonwatt/dev/harness/index';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { Database } from '../../src/database/database.ts';
 import { SiteEraser } from '../../src/sites/site-eraser.ts';
 import { furnishSite } from '../routes/furnished-site.ts';
 import { dumpTables, tablesMentioning } from '../routes/tables.ts';
@@ -48,22 +53,37 @@ describe('deleting an account', () => {
     ]);
   });
 
-  it('spares a site that has another owner, and one that it only belongs to', async () => {
+  it('spares a site of which it is only a member', async () => {
     const { owner, siteId } = await server.pairSite();
     const member = await server.addMember({ owner, siteId });
-    const partner = await server.signUp();
-    const { id } = await owner.api.inviteMember({
-      siteId,
-      body: { email: partner.email, role: 'owner' },
-    });
-    await partner.api.acceptInvitation({ invitationId: id });
 
-    expect(await owner.api.previewAccountDeletion()).toEqual([]);
-    await owner.api.deleteAccount();
+    expect(await member.api.previewAccountDeletion()).toEqual([]);
     await member.api.deleteAccount();
-    expect(await partner.api.listMembers({ siteId })).toMatchObject([
-      { userId: partner.id },
+    expect(await owner.api.listMembers({ siteId })).toMatchObject([
+      { userId: owner.id },
     ]);
+  });
+
+  it('takes along a site that was being paired at that moment', async () => {
+    const [user, gateway] = [await server.signUp(), await server.addGateway()];
+    await gateway.send();
+    const body = { ...BRUSSELS_HOME, pairingCode: gateway.pairingCode };
+    const blockedQueries = () =>
+      server.sql(`SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+
+    // Holding the gateway's row stops the pairing just short of its commit.
+    const calls = await server.get(Database).transaction(async manager => {
+      await manager.query('SELECT FROM gateways FOR UPDATE');
+      const pairing = user.api.pairSite({ body });
+      await expect.poll(blockedQueries, { timeout: 20_000 }).toHaveLength(1);
+      const deletion = user.api.deleteAccount();
+      await expect.poll(blockedQueries, { timeout: 20_000 }).toHaveLength(2);
+      return [pairing, deletion];
+    });
+    await Promise.allSettled(calls);
+
+    expect((await gateway.send()).paired).toBe(false);
   });
 });
 

@@ -176,7 +176,7 @@ it.each(['members', 'owners'] as const)(
     const { owner, requestFor } = await furnishSite(server);
     expect(
       await answersOtherThan(
-        /^2|last_owner/,
+        /^2|owner_cannot_leave/,
         WHO_MAY_CALL[group],
         owner.token,
         requestFor,

@@ -78,7 +78,7 @@ test('an invitation turns a stranger into a member, but no owner', async subject
     siteErrors.ownersOnly(),
   );
   await expect(owner.leaveSite({ siteId })).rejects.toEqual(
-    memberErrors.lastOwner(),
+    memberErrors.ownerCannotLeave(),
   );
 
   await owner.removeMember({ siteId, memberId: id });

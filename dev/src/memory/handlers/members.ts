@@ -12,18 +12,13 @@ export function membersOf(state: MemoryState, siteId: string): Member[] {
   return state.members.filter(member => member.siteId === siteId);
 }
 
-export function isOwner({ role, status }: Member): boolean {
-  return role === 'owner' && status === 'active';
-}
-
 function remove(
   { state, siteId }: Call<'leaveSite'>,
   goes: (member: Member) => boolean,
 ): void {
-  const members = membersOf(state, siteId);
-  const leaver = members.find(goes);
+  const leaver = membersOf(state, siteId).find(goes);
   if (!leaver) throw memberErrors.notFound();
-  if (members.filter(isOwner).every(goes)) throw memberErrors.lastOwner();
+  if (leaver.role === 'owner') throw memberErrors.ownerCannotLeave();
   state.removeMembers(member => member === leaver);
 }
 
@@ -65,6 +60,7 @@ export const memberHandlers: HandlersOf<typeof memberRoutes> = {
       id,
       siteId,
       userId: null,
+      role: 'member',
       status: 'pending',
     };
     state.members.push(member);
@@ -75,12 +71,15 @@ export const memberHandlers: HandlersOf<typeof memberRoutes> = {
   leaveSite: call => remove(call, ({ userId }) => userId === call.user.id),
 
   listInvitations: call =>
-    invitationsOf(call).map(({ member: { id, role }, site }) => ({
-      id,
-      role,
-      siteName: site.details.name,
-      invitedBy: membersOf(call.state, site.id).find(isOwner)?.email ?? null,
-    })),
+    invitationsOf(call).flatMap(({ member: { id }, site }) =>
+      membersOf(call.state, site.id)
+        .filter(({ role }) => role === 'owner')
+        .map(({ email }) => ({
+          id,
+          siteName: site.details.name,
+          invitedBy: email,
+        })),
+    ),
 
   acceptInvitation(call) {
     const { member, site } = findInvitation(call);

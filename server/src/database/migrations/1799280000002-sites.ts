@@ -34,13 +34,12 @@ export class Sites1799280000002 implements MigrationInterface {
         user_id uuid REFERENCES users ON DELETE CASCADE,
         email text NOT NULL,
         role text NOT NULL CHECK (role IN ('owner', 'member')),
-        invited_by uuid REFERENCES users ON DELETE SET NULL,
         created_at timestamptz NOT NULL,
         UNIQUE (site_id, email),
         UNIQUE (user_id, site_id)
       );
       CREATE INDEX ON memberships (email);
-      CREATE INDEX ON memberships (invited_by);
+      CREATE UNIQUE INDEX ON memberships (site_id) WHERE role = 'owner';
 
       -- Every message rewrites its gateway's row. Room on the page, and no index
       -- on the columns that change, let PostgreSQL do that in place.

@@ -7,7 +7,7 @@ import { Jobs } from '../jobs/jobs.ts';
 import { fingerprint } from '../secrets/secrets.ts';
 import { type LimitName, LIMITS } from './limits.ts';
 
-/** Whom each limit is held against: an address, an id. */
+/** Each limit, and whom it is counted for: an e-mail address, an IP or an id. */
 type Subjects = [limit: LimitName, subject: string][];
 
 interface Tally {
@@ -28,7 +28,7 @@ const READ = `
 
 /** Limits on tries. They are counted in the database, so all processes agree. */
 @Injectable()
-export class Attempts implements OnModuleInit {
+export class RateLimiter implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,

@@ -1,5 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { Attempts } from './attempts/attempts.ts';
+import { RateLimiter } from './rate-limits/rate-limiter.ts';
 import { Clock } from './clock/clock.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { SiteEvents } from './events/site-events.ts';
@@ -7,14 +7,14 @@ import { Jobs } from './jobs/jobs.ts';
 import { Outbox } from './mail/outbox.ts';
 import type { DatabaseSettings } from './settings/settings.ts';
 
-const SERVICES = [Attempts, Jobs, Outbox, SiteEvents];
+const SERVICES = [RateLimiter, Jobs, Outbox, SiteEvents];
 
 /** What every feature may inject, in the server and on the command line alike. */
 @Module({ providers: SERVICES, exports: SERVICES })
-export class FrameModule {
+export class CommonModule {
   static forRoot(settings: DatabaseSettings, clock: Clock): DynamicModule {
     return {
-      module: FrameModule,
+      module: CommonModule,
       global: true,
       imports: [DatabaseModule.forRoot(settings)],
       providers: [{ provide: Clock, useValue: clock }],
