@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { toIso } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
+import { UserEntity } from '../accounts/user.entity.ts';
 import { Clock } from '../clock/clock.ts';
 import { Database } from '../database/database.ts';
+import { Outbox } from '../mail/outbox.ts';
+import { MembershipEntity } from '../members/membership.entity.ts';
 import { Notifier } from '../notifications/notifier.ts';
 import { TicketEntity } from './ticket.entity.ts';
 
@@ -31,6 +34,7 @@ export class HelpDesk {
   constructor(
     private readonly db: Database,
     private readonly notifier: Notifier,
+    private readonly outbox: Outbox,
     private readonly clock: Clock,
   ) {}
 
@@ -44,17 +48,7 @@ export class HelpDesk {
       ticket.state = 'answered';
       ticket.answers.push({ body, createdAt: toIso(this.clock.now()) });
       await manager.save(ticket);
-      await this.notifier.raise(
-        {
-          siteId: ticket.siteId,
-          userId: ticket.userId,
-          kind: 'ticket_answered',
-          key: `${ticket.number}.${ticket.answers.length}`,
-          title: `Support answered “${ticket.subject}”`,
-          body,
-        },
-        manager,
-      );
+      await this.tellWriter(ticket, body, manager);
     });
   }
 
@@ -63,6 +57,25 @@ export class HelpDesk {
       const { id } = await lockTicket(manager, number);
       await manager.update(TicketEntity, id, { state: 'closed' });
     });
+  }
+
+  private async tellWriter(
+    { siteId, userId, number, subject, answers }: TicketEntity,
+    answer: string,
+    manager: EntityManager,
+  ): Promise<void> {
+    const title = `Support answered “${subject}”`;
+    if (await manager.existsBy(MembershipEntity, { siteId, userId })) {
+      const key = `${number}.${answers.length}`;
+      return this.notifier.raise(
+        { siteId, userId, kind: 'ticket_answered', key, title, body: answer },
+        manager,
+      );
+    }
+    // Someone who has left the site can no longer open its tickets in the app.
+    const { email } = await manager.findOneByOrFail(UserEntity, { id: userId });
+    const mail = { to: email, subject: title, text: answer, siteId, userId };
+    return this.outbox.send(mail, manager);
   }
 }
 

@@ -60,3 +60,19 @@ it('shows a ticket and its answers to its writer only', async () => {
   expect(await owner.api.listTickets({ siteId })).toEqual([]);
   expect(await owner.api.listNotifications()).toEqual([]);
 });
+
+it('mails the answer to a writer who has left the site', async () => {
+  const site = await server.pairSite();
+  const { siteId } = site;
+  const member = await server.addMember(site);
+  const { number } = await member.api.createTicket({
+    siteId,
+    body: { subject: 'Moving out', body: 'What happens to my data?' },
+  });
+  await member.api.leaveSite({ siteId });
+  await server.get(HelpDesk).answer(number, 'It stays yours.');
+
+  expect((await server.mail.next(member.email)).text).toContain(
+    'It stays yours.',
+  );
+});
