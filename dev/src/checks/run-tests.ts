@@ -2,7 +2,7 @@
 // both down to the test files whose paths hold them.
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sum } from 'd3-array';
 import { fromRoot } from '../project-root.ts';
@@ -22,6 +22,9 @@ const RUNNERS: Runner[] = [
   { script: 'jest/bin/jest.js', folder: 'app', options: ['--json'] },
 ];
 
+/** Each worker runs servers, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKERS = 4;
+
 const filters = process.argv.slice(2);
 
 function run({ script, folder, options }: Runner): {
@@ -35,6 +38,8 @@ function run({ script, folder, options }: Runner): {
     [
       fromRoot('node_modules', script),
       ...options,
+      // Left alone, both runners use only one of two cores.
+      `--maxWorkers=${Math.min(availableParallelism(), MAX_WORKERS)}`,
       ...(filters.length > 0 ? ['--passWithNoTests'] : []),
       `--outputFile=${report}`,
       ...filters,

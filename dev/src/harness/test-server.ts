@@ -21,6 +21,9 @@ import { TestGateway } from './test-gateway.ts';
 /** Noon on a Monday in Brussels. */
 const DEFAULT_START = '2026-06-15T10:00:00Z';
 
+/** Lets every test worker run two servers within PostgreSQL's 100 connections. */
+const DATABASE_POOL_SIZE = '10';
+
 export const BRUSSELS_HOME = {
   name: 'Home',
   type: 'home',
@@ -68,7 +71,11 @@ export async function startTestServer({
     await database.drop();
   };
   try {
-    const environment = { ...localEnvironment(database.url, mail.url), ...env };
+    const environment = {
+      ...localEnvironment(database.url, mail.url),
+      DATABASE_POOL_SIZE,
+      ...env,
+    };
     const setup = {
       settings: readSettings(environment),
       clock,
