@@ -83,7 +83,7 @@ export const AxisLabels = memo(function ChartAxisLabels({
   const { width, height, scale, secondScale, ticks, markers } = layout;
   // A marker's name stays between the two units that head the axes.
   const keptInside = ({ x, label }: PlacedLabel): number => {
-    const margin = labelWidth(label) / 2 + SPACE.sm;
+    const margin = labelWidth(label) / 2 + SPACE.md;
     return Math.min(Math.max(x, margin), width - margin);
   };
 
