@@ -4,7 +4,7 @@ import { customPeriod } from '../time/index.ts';
 import { baseChoices, periodsAt, stepBoth, withUsualBase } from './choices.ts';
 import { comparisonOf, day, month, week, year } from './comparison.fixture.ts';
 import { shortNames } from './display/answer.ts';
-import { matchupOf } from './periods.ts';
+import { comparedPeriodsOf } from './periods.ts';
 
 const always = () => true;
 const startsOf = (period, hasData = always) =>
@@ -97,7 +97,7 @@ test.each([
 
 describe('a request', () => {
   const read = (from, to, baseFrom, baseTo, step?) =>
-    matchupOf({ from, to, baseFrom, baseTo, step }, ZONE);
+    comparedPeriodsOf({ from, to, baseFrom, baseTo, step }, ZONE);
 
   test('may give its midnights as instants', () => {
     expect(

@@ -35,7 +35,7 @@ import {
   type Pairing,
   pairingOf,
 } from './pairing/fairness.ts';
-import type { Matchup } from './periods.ts';
+import type { ComparedPeriods } from './periods.ts';
 import { type Both, differenceOf, forBoth } from './sides.ts';
 
 /** What the answer speaks of. A meter's or inverter's file lacks the first. */
@@ -43,7 +43,7 @@ const LEADS = ['consumption', 'import', 'solar', 'export'] as const;
 
 interface ComparisonInput {
   site: { timezone: TimeZone; currency: string };
-  matchup: Matchup;
+  periods: ComparedPeriods;
   /** Each over exactly its period's days. */
   records: Both<QuarterSeriesWithLoads>;
   pricing: Both<Pricing>;
@@ -52,12 +52,13 @@ interface ComparisonInput {
   now: Instant;
 }
 
+/** Pairs two periods' records up, and breaks their difference down. */
 export function compare(input: ComparisonInput): Comparison {
-  const { site, matchup, records, pricing, now } = input;
+  const { site, periods, records, pricing, now } = input;
   const hasEnded = forBoth(
-    side => startOfDay(matchup[side].to, site.timezone) <= now,
+    side => startOfDay(periods[side].to, site.timezone) <= now,
   );
-  const pairing = pairingOf(matchup, {
+  const pairing = pairingOf(periods, {
     records,
     haveEnded: hasEnded.period && hasEnded.base,
     zone: site.timezone,
@@ -72,11 +73,11 @@ export function compare(input: ComparisonInput): Comparison {
   const { cost, bill } = billOf(pairing, pricing);
   const costChange = changeOf(pairing, cost);
   const measures = { ...flows, cost };
-  const grid = gridOf(pairing, matchup.step);
+  const grid = gridOf(pairing, periods.step);
 
   return {
     ...forBoth(side => ({
-      ...matchup[side],
+      ...periods[side],
       hasEnded: hasEnded[side],
       ...byName(FLOWS, flow => knownOrNull(tally(records[side][flow]).sum)),
       cost: knownOrNull(tally(cost.measured[side]).sum),
@@ -90,7 +91,7 @@ export function compare(input: ComparisonInput): Comparison {
       selfConsumption: selfConsumptionChange(sources),
     },
     overlay: {
-      step: matchup.step,
+      step: periods.step,
       positions: positionsOf(pairing, grid, lead, now),
       series: byName(MEASURES, name =>
         toOverlaySeries(byPosition(grid, measures[name])),

@@ -14,7 +14,7 @@ import {
   periodAround,
 } from '../time/index.ts';
 import { compare } from './compare.ts';
-import { matchupOf, queryOf } from './periods.ts';
+import { comparedPeriodsOf, queryOf } from './periods.ts';
 import { forBoth, SIDES } from './sides.ts';
 
 const site = { timezone: ZONE, currency: 'EUR' };
@@ -48,17 +48,17 @@ export function comparisonOf(
     now = '2030-01-01 00:00',
     step,
   } = options;
-  const matchup = matchupOf(queryOf({ period, base }, step), ZONE);
+  const periods = comparedPeriodsOf(queryOf({ period, base }, step), ZONE);
   const records = forBoth(side =>
     recordOf(
-      daysInterval(matchup[side].from, matchup[side].to, ZONE),
+      daysInterval(periods[side].from, periods[side].to, ZONE),
       moment => (`${moment.date} ${moment.time}` < now ? usage(moment) : null),
     ),
   );
   const ids = SIDES.flatMap(side => [...records[side].deviceWh.keys()]);
   return compare({
     site,
-    matchup,
+    periods,
     records,
     pricing: forBoth(() => pricing),
     deviceNames: new Map(ids.map(id => [id, id])),

@@ -18,7 +18,7 @@ import {
 import { type Both, forBoth, SIDES } from './sides.ts';
 
 /** Two periods of one unit, and the step in which they are overlaid. */
-export interface Matchup extends Both<Period> {
+export interface ComparedPeriods extends Both<Period> {
   step: OverlayStep;
 }
 
@@ -57,7 +57,10 @@ function dateOfEdge(edge: string, zone: TimeZone): LocalDate {
 }
 
 /** Reads a request, and refuses periods that cannot be compared. */
-export function matchupOf(query: ComparisonQuery, zone: TimeZone): Matchup {
+export function comparedPeriodsOf(
+  query: ComparisonQuery,
+  zone: TimeZone,
+): ComparedPeriods {
   const date = (edge: string): LocalDate => dateOfEdge(edge, zone);
   const { period, base } = withSharedUnit({
     period: { from: date(query.from), to: date(query.to) },

@@ -53,6 +53,7 @@ export function meteredLoadsOf(block: Block): [name: string, wh: Column][] {
   );
 }
 
+/** The record as pricing, comparing and forecasting take it. */
 export function toQuarterSeries(record: Block): QuarterSeries {
   return {
     start: record.start,

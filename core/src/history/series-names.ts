@@ -1,7 +1,7 @@
 import { FLOWS } from '../energy/index.ts';
 
 /** What a block says about its intervals, beside their energy. */
-const NOTES = [
+const METADATA = [
   'batterySoc',
   'measuredSeconds',
   'stepSeconds',
@@ -11,7 +11,7 @@ const NOTES = [
 ] as const;
 
 /** The series of the site as a whole. Every other series is a load. */
-export const SITE_SERIES: readonly string[] = [...FLOWS, ...NOTES];
+export const SITE_SERIES: readonly string[] = [...FLOWS, ...METADATA];
 
 /** The loads that are not devices. A device's series is named by its id. */
 export const CHARGER = 'chargerWh';

@@ -3,7 +3,7 @@ import {
   type Both,
   compare,
   forBoth,
-  matchupOf,
+  comparedPeriodsOf,
 } from '@noonwatt/core/comparison';
 import type { Comparison, ComparisonQuery } from '@noonwatt/core/contract';
 import { checkDeviceValues } from '@noonwatt/core/history';
@@ -29,9 +29,9 @@ export class ComparisonService {
   ) {}
 
   async compare(site: SiteEntity, query: ComparisonQuery): Promise<Comparison> {
-    const matchup = matchupOf(query, site.timezone);
+    const periods = comparedPeriodsOf(query, site.timezone);
     const days = forBoth(side =>
-      daysInterval(matchup[side].from, matchup[side].to, site.timezone),
+      daysInterval(periods[side].from, periods[side].to, site.timezone),
     );
     const devices = await this.reader.devices(site.id);
     checkDeviceValues(devices, (days.period.end - days.period.start) / HOUR);
@@ -44,6 +44,6 @@ export class ComparisonService {
     const added = devices.filter(device => device.added);
     const deviceNames = new Map(added.map(({ id, name }) => [id, name]));
     const now = this.clock.now();
-    return compare({ site, matchup, records, pricing, deviceNames, now });
+    return compare({ site, periods, records, pricing, deviceNames, now });
   }
 }

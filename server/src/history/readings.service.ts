@@ -19,6 +19,7 @@ import { MergedRecord } from './merged-record.ts';
 import { RecordReader } from './record-reader.ts';
 import type { RecordSite } from './stretch.ts';
 
+/** Days and months come from the cache of days, and anything finer from the record. */
 @Injectable()
 export class ReadingsService {
   constructor(

@@ -27,6 +27,10 @@ export interface ReadTable<Known, Found> extends TimedRows {
   columns: Found[];
 }
 
+/**
+ * Finds the header and its layout, turns the cells under it into numbers, and
+ * gives each row its interval.
+ */
 export async function readTable<
   Known extends Layout,
   Found extends ValueColumn,

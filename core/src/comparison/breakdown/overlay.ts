@@ -33,7 +33,9 @@ interface Bins {
   binOf: Both<Int32Array>;
 }
 
+/** The positions of an overlay: its hours, days or months. */
 export interface Grid extends Bins {
+  /** The slot of the alignment at which each position starts. */
   firstSlots: number[];
 }
 

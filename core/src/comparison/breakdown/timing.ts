@@ -43,6 +43,7 @@ export const HOUR_SECONDS = HOUR / SECOND;
 const LONGEST_DAY_SECONDS = 25 * HOUR_SECONDS;
 const DAYS_LISTED = 4;
 
+/** When the periods differ: by the hour of the day, in their extremes, and by day. */
 export function timingOf(
   pairing: Pairing,
   flows: Record<ComparedFlow, Figure>,

@@ -7,14 +7,14 @@ import { NO_PARTNER } from './alignment.ts';
 
 export function keepBetween(
   column: Column,
-  gauge: Column,
+  levels: Column,
   atLeast: number,
   atMost: number,
 ): Column {
   let kept = column;
   for (let index = 0; index < column.length; index++) {
     // An unknown level lies between no limits.
-    const level = gauge[index] ?? NaN;
+    const level = levels[index] ?? NaN;
     const stays = level >= atLeast && level <= atMost;
     if (stays || Number.isNaN(column[index])) continue;
     if (kept === column) kept = column.slice();

@@ -91,14 +91,14 @@ function comparableSecondsOf(
   });
 }
 
-/** Keeps the values at which `gauges` lie between two limits. */
+/** Keeps the values at which `levels` lie between two limits. */
 export function keepWhere(
   columns: Both<Column>,
-  gauges: Both<Column>,
+  levels: Both<Column>,
   { atLeast = -Infinity, atMost = Infinity } = {},
 ): Both<Column> {
   return forBoth(side =>
-    keepBetween(columns[side], gauges[side], atLeast, atMost),
+    keepBetween(columns[side], levels[side], atLeast, atMost),
   );
 }
 

@@ -54,7 +54,7 @@ export function spreadFile(
     for (const { rowsWh, quartersWh } of series) {
       quartersWh.fill(valueAt(rowsWh, row) / quartersIn(interval), from, to);
     }
-    noteRow(block, file, row);
+    addRowMetadata(block, file, row);
   }
   const { absentFlows, derivedFlows } = file;
   return { ...block, absentFlows, derivedFlows };
@@ -91,7 +91,7 @@ function energySeriesOf(
   return series;
 }
 
-function noteRow(block: Block, file: SiteFile, row: number): void {
+function addRowMetadata(block: Block, file: SiteFile, row: number): void {
   const interval = intervalOfRow(file, row);
   const [from, to] = indexRangeIn(block, interval);
   const count = quartersIn(interval);

@@ -20,7 +20,7 @@ interface MinuteFacts {
   /** Whether that is the gateway's own. */
   isOwn: boolean;
   /** Whether some flow of the quarter-hour comes from a file or a correction. */
-  isMended: boolean;
+  isOverridden: boolean;
 }
 
 type MinuteRule = (facts: MinuteFacts) => number;
@@ -29,20 +29,22 @@ const energyOfMinute: MinuteRule = ({
   measured,
   recorded,
   isOwn,
-  isMended,
+  isOverridden,
 }) => {
   if (!isOwn) return recorded / MINUTES_A_QUARTER;
   // Beside a spread flow, a hole here would drop that flow from consumption.
-  return isMended ? knownOr(measured, 0) : measured;
+  return isOverridden ? knownOr(measured, 0) : measured;
 };
 
-const NOTE_RULES: Record<string, MinuteRule> = {
+const METADATA_RULES: Record<string, MinuteRule> = {
   batterySoc: ({ measured, recorded }) =>
     isKnown(recorded) ? measured : UNKNOWN,
-  stepSeconds: ({ recorded, isMended }) =>
-    isMended ? recorded : MINUTE / SECOND,
-  measuredSeconds: ({ measured, recorded, isOwn, isMended }) =>
-    isOwn && !isMended ? knownOr(measured, 0) : recorded / MINUTES_A_QUARTER,
+  stepSeconds: ({ recorded, isOverridden }) =>
+    isOverridden ? recorded : MINUTE / SECOND,
+  measuredSeconds: ({ measured, recorded, isOwn, isOverridden }) =>
+    isOwn && !isOverridden
+      ? knownOr(measured, 0)
+      : recorded / MINUTES_A_QUARTER,
 };
 
 /**
@@ -51,11 +53,11 @@ const NOTE_RULES: Record<string, MinuteRule> = {
  */
 export function recordByMinute(record: Block, minutes: Block): Block {
   const gateway = quartersFrom(minutes);
-  const mended = mendedQuarters(record, gateway);
+  const overridden = overriddenQuarters(record, gateway);
   const result = emptyBlock(minutes, MINUTE);
   for (const [name, recordedValues] of record.columns) {
     if (name === 'consumptionWh' || name === 'importStepSeconds') continue;
-    const rule = NOTE_RULES[name] ?? energyOfMinute;
+    const rule = METADATA_RULES[name] ?? energyOfMinute;
     const measuredValues = seriesOf(minutes, name);
     const gatewayValues = seriesOf(gateway, name);
     const column = columnOf(lengthOf(minutes), minute => {
@@ -65,7 +67,7 @@ export function recordByMinute(record: Block, minutes: Block): Block {
         measured: valueAt(measuredValues, minute),
         recorded,
         isOwn: recorded === gatewayValues[quarter],
-        isMended: mended[quarter] === true,
+        isOverridden: overridden[quarter] === true,
       });
     });
     result.columns.set(name, column);
@@ -74,7 +76,7 @@ export function recordByMinute(record: Block, minutes: Block): Block {
   return result;
 }
 
-function mendedQuarters(record: Block, gateway: Block): boolean[] {
+function overriddenQuarters(record: Block, gateway: Block): boolean[] {
   const flows = METERED_FLOWS.map(flow => ({
     recorded: seriesOf(record, flow),
     measured: seriesOf(gateway, flow),

@@ -3,16 +3,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FLOWS, isKnown, sumKnown } from '../../energy/index.ts';
 import { HOUR, QUARTER_HOUR, SECOND } from '../../time/index.ts';
-import {
-  type Block,
-  fitToSite,
-  mergeRecord,
-  minutesFrom,
-  quartersFrom,
-  recordByMinute,
-  seriesOf,
-  spreadFile,
-} from '../index.ts';
+import { type Block, seriesOf } from '../block.ts';
+import { fitToSite } from '../files/fit-to-site.ts';
+import { spreadFile } from '../files/spread.ts';
+import { minutesFrom, quartersFrom } from '../samples.ts';
+import { recordByMinute } from './by-minute.ts';
+import { mergeRecord } from './merge.ts';
 
 const STRETCH = { start: 0, end: 6 * HOUR };
 const totalOf = (block: Block, name: string) =>

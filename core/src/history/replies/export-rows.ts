@@ -4,7 +4,7 @@ import { CHARGER } from '../series-names.ts';
 import { TABLE_COLUMNS } from '../totals/interval-totals.ts';
 import type { PeriodTotals } from '../totals/period-totals.ts';
 import { siteStampWriter } from './iso-writers.ts';
-import { listOf, toFigure } from './json-numbers.ts';
+import { arrayOf, toFigure } from './json-numbers.ts';
 import type { RecordedDevice } from './readings.ts';
 
 /** An interval's start and end, and then its figures. Null is left blank. */
@@ -28,7 +28,7 @@ export function exportRows(
   );
   const columns = [...TABLE_COLUMNS.map(name => table.site[name]), ...loads];
   const stamps = Array.from(edges, siteStampWriter(zone));
-  return listOf(edges.length - 1, index => {
+  return arrayOf(edges.length - 1, index => {
     const hasReading =
       valueAt(table.site.measuredSeconds, index) > 0 ||
       loads.some(wh => isKnown(wh?.[index] ?? UNKNOWN));

@@ -14,11 +14,11 @@ export function toFigure(value: number): number | null {
 }
 
 export function toFigures(column: Column): (number | null)[] {
-  return listOf(column.length, index => toFigure(valueAt(column, index)));
+  return arrayOf(column.length, index => toFigure(valueAt(column, index)));
 }
 
-/** Several times as fast as `Array.from`, which counts on a reply's long lists. */
-export function listOf<Item>(
+/** Several times as fast as `Array.from`, which matters in a long reply. */
+export function arrayOf<Item>(
   length: number,
   itemAt: (index: number) => Item,
 ): Item[] {

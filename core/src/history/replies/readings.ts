@@ -26,7 +26,7 @@ import type { IntervalTotals } from '../totals/interval-totals.ts';
 import type { PeriodTotals } from '../totals/period-totals.ts';
 import type { Timeline } from '../totals/timeline.ts';
 import { utcStampWriter } from './iso-writers.ts';
-import { listOf, rounded, toFigure, toFigures } from './json-numbers.ts';
+import { arrayOf, rounded, toFigure, toFigures } from './json-numbers.ts';
 
 /** The last minute may still be on its way into the record, so it is no gap. */
 const ROLL_UP_DELAY_MS = MINUTE;
@@ -49,12 +49,12 @@ export function toReadings(period: PeriodTotals, now: Instant): Readings {
   const count = timeline.edges.length - 1;
   return {
     resolution: timeline.resolution,
-    ts: listOf(count, index => stampOf(valueAt(timeline.edges, index))),
+    ts: arrayOf(count, index => stampOf(valueAt(timeline.edges, index))),
     end: toIso(timeline.end),
     ...byName(FLOWS, flow => toFigures(site[flow])),
     batterySoc: toFigures(site.batterySoc),
     coverage: coverageOf(site.measuredSeconds, timeline),
-    spread: listOf(
+    spread: arrayOf(
       count,
       index => valueAt(site.stepSeconds, index) > secondsAt(timeline, index),
     ),
@@ -172,7 +172,7 @@ function blankIn(table: IntervalTotals): Column {
 }
 
 function coverageOf(measuredSeconds: Column, timeline: Timeline): number[] {
-  return listOf(measuredSeconds.length, index =>
+  return arrayOf(measuredSeconds.length, index =>
     shareOf(valueAt(measuredSeconds, index), secondsAt(timeline, index)),
   );
 }

@@ -2,7 +2,7 @@ import {
   compare,
   comparisonTable,
   forBoth,
-  matchupOf,
+  comparedPeriodsOf,
 } from '@noonwatt/core/comparison';
 import type { Comparison, comparisonRoutes } from '@noonwatt/core/contract';
 import { toQuarterSeriesWithLoads } from '@noonwatt/core/history';
@@ -18,14 +18,14 @@ function getComparison({
   now,
 }: Call<'getComparison'>): Comparison {
   const { timezone } = site.details;
-  const matchup = matchupOf(query, timezone);
+  const periods = comparedPeriodsOf(query, timezone);
   const days = forBoth(side =>
-    daysInterval(matchup[side].from, matchup[side].to, timezone),
+    daysInterval(periods[side].from, periods[side].to, timezone),
   );
   const added = devicesOf(site).filter(device => device.added);
   return compare({
     site: site.details,
-    matchup,
+    periods,
     records: forBoth(side =>
       toQuarterSeriesWithLoads(recordOf(site, days[side], now)),
     ),

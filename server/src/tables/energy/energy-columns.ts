@@ -38,6 +38,7 @@ const MAX_DEVICE_NAME_LENGTH = 64;
 const NAME_AND_UNIT = /^(.{1,200}?)[\s_([]{1,3}(k?)wh[)\]]?$/i;
 const SPEAKS_OF_ENERGY = /wh(?![a-z])/i;
 
+/** What each column of a header holds; none if it is not in this layout. */
 export function energyColumnsIn(
   header: Header,
   layout: EnergyLayout,

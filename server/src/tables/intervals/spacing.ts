@@ -2,7 +2,7 @@ import {
   DAY,
   HOUR,
   type Instant,
-  instantsShowing,
+  instantOfWallClock,
   QUARTER_HOUR,
   type TimeZone,
   wallClockAt,
@@ -64,5 +64,5 @@ export function stepFrom(
   if (Math.abs(step) !== DAY) return instant + step;
   const wallClock = wallClockAt(instant, zone);
   if (wallClock % DAY !== 0) return instant + step;
-  return instantsShowing(wallClock + step, zone)[0] ?? instant + step;
+  return instantOfWallClock(wallClock + step, zone);
 }
