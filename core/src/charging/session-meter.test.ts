@@ -57,3 +57,16 @@ test('however often the counter restarts, the runs add up', () => {
     }),
   );
 });
+
+test("the last car's figure is known for that even if it rose after its last reading", () => {
+  expect(staysOf(0, 11_980, 'idle', 12_000)[1].energyWh).toBe(0);
+});
+
+test('a final figure that shows only after unplugging belongs to the session', () => {
+  const { stays } = trackSessions(NEW_SESSION_METER, [
+    { at: 0, state: 'charging', sessionWh: 0 },
+    { at: 1, state: 'charging', sessionWh: 7980 },
+    { at: 2, state: 'idle', sessionWh: 8000 },
+  ]);
+  expect(stays).toMatchObject([{ energyWh: 8000 }]);
+});

@@ -37,13 +37,17 @@ export const NEW_SESSION_METER: SessionMeter = {
 
 /** A smaller step back is rounding in the charger, not a new count. */
 const RESTART_BELOW_SHARE = 0.9;
+/** The last car may have taken this much more after its last reading. */
+const LEFT_OVER_TOLERANCE = 0.05;
 
 export function openStay({ stay }: SessionMeter): Stay | null {
   return stay?.unpluggedAt === null ? stay : null;
 }
 
 function plugIn(meter: SessionMeter, reading: ChargerReading): SessionMeter {
-  const isLeftOver = reading.sessionWh === meter.counterWh;
+  const isLeftOver =
+    Math.abs(reading.sessionWh - meter.counterWh) <=
+    meter.counterWh * LEFT_OVER_TOLERANCE;
   return {
     ...NEW_SESSION_METER,
     stay: {
@@ -76,23 +80,29 @@ function count(meter: SessionMeter, stay: Stay, readWh: number): SessionMeter {
   };
 }
 
+function unplug(meter: SessionMeter, reading: ChargerReading): SessionMeter {
+  const counterWh = reading.sessionWh || meter.counterWh;
+  const stay = openStay(meter);
+  if (!stay) return { ...meter, counterWh };
+  // A charger that keeps its figure shows the car's last seconds only now.
+  const hasFinalFigure = meter.hasRisen && reading.sessionWh > meter.counterWh;
+  const counted = hasFinalFigure ? count(meter, stay, counterWh).stay : null;
+  return {
+    ...meter,
+    stay: { ...(counted ?? stay), unpluggedAt: reading.at },
+    counterWh,
+  };
+}
+
 function trackSession(
   meter: SessionMeter,
   reading: ChargerReading,
 ): SessionMeter {
   // A faulty charger cannot say whether there is a car.
   if (reading.state === 'fault') return meter;
+  if (reading.state === 'idle') return unplug(meter, reading);
   const stay = openStay(meter);
-  if (reading.state !== 'idle') {
-    return stay
-      ? count(meter, stay, reading.sessionWh)
-      : plugIn(meter, reading);
-  }
-  return {
-    ...meter,
-    stay: stay ? { ...stay, unpluggedAt: reading.at } : meter.stay,
-    counterWh: reading.sessionWh || meter.counterWh,
-  };
+  return stay ? count(meter, stay, reading.sessionWh) : plugIn(meter, reading);
 }
 
 /** Every stay that a run of readings begins, adds to or ends. */

@@ -5,9 +5,8 @@ import type {
   GatewayMessage,
   Instruction,
 } from '../contract/index.ts';
+import { exceedsSetpoint } from '../control/index.ts';
 
-/** Cars draw a little more than they are told, and meters are not exact. */
-const SETPOINT_TOLERANCE = 1.15;
 const METER_NOISE_W = 100;
 
 function chargerContradicts(
@@ -18,17 +17,20 @@ function chargerContradicts(
     return false;
   }
   if (payload.action === 'stop') return charger.state === 'charging';
-  const mostW = (payload.powerW ?? Infinity) * SETPOINT_TOLERANCE;
-  return charger.state !== 'charging' || charger.powerW > mostW;
+  return (
+    charger.state !== 'charging' ||
+    exceedsSetpoint(charger.powerW, payload.powerW ?? Infinity)
+  );
 }
 
 function batteryContradicts(
   { action, reserveSoc, targetSoc = 100 }: BatteryPayload,
   { batteryW, soc }: GatewayMessage,
 ): boolean {
-  if (batteryW === undefined || soc === undefined) return false;
-  if (batteryW > METER_NOISE_W) return action !== 'auto' || soc < reserveSoc;
-  return action === 'grid_charge' && soc < targetSoc && batteryW >= 0;
+  if (batteryW === undefined) return false;
+  const isBelow = (level: number): boolean => soc !== undefined && soc < level;
+  if (batteryW > METER_NOISE_W) return action !== 'auto' || isBelow(reserveSoc);
+  return action === 'grid_charge' && isBelow(targetSoc) && batteryW >= 0;
 }
 
 function deviceContradicts(

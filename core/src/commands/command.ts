@@ -34,11 +34,15 @@ export function queuedCommand(
   };
 }
 
-/** Refuses what the charger could not follow, rather than seem to obey. */
+/** Refuses what the target could not follow, rather than seem to obey. */
 export function checkRequest(
   { target, payload }: CommandRequest,
-  { charger }: GatewayMessage,
+  { charger, batteryW, soc }: GatewayMessage,
 ): void {
+  const isLevelUnknown = batteryW !== undefined && soc === undefined;
+  if (payload.action === 'grid_charge' && isLevelUnknown) {
+    throw commandErrors.batteryLevelUnknown();
+  }
   if (target !== 'charger') return;
   if (charger?.state === 'fault') throw commandErrors.chargerFault();
   if (charger?.state === 'idle' && payload.action !== 'auto') {

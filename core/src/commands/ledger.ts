@@ -71,6 +71,9 @@ export function situationOf(
   };
 }
 
+/** Of a command that is no longer kept, which must not stay pending for ever. */
+const PURGED: CommandOutcome = { state: 'failed', failure: 'not_acknowledged' };
+
 /** Takes in what became of the pending commands, by their ids. */
 export function withOutcomes(
   ledger: Ledger,
@@ -81,8 +84,8 @@ export function withOutcomes(
   let { holds } = ledger;
   for (const [slot, delivery] of Object.entries(deliveries)) {
     const { pending } = delivery;
-    const outcome = pending && outcomes.get(pending.id);
-    if (!outcome) continue;
+    if (!pending) continue;
+    const outcome = outcomes.get(pending.id) ?? PURGED;
     deliveries[slot] = settle(delivery, outcome, now);
     if (outcome.state === 'acked' && pending.request) {
       holds = withRequest(holds, pending.request, pending.createdAt);

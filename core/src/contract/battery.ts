@@ -51,7 +51,7 @@ const batterySchema = batterySettingsSchema.extend({
   mode: batteryModeSchema,
   /** The level at which `grid_charge` goes back to `auto`. */
   targetSoc: z.number().nullable(),
-  /** These three are null while the gateway reports no battery. */
+  /** These three are null with no battery. Some batteries lack only the level. */
   soc: z.number().nullable(),
   /** Above zero is discharge. */
   powerW: z.number().nullable(),

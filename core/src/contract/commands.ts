@@ -92,6 +92,12 @@ export const commandErrors = {
     ),
   carNotPluggedIn: () =>
     new ApiError(409, 'car_not_plugged_in', 'Plug the car in first.'),
+  batteryLevelUnknown: () =>
+    new ApiError(
+      409,
+      'battery_level_unknown',
+      'This battery does not report its level, so it cannot be charged up to one.',
+    ),
   chargerFault: () =>
     new ApiError(
       409,

@@ -12,11 +12,24 @@ export const ACTIONS_BY_KIND: Record<DeviceKind, readonly DeviceAction[]> = {
   appliance_meter: [],
 };
 
+const MAX_NAME_LENGTH = 40;
+
 export const deviceDetailsSchema = z.object({
   kind: z.enum(DEVICE_KINDS, 'Choose what kind of device this is'),
-  name: textUpTo(40),
+  name: textUpTo(MAX_NAME_LENGTH),
 });
 export type DeviceDetails = z.infer<typeof deviceDetailsSchema>;
+
+/** For a device that gets a rule before anyone has named it. */
+export function impliedDetails(
+  key: string,
+  action: DeviceAction,
+): DeviceDetails {
+  return {
+    kind: ACTIONS_BY_KIND.socket.includes(action) ? 'socket' : 'heat_pump',
+    name: key.slice(-MAX_NAME_LENGTH),
+  };
+}
 
 /** Something that the gateway reports, added by a user or not. */
 const reportedDeviceSchema = z.object({

@@ -127,7 +127,8 @@ export const ruleRoutes = {
     method: 'POST',
     path: 'sites/:siteId/rules',
     access: 'member',
-    summary: 'Have a device follow the surplus, the price or the clock',
+    summary:
+      'Have a device follow the surplus, the price or the clock. A newly discovered one is added by this',
     body: ruleDraftSchema,
     reply: ruleSchema,
   },

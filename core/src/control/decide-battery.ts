@@ -3,9 +3,10 @@ import {
   type BatteryReason,
   FULL_SOC,
 } from '../contract/index.ts';
-import { netLoadW } from '../forecast/index.ts';
+import { netLoadW, type Report } from '../forecast/index.ts';
 import { overridesOf, runningAt } from '../planning/index.ts';
 import { toIso } from '../time/index.ts';
+import type { CarDemand } from './charger/demand.ts';
 import { firstWish } from './first-wish.ts';
 import { steadyPowerW } from './setpoint.ts';
 import type { BatteryMemory } from './state.ts';
@@ -17,8 +18,7 @@ const LEAST_GRID_CHARGE_W = 200;
 
 interface BatteryContext {
   input: DecideInput;
-  soc: number;
-  car: { claimW: number; isBuying: boolean };
+  car: CarDemand;
 }
 
 interface Wish {
@@ -30,14 +30,14 @@ interface Wish {
 
 type Claim = (context: BatteryContext) => Wish | null;
 
-const hasReached = (soc: number, targetSoc = 100): boolean =>
+const hasReached = ({ soc = 0 }: Report, targetSoc = 100): boolean =>
   soc >= Math.min(targetSoc, FULL_SOC);
 
 /** Charging from the grid goes back to automatic once it is at its level. */
 export function hasBatteryHoldEnded({ holds, report }: DecideInput): boolean {
   return (
     holds.battery?.action === 'grid_charge' &&
-    hasReached(report.soc ?? 0, holds.battery.targetSoc)
+    hasReached(report, holds.battery.targetSoc)
   );
 }
 
@@ -64,11 +64,11 @@ const overriddenBlock: Claim = ({ input: { setup, now } }) => {
   };
 };
 
-const plannedBlock: Claim = ({ input: { setup, agenda, now }, soc }) => {
+const plannedBlock: Claim = ({ input: { setup, agenda, now, report } }) => {
   const slot = runningAt(agenda?.battery, now);
   if (!slot || setup.optimisationMode === 'manual') return null;
   const { action, targetSoc, end } = slot;
-  return action === 'grid_charge' && !hasReached(soc, targetSoc)
+  return action === 'grid_charge' && !hasReached(report, targetSoc)
     ? { action, targetSoc, reason: { kind: 'cheap_charge', targetSoc } }
     : {
         action: 'hold',
@@ -97,8 +97,7 @@ function withinGridLimit(wish: Wish, { input, car }: BatteryContext): Wish {
   if (besideHouseW < 0)
     return { action: 'auto', reason: { kind: 'grid_limit' } };
   if (wish.action === 'hold') return wish;
-  const roomW =
-    besideHouseW - Math.max(car.claimW, report.charger?.powerW ?? 0);
+  const roomW = besideHouseW - car.powerW;
   if (roomW < LEAST_GRID_CHARGE_W)
     return { action: 'hold', reason: { kind: 'grid_limit' } };
   const mostW = setup.battery.maxPowerW ?? Infinity;
@@ -108,7 +107,10 @@ function withinGridLimit(wish: Wish, { input, car }: BatteryContext): Wish {
   };
 }
 
-function aboveReserve(wish: Wish, { input, soc }: BatteryContext): Wish {
+/** With no level reported, the gateway alone keeps the reserve that it is told. */
+function aboveReserve(wish: Wish, { input }: BatteryContext): Wish {
+  const { soc } = input.report;
+  if (soc === undefined) return wish;
   const { reserveSoc } = input.setup.battery;
   const wasAtReserve = input.state.battery?.reason === 'at_reserve';
   const floorSoc = reserveSoc + (wasAtReserve ? RESERVE_RELEASE_SOC : 0);

@@ -111,3 +111,28 @@ it('keeps its state as it is while nothing happens', () => {
   const { state } = trial.runFor(5 * MINUTE);
   expect(trial.runFor(HOUR).state).toEqual(state);
 });
+
+it.each([
+  { carW: 11_000, solarW: 10_000, action: 'off' },
+  { carW: 3700, solarW: 5700, action: 'on' },
+  { carW: 0, solarW: 2000, action: 'on' },
+])(
+  'leaves a rule what a car at $carW W really leaves of $solarW W',
+  ({ carW, solarW, action }) => {
+    const trial = new Trial({
+      charger: { priority: 'fastest', maxPowerW: 7360, powerConfirmed: false },
+      solarW: daily(solarW),
+    });
+    trial.carDrawW = () => carW;
+    const socket = trial.plugIn().runFor(MINUTE).addDevice(1800);
+    trial.addRule(socket, { trigger: 'surplus', thresholdW: 1500 });
+    trial.runFor(MINUTE);
+    expect(socket.action).toBe(action);
+  },
+);
+
+it('keeps the battery out of a charger that cannot be turned down', () => {
+  const trial = new Trial({ solarW: daily(2000), battery: { soc: 100 } });
+  trial.carDrawW = () => 7400;
+  expect(trial.plugIn().runFor(HOUR).lowestSoc).toBeGreaterThan(98);
+});

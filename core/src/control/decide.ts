@@ -1,20 +1,34 @@
 import type { Instruction } from '../contract/index.ts';
+import type { Report } from '../forecast/index.ts';
 import { decideCharger } from './charger/decide-charger.ts';
+import { NO_DEMAND } from './charger/demand.ts';
 import { decideBattery, hasBatteryHoldEnded } from './decide-battery.ts';
 import { decideDevices } from './devices/decide-devices.ts';
 import { surplusW } from './surplus.ts';
 import type { DecideInput, Decision } from './types.ts';
 
-const NO_CAR = { claimW: 0, isBuying: false };
+function hasBattery({ soc, batteryW }: Report): boolean {
+  return soc !== undefined || batteryW !== undefined;
+}
+
+/** Whether there is anything to decide for. */
+export function hasTargets(report: Report): boolean {
+  return (
+    report.charger !== undefined ||
+    hasBattery(report) ||
+    report.devices.length > 0
+  );
+}
 
 /** The car chooses first. The battery and the devices get what it leaves. */
 export function decide(input: DecideInput): Decision {
-  const { charger, soc } = input.report;
+  const { charger } = input.report;
   const charging = charger && decideCharger(input, charger);
-  const car = charging ?? NO_CAR;
-  const battery =
-    soc === undefined ? undefined : decideBattery({ input, soc, car });
-  const devices = decideDevices(input, surplusW(input) - car.claimW);
+  const car = charging?.demand ?? NO_DEMAND;
+  const battery = hasBattery(input.report)
+    ? decideBattery({ input, car })
+    : null;
+  const devices = decideDevices(input, surplusW(input) - car.surplusW);
   return {
     charger: charging?.verdict ?? null,
     battery: battery?.verdict ?? null,

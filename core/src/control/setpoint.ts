@@ -1,6 +1,8 @@
 const STEP_W = 10;
 /** About one ampere. A smaller change is not worth a command. */
 const DEAD_BAND_W = 200;
+/** Cars draw a little more than they are told, and meters are not exact. */
+const TOLERANCE = 1.15;
 
 /** The power to command: the last one while that is near enough, and never above `capW`. */
 export function steadyPowerW(
@@ -12,4 +14,8 @@ export function steadyPowerW(
   const lastWillDo =
     lastW !== null && lastW <= capW && Math.abs(powerW - lastW) < DEAD_BAND_W;
   return lastWillDo ? lastW : Math.round(powerW);
+}
+
+export function exceedsSetpoint(drawW: number, setpointW: number): boolean {
+  return drawW > setpointW * TOLERANCE;
 }

@@ -37,7 +37,7 @@ export function newOverride(
   if (start >= end) throw planErrors.outsidePlan();
   if (draft.target === 'device') {
     const device = setup.devices.find(each => each.id === draft.targetId);
-    if (!device) throw deviceErrors.notFound();
+    if (!device || device.isRemoved) throw deviceErrors.notFound();
     if (!ACTIONS_BY_KIND[device.kind].includes(draft.action)) {
       throw ruleErrors.wrongAction();
     }

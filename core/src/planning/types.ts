@@ -41,6 +41,8 @@ export interface DeviceSetup {
   key: string;
   kind: DeviceKind;
   rules: SavedRule[];
+  /** It is only here so that what a rule had switched is switched back. */
+  isRemoved?: boolean;
 }
 
 export type Override = Interval & { id: string } & (

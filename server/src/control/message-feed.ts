@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { hasTargets } from '@noonwatt/core/control';
 import { type FreshMessage, SiteEvents } from '../events/site-events.ts';
 import { ControlLoop, SITES_A_BATCH } from './control-loop.ts';
 import type { Turn } from './turn.ts';
@@ -8,12 +9,6 @@ import type { Turn } from './turn.ts';
 const REST_A_SITE_MS = 2;
 const LONGEST_REST_MS = 400;
 const MAX_MESSAGES_A_TURN = 20;
-
-function hasTargets({
-  message: { charger, soc, devices },
-}: FreshMessage): boolean {
-  return charger !== undefined || soc !== undefined || devices.length > 0;
-}
 
 /** Hands fresh messages to the loop. Those of one site that pile up share a turn. */
 @Injectable()
@@ -35,7 +30,8 @@ export class MessageFeed implements OnModuleInit {
   }
 
   private add(fresh: FreshMessage[]): Promise<void> {
-    for (const { siteId, message, cameBack } of fresh.filter(hasTargets)) {
+    for (const { siteId, message, cameBack } of fresh) {
+      if (!hasTargets(message)) continue;
       const earlier = this.waiting.get(siteId);
       this.waiting.set(siteId, {
         siteId,

@@ -1,5 +1,10 @@
-import { type DeviceDetails, deviceErrors } from '@noonwatt/core/contract';
-import type { EntityManager } from 'typeorm';
+import {
+  type DeviceDetails,
+  deviceErrors,
+  impliedDetails,
+  type RuleDraft,
+} from '@noonwatt/core/contract';
+import { type EntityManager, IsNull } from 'typeorm';
 import { DeviceEntity } from './device.entity.ts';
 
 /** One that a user has named, and not removed since. */
@@ -19,4 +24,20 @@ export async function findAddedDevice(
   const device = await manager.findOneBy(DeviceEntity, { siteId, id });
   if (!device || !isAdded(device)) throw deviceErrors.notFound();
   return device;
+}
+
+/** A rule for a device that was never added adds it. A removed one stays so. */
+export async function addIfNew(
+  manager: EntityManager,
+  siteId: string,
+  { deviceId: id, action }: RuleDraft,
+): Promise<void> {
+  const device = await manager.findOneBy(DeviceEntity, {
+    siteId,
+    id,
+    kind: IsNull(),
+    removedAt: IsNull(),
+  });
+  if (!device?.key) return;
+  await manager.update(DeviceEntity, id, impliedDetails(device.key, action));
 }

@@ -93,6 +93,7 @@ export class DevicesService {
         action: Not(In(ACTIONS_BY_KIND[kind])),
       });
       if (isInTheWay) throw deviceErrors.rulesInTheWay();
+      if (kind !== device.kind) await this.deleteOverrides(manager, device);
       await this.describe(manager, device, { kind, name });
     });
     return this.find(site, id);
@@ -100,14 +101,19 @@ export class DevicesService {
 
   remove(site: SiteEntity, id: string): Promise<void> {
     return this.control.edit(site, async manager => {
-      await findAddedDevice(manager, site.id, id);
+      const device = await findAddedDevice(manager, site.id, id);
       await manager.delete(RuleEntity, { deviceId: id });
-      await manager.delete(OverrideEntity, {
-        siteId: site.id,
-        terms: JsonContains({ targetId: id }),
-      });
+      await this.deleteOverrides(manager, device);
       await manager.update(DeviceEntity, id, { removedAt: this.clock.now() });
     });
+  }
+
+  private async deleteOverrides(
+    manager: EntityManager,
+    { siteId, id }: DeviceEntity,
+  ): Promise<void> {
+    const terms = JsonContains({ targetId: id });
+    await manager.delete(OverrideEntity, { siteId, terms });
   }
 
   private async describe(

@@ -27,7 +27,6 @@ async function readCharger(
   return { id, ...settings, schedules };
 }
 
-/** Removed devices too, so that what a rule had switched is switched back. */
 async function readDevices(
   manager: EntityManager,
   siteId: string,
@@ -36,8 +35,8 @@ async function readDevices(
     where: { siteId },
     order: { slot: 'ASC' },
   });
-  const devices = all.flatMap(({ id, key, kind }) =>
-    key && kind ? { id, key, kind } : [],
+  const devices = all.flatMap(({ id, key, kind, removedAt }) =>
+    key && kind ? { id, key, kind, isRemoved: removedAt !== null } : [],
   );
   if (devices.length === 0) return [];
   const rules = await manager.find(RuleEntity, {

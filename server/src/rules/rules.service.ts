@@ -18,7 +18,7 @@ import {
 import { type EntityManager, Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { SiteControl } from '../control/site-control.ts';
-import { findAddedDevice } from '../devices/added-device.ts';
+import { addIfNew, findAddedDevice } from '../devices/added-device.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { RuleEntity } from './rule.entity.ts';
 
@@ -37,9 +37,12 @@ export class RulesService {
 
   add(site: SiteEntity, draft: RuleDraft): Promise<Rule> {
     const owner = { siteId: site.id, deviceId: draft.deviceId };
-    return this.control.edit(site, manager =>
-      this.save(manager, owner, edit => newRule(draft, randomUUID(), edit)),
-    );
+    return this.control.edit(site, async manager => {
+      await addIfNew(manager, site.id, draft);
+      return this.save(manager, owner, edit =>
+        newRule(draft, randomUUID(), edit),
+      );
+    });
   }
 
   update(

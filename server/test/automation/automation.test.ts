@@ -245,3 +245,63 @@ test('rules that are added at the same moment keep to the limit', async () => {
   ]);
   expect(await api.listRules({ siteId })).toHaveLength(MAX_RULES_A_DEVICE);
 });
+
+test('a rule for a device that is only reported adds it, and switches it', async () => {
+  const { api, siteId, house, passUntil } = await simulate(
+    { devices: [BOILER] },
+    { solarW: 2000, loadW: 0 },
+  );
+  const { devices } = await api.getLive({ siteId });
+  await api.addRule({
+    siteId,
+    body: { deviceId: devices[0]!.id, ...ON_SURPLUS },
+  });
+  await passUntil('12:01');
+  expect(house.device(BOILER.key)?.action).toBe('on');
+  expect(await api.listDevices({ siteId })).toMatchObject([
+    { kind: 'socket', name: BOILER.key },
+  ]);
+});
+
+test('a removed device takes no override and no rule', async () => {
+  const { api, siteId, deviceId, addRule } = await withBoiler();
+  await addRule(between('13:00', '14:00'));
+  const { start, end } = (await api.getPlan({ siteId })).blocks[0]!;
+  await api.removeDevice({ siteId, deviceId });
+  await expect(
+    api.overrideBlock({
+      siteId,
+      body: { target: 'device', targetId: deviceId, start, end, action: 'on' },
+    }),
+  ).rejects.toEqual(deviceErrors.notFound());
+  await expect(addRule(ON_SURPLUS)).rejects.toEqual(deviceErrors.notFound());
+});
+
+test('a battery that reports no level gets its reserve, and cannot be charged to one', async () => {
+  const { owner, siteId, gateway } = await server.pairSite();
+  const change = (body: object) => owner.api.updateBattery({ siteId, body });
+  await gateway.send({ batteryW: 500 });
+  expect(await change({ reserveSoc: 30 })).toMatchObject({
+    soc: null,
+    powerW: 500,
+    reason: { kind: 'self_use' },
+  });
+  expect(await gateway.api.fetchCommands({ query: {} })).toMatchObject([
+    { payload: { action: 'auto', reserveSoc: 30 } },
+  ]);
+  await expect(
+    change({ mode: 'grid_charge', targetSoc: 80 }),
+  ).rejects.toMatchObject({ code: 'battery_level_unknown' });
+  expect(await change({ mode: 'hold' })).toMatchObject({ mode: 'hold' });
+});
+
+test('a command that was purged while the server was down holds up no other', async () => {
+  const { owner, siteId, gateway } = await server.pairSite();
+  await gateway.send({ batteryW: 0, soc: 50 });
+  await owner.api.updateBattery({ siteId, body: { mode: 'hold' } });
+  await server.sql('DELETE FROM commands WHERE site_id = $1', [siteId]);
+  await gateway.send({ batteryW: 0, soc: 50 });
+  expect(await gateway.api.fetchCommands({ query: {} })).toMatchObject([
+    { payload: { action: 'auto' } },
+  ]);
+});

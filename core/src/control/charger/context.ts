@@ -3,11 +3,11 @@ import {
   type Agenda,
   type ChargeSlot,
   type ChargeTarget,
-  fullPowerW,
   isUnmet,
   keyOfTargets,
   latestStart,
   runningAt,
+  surePowerW,
   targetsOfStay,
 } from '../../planning/index.ts';
 import type { Instant } from '../../time/index.ts';
@@ -70,7 +70,7 @@ function dutyOf(
     ? agenda.charger
     : null;
   const powerW = Math.min(
-    fullPowerW(setup.charger, state.charger.rateW),
+    surePowerW(setup.charger, state.charger.rateW),
     planned?.lastChanceW ?? setup.charger.gridLimitW ?? Infinity,
   );
   return {

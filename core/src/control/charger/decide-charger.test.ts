@@ -110,6 +110,40 @@ describe('a schedule', () => {
     expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
   });
 
+  it.each([3680, 11_000])(
+    'is met on a new site whose charger turns out to give %i W',
+    mostW => {
+      const trial = new Trial({
+        charger: { maxPowerW: 7360, powerConfirmed: false },
+        importPrice: daily(0.4, { '04:00-07:00': 0.1 }),
+      });
+      trial.carDrawW = offerW => Math.min(offerW, mostW);
+      trial.plugIn().schedule(20, '07:00');
+      const dearWh = Math.max(0, 20_000 - 2.75 * mostW);
+      expect(trial.runUntil('04:00').chargedWh).toBeLessThan(dearWh + 500);
+      expect(trial.runUntil('07:00').chargedWh).toBeGreaterThan(20_000 - 1);
+    },
+  );
+
+  it("does not take a full car's trickle for its rate", () => {
+    const trial = overnight();
+    trial.carDrawW = () => 600;
+    trial.runUntil('02:05').stay = null;
+    expect(trial.runFor(MINUTE).plan().outlook).toMatchObject({ onTime: true });
+  });
+
+  it('takes what room there is when the forecast saw none', () => {
+    const trial = new Trial({
+      charger: { gridLimitW: 5000 },
+      houseW: at => (at < local('2026-01-14 22:02') ? 4500 : 0),
+    });
+    trial.plugIn().schedule(20, '07:00');
+    expect(reasonOf(trial.runFor(MINUTE))).toMatchObject({
+      kind: 'grid_limit',
+    });
+    expect(trial.runUntil('22:05').switches().at(-1)).toBe('22:03 start');
+  });
+
   it('buys nothing at night for sure sun, and is still ready when that fails', () => {
     const sun = daily(0, { '10:00-15:00': 5000 });
     const trial = new Trial({

@@ -11,6 +11,7 @@ import {
   pause,
   type Wish,
 } from './context.ts';
+import { type CarDemand, demandOf } from './demand.ts';
 import { roomForCarW, squeeze } from './grid-limit.ts';
 import { wishFor } from './precedence.ts';
 import { type Habits, isNotDrawing, watchCar } from './watch-car.ts';
@@ -22,10 +23,7 @@ const FALLBACK_STEP_W = 250;
 interface ChargerOutcome {
   verdict: ChargerVerdict;
   memory: ChargerMemory;
-  /** What the car takes or is about to, which nothing else can have. */
-  claimW: number;
-  /** It takes power whether or not the sun gives any. */
-  isBuying: boolean;
+  demand: CarDemand;
 }
 
 /** What the charger should do for a car that arrives before the server hears of it. */
@@ -135,10 +133,6 @@ export function decideCharger(
   let reason: ChargerReason = wish.reason;
   if (squeezed) reason = { kind: 'grid_limit', limitW: gridLimitW ?? 0 };
   if (offer && isRefusing) reason = { kind: 'car_not_drawing' };
-  const awaitedW =
-    reason.kind === 'surplus_starting' && !isRefusing
-      ? Math.min(context.sunW, maxPowerW)
-      : 0;
   const payload = payloadFor(context, offer);
   return {
     verdict: {
@@ -155,7 +149,9 @@ export function decideCharger(
       squeezed,
       ...habits,
     },
-    claimW: isTaking ? offer.powerW : awaitedW,
-    isBuying: isTaking && offer.drive !== 'surplus',
+    demand: demandOf(context, {
+      offer: isTaking ? offer : null,
+      isStarting: reason.kind === 'surplus_starting' && !isRefusing,
+    }),
   };
 }

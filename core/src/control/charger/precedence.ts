@@ -35,7 +35,9 @@ const lastChance: Claim = ({ input: { now, state }, duty }) => {
   if (!duty) return null;
   const isDashing = state.charger.offer?.drive === 'deadline';
   const spareMs = duty.latestStartAt - now;
-  if (spareMs > (isDashing ? DASH_UNTIL_AHEAD_MS : 0)) return null;
+  const hasTime = spareMs > (isDashing ? DASH_UNTIL_AHEAD_MS : 0);
+  // A plan that found no room at all leaves the car to take what comes.
+  if (hasTime && duty.agenda?.slots.length !== 0) return null;
   return flatOut(
     { kind: 'last_chance', dueAt: toIso(duty.target.dueAt) },
     'deadline',

@@ -1,9 +1,12 @@
 import { type Instant, MINUTE } from '../../time/index.ts';
+import { exceedsSetpoint } from '../setpoint.ts';
 import type { ChargerMemory } from '../state.ts';
 import type { ChargerContext } from './context.ts';
 
 /** A car that is awake but not charging takes less than this. */
 const LEAST_DRAW_W = 200;
+/** Below 5 A, a car is warming or balancing its cells, not showing its rate. */
+const LEAST_RATE_W = 1150;
 /** By then a car has answered a new setpoint. */
 const SETTLED_AFTER_MS = MINUTE;
 const NOT_DRAWING_AFTER_MS = 3 * MINUTE;
@@ -29,7 +32,12 @@ export function watchCar(context: ChargerContext): Habits {
   const { offer, idleSince, rateW, bestRateW } = input.state.charger;
   if (charger.state === 'idle') {
     // A car slows down as it fills, and comes back as fast as it was at its best.
-    return { idleSince: null, rateW: bestRateW ?? rateW, bestRateW: null };
+    const bestW = bestRateW ?? rateW ?? 0;
+    return {
+      idleSince: null,
+      rateW: bestW >= LEAST_RATE_W ? bestW : null,
+      bestRateW: null,
+    };
   }
   // A car that has refused is taken to be full, through pauses too, until it draws.
   const isAsked =
@@ -52,4 +60,14 @@ export function watchCar(context: ChargerContext): Habits {
 
 export function isNotDrawing({ idleSince }: Habits, now: Instant): boolean {
   return idleSince !== null && now - idleSince >= NOT_DRAWING_AFTER_MS;
+}
+
+/** The charger goes on through a pause, or cannot be turned down. */
+export function isOverdrawing({ input, charger }: ChargerContext): boolean {
+  const { offer } = input.state.charger;
+  if (!offer) return charger.powerW >= LEAST_DRAW_W;
+  return (
+    input.now - offer.since >= SETTLED_AFTER_MS &&
+    exceedsSetpoint(charger.powerW, offer.powerW)
+  );
 }

@@ -1,3 +1,4 @@
+import { ACTIONS_BY_KIND } from '../../contract/index.ts';
 import { type DeviceSetup, drawsPower } from '../../planning/index.ts';
 import type { DeviceMemory } from '../state.ts';
 import type { DeviceVerdict } from '../types.ts';
@@ -16,7 +17,6 @@ const NOTABLE_DRAW_W = 100;
 interface DeviceOutcome {
   verdict: DeviceVerdict;
   memory: DeviceMemory;
-
   hasHoldEnded: boolean;
 }
 
@@ -54,7 +54,11 @@ export function decideDevice(
       ? memory.ruling
       : { action: ruled, since: now };
   const hold = holds.devices[device.id];
-  const isHeld = hold !== undefined && hold.at >= ruling.since;
+  const isHeld =
+    hold !== undefined &&
+    hold.at >= ruling.since &&
+    !device.isRemoved &&
+    ACTIONS_BY_KIND[device.kind].includes(hold.action);
   const { action, undo, ruleId, reason } = isHeld
     ? wishOfUser(context, hold.action, rule)
     : (wishOfOverride(context) ?? wishOfRules(context, rule));
@@ -76,7 +80,6 @@ export function decideDevice(
       ruling,
       drawW: drawOf(context),
     },
-
     hasHoldEnded: hold !== undefined && !isHeld,
   };
 }

@@ -51,7 +51,7 @@ function exportTimes(
   );
 }
 
-/** The mean power of charging a target as late as it can be. */
+/** The mean power of charging a target as late as it can be, if it can be. */
 function lastChanceW(
   input: PlanInput,
   { finishBy, remainingWh }: ChargeTarget,
@@ -62,8 +62,7 @@ function lastChanceW(
     remainingWh,
   );
   const earliest = runs.at(-1);
-  if (!earliest)
-    return fullPowerW(input.setup.charger, input.observed.charger.rateW);
+  if (!earliest) return Infinity;
   const start = earliest.opening.end - (earliest.end - earliest.start);
   return meanPowerW(whOf(runs), finishBy - start);
 }
@@ -79,6 +78,9 @@ export function carAgenda(
     targetsKey: keyOfTargets(targets),
     slots: slotsOf(runs, input.setup.charger.maxPowerW),
     exportTimes: exportTimes(input, next, runs),
-    lastChanceW: Math.min(...targets.map(target => lastChanceW(input, target))),
+    lastChanceW: Math.min(
+      fullPowerW(input.setup.charger, input.observed.charger.rateW),
+      ...targets.map(target => lastChanceW(input, target)),
+    ),
   };
 }

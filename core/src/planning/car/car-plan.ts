@@ -11,7 +11,7 @@ import { openingsIn } from './openings.ts';
 import { outlookFor } from './outlook.ts';
 import { type Run, runsFlatOut, runThrough, solarWhOf, whOf } from './runs.ts';
 import { scheduleRuns } from './schedule-runs.ts';
-import { chargeTargets, latestStart, TRACE_WH } from './targets.ts';
+import { chargeTargets, latestStart, surePowerW, TRACE_WH } from './targets.ts';
 
 interface CarPlan {
   /** What the schedules count on. */
@@ -25,7 +25,11 @@ export function planCar(input: PlanInput): CarPlan {
   const runs = scheduleRuns(input, targets);
   const agenda = carAgenda(input, targets, runs);
   if (!agenda) return { runs, agenda, outlook: null };
-  const latestStartAt = latestStart(targets, agenda.lastChanceW);
+  const sureW = surePowerW(input.setup.charger, input.observed.charger.rateW);
+  const latestStartAt = latestStart(
+    targets,
+    Math.min(sureW, agenda.lastChanceW),
+  );
   const outlooks = targets.map(target =>
     outlookFor(input, target, { runs, latestStartAt }),
   );

@@ -6,6 +6,8 @@ import type { ChargerSetup, Situation } from '../types.ts';
 
 /** Also the time that a gateway waits for the server before it acts alone. */
 const DEFAULT_MARGIN_MS = 15 * MINUTE;
+/** 16 A on one phase: the slowest that a wall charger commonly is. */
+const SLOW_CHARGER_W = 3680;
 /** Less than this is rounding, not energy. */
 export const TRACE_WH = 0.01;
 
@@ -78,13 +80,24 @@ export function latestStart(targets: ChargeTarget[], powerW: number): Instant {
   return floorTo(Math.round(Math.min(...starts)), MINUTE);
 }
 
-/** The most that the car can be counted on to take. */
+/** The most that the car is expected to take. */
 export function fullPowerW(
   charger: ChargerSetup,
   seenW: number | null,
 ): number {
   if (seenW === null) return charger.maxPowerW;
   return isUncapped(charger) ? seenW : Math.min(seenW, charger.maxPowerW);
+}
+
+/** What a deadline may count on. A power that is only a guess may be too high. */
+export function surePowerW(
+  charger: ChargerSetup,
+  seenW: number | null,
+): number {
+  const isGuess = seenW === null && !charger.powerConfirmed;
+  return isGuess
+    ? Math.max(SLOW_CHARGER_W, charger.minPowerW)
+    : fullPowerW(charger, seenW);
 }
 
 /** Until an owner has entered a limit, a guess must not slow the charger down. */

@@ -4,6 +4,8 @@ import {
   type DeviceDetails,
   deviceErrors,
   type deviceRoutes,
+  impliedDetails,
+  type RuleDraft,
 } from '@noonwatt/core/contract';
 import { deviceOf } from '@noonwatt/core/control';
 import { knownOrNull, sumKnown } from '@noonwatt/core/energy';
@@ -32,6 +34,20 @@ export function findDevice(site: MemorySite, deviceId: string): MemoryDevice {
   const device = devicesOf(site).find(({ id }) => id === deviceId);
   if (!device) throw deviceErrors.notFound();
   return device;
+}
+
+function reportedKey(site: MemorySite, deviceId: string): string | undefined {
+  const reported = site.gateway.newest?.devices;
+  return reported?.find(({ id }) => site.deviceId(id) === deviceId)?.id;
+}
+
+export function addIfNew(
+  site: MemorySite,
+  { deviceId: id, action }: RuleDraft,
+): void {
+  const key = reportedKey(site, id);
+  if (!key || devicesOf(site).some(added => added.id === id)) return;
+  devicesOf(site).push({ id, key, ...impliedDetails(key, action), rules: [] });
 }
 
 function todaysEnergy(
@@ -87,9 +103,7 @@ export const deviceHandlers: HandlersOf<typeof deviceRoutes> = {
   },
 
   addDevice({ site, now, body }) {
-    const key = site.gateway.newest?.devices.find(
-      ({ id }) => site.deviceId(id) === body.id,
-    )?.id;
+    const key = reportedKey(site, body.id);
     if (!key) throw deviceErrors.notFound();
     if (devicesOf(site).some(({ id }) => id === body.id))
       throw deviceErrors.alreadyAdded();

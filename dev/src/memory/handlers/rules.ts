@@ -9,7 +9,7 @@ import {
 } from '@noonwatt/core/planning';
 import type { HandlersOf } from '../handler.ts';
 import type { MemorySite } from '../memory-site.ts';
-import { devicesOf, findDevice } from './devices.ts';
+import { addIfNew, devicesOf, findDevice } from './devices.ts';
 
 const rulesOf = (site: MemorySite): DeviceRule[] =>
   devicesOf(site).flatMap(({ rules }) => rules);
@@ -24,6 +24,7 @@ export const ruleHandlers: HandlersOf<typeof ruleRoutes> = {
   listRules: ({ site }) => listOfRules(rulesOf(site)),
 
   addRule({ site, now, body }) {
+    addIfNew(site, body);
     const { kind, rules } = findDevice(site, body.deviceId);
     const rule = newRule(body, randomUUID(), {
       now,
