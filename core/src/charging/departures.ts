@@ -1,14 +1,17 @@
 import type { ChargeSchedule } from '../contract/index.ts';
 import {
-  addDays,
-  datesBetween,
+  DAY,
+  floorTo,
   type Instant,
-  instantAt,
+  instantOfWallClock,
   type Interval,
   type LocalDate,
-  localDateAt,
+  MINUTE,
+  minutesOf,
   type TimeZone,
-  weekdayOf,
+  type WallClock,
+  wallClockAt,
+  weekdayAt,
 } from '../time/index.ts';
 
 /** The part of a schedule that says when it falls due. */
@@ -19,37 +22,43 @@ export type ScheduleTiming = Pick<
 
 export interface Departure<Schedule> {
   schedule: Schedule;
-  date: LocalDate;
+  /** The midnight that begins its day. */
+  day: WallClock;
   dueAt: Instant;
 }
 
-function runsOn(schedule: ScheduleTiming, date: LocalDate): boolean {
-  if (!schedule.enabled || date === schedule.skippedOn) return false;
-  return schedule.days.length === 0
-    ? date === schedule.onceOn
-    : schedule.days.includes(weekdayOf(date));
+function isDay(date: LocalDate | null, day: WallClock): boolean {
+  return date !== null && Date.parse(date) === day;
 }
 
-/** When schedules fall due after `start`, up to and with `end`; soonest first. */
+function runsOn(schedule: ScheduleTiming, day: WallClock): boolean {
+  if (!schedule.enabled || isDay(schedule.skippedOn, day)) return false;
+  return schedule.days.length === 0
+    ? isDay(schedule.onceOn, day)
+    : schedule.days.includes(weekdayAt(day));
+}
+
+/**
+ * When schedules fall due after `start`, up to and with `end`; soonest first.
+ * Every gateway message asks this, so it counts in numbers and not in dates.
+ */
 export function departuresIn<Schedule extends ScheduleTiming>(
   schedules: readonly Schedule[],
   { start, end }: Interval,
   zone: TimeZone,
 ): Departure<Schedule>[] {
-  const dates = datesBetween(
-    localDateAt(start, zone),
-    addDays(localDateAt(end, zone), 1),
-  );
-  return schedules
-    .flatMap(schedule =>
-      dates
-        .filter(date => runsOn(schedule, date))
-        .map(date => ({
-          schedule,
-          date,
-          dueAt: instantAt(date, schedule.readyBy, zone),
-        })),
-    )
-    .filter(({ dueAt }) => start < dueAt && dueAt <= end)
-    .sort((a, b) => a.dueAt - b.dueAt);
+  const departures: Departure<Schedule>[] = [];
+  const firstDay = floorTo(wallClockAt(start, zone), DAY);
+  const until = wallClockAt(end, zone);
+  for (const schedule of schedules) {
+    const timeMs = minutesOf(schedule.readyBy) * MINUTE;
+    for (let day = firstDay; day <= until; day += DAY) {
+      if (!runsOn(schedule, day)) continue;
+      const dueAt = instantOfWallClock(day + timeMs, zone);
+      if (start < dueAt && dueAt <= end) {
+        departures.push({ schedule, day, dueAt });
+      }
+    }
+  }
+  return departures.sort((a, b) => a.dueAt - b.dueAt);
 }

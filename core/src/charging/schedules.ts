@@ -85,7 +85,8 @@ export function changeSchedule(
 ): SavedSchedule {
   const before = scheduleAt(schedule, now, zone);
   const changed = newSchedule({ ...before, ...fields }, now, zone);
-  const nextDate = nextDeparture(changed, now, zone)?.date ?? null;
+  const next = nextDeparture(changed, now, zone);
+  const nextDate = next ? localDateAt(next.day, 'UTC') : null;
   // A skip outlives an edit only while it still names the next day.
   const skips = skipNext ?? before.skippedOn === nextDate;
   return { ...changed, skippedOn: skips ? nextDate : null };

@@ -10,7 +10,9 @@ import {
   HOUR,
   type Instant,
   QUARTER_HOUR,
+  type WallClock,
   wallClockReader,
+  weekdayAt,
 } from '../time/index.ts';
 import {
   groupAlike,
@@ -21,13 +23,20 @@ import {
 } from './quarters.ts';
 import { replayRecentDays } from './replay.ts';
 import type { ForecastInput, RecentRecord, Report } from './types.ts';
-import { isWeekend } from './week.ts';
 
 /** For a site of which nothing at all is known yet. */
 const TYPICAL_HOUSE_W = 400;
 /** The part of an unusual load that is not just a kettle. */
 const LASTING_SHARE = 0.5;
 const LOAD_LASTS_MS = HOUR;
+
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+function isWeekend(clock: WallClock): boolean {
+  const weekday = weekdayAt(clock);
+  return weekday === SATURDAY || weekday === SUNDAY;
+}
 
 /** What the site would import with the car and the battery at rest. */
 export function netLoadW({ gridW, batteryW = 0, charger }: Report): number {

@@ -3,4 +3,3 @@ export * from './hours.ts';
 export { netLoadW } from './house.ts';
 export { quarterIndex, quarterStart } from './quarters.ts';
 export * from './types.ts';
-export { weekdayAt } from './week.ts';

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { type Column, columnOf, valueAt } from '../energy/index.ts';
+import { type Column, valueAt } from '../energy/index.ts';
 import { QUARTERS_A_DAY } from './quarters.ts';
 import { RECENT_DAYS } from './types.ts';
 
@@ -7,6 +7,15 @@ export interface Present {
   powerW: number;
   /** How much of a difference that is seen now remains in each quarter-hour. */
   carryOver: Column;
+}
+
+function startFrom({ powerW, carryOver }: Present, course: Column): void {
+  const differenceW = powerW - valueAt(course, 0);
+  course[0] = powerW;
+  for (let index = 1; index < course.length; index++) {
+    const remainingW = differenceW * valueAt(carryOver, index);
+    course[index] = Math.max(0, valueAt(course, index) + remainingW);
+  }
 }
 
 /**
@@ -19,17 +28,12 @@ export function replayRecentDays(
   present: Present | null,
 ): Column[] {
   return range(RECENT_DAYS).map(day => {
-    const course = columnOf(alike.length, index => {
-      const days = alike[index] ?? [];
+    const course = new Float64Array(alike.length);
+    alike.forEach((days, index) => {
       const daysAhead = Math.floor(index / QUARTERS_A_DAY);
-      return days[(day + daysAhead) % days.length] ?? 0;
+      course[index] = days[(day + daysAhead) % days.length] ?? 0;
     });
-    if (!present) return course;
-    const differenceW = present.powerW - valueAt(course, 0);
-    return course.map((powerW, index) =>
-      index === 0
-        ? present.powerW
-        : Math.max(0, powerW + differenceW * valueAt(present.carryOver, index)),
-    );
+    if (present) startFrom(present, course);
+    return course;
   });
 }

@@ -1,13 +1,7 @@
 import { sort } from 'd3-array';
 import { type Column, columnOf, meanPowerW, valueAt } from '../energy/index.ts';
 import { expectedSurplusW } from '../forecast/index.ts';
-import {
-  floorTo,
-  HOUR,
-  type Instant,
-  QUARTER_HOUR,
-  toIso,
-} from '../time/index.ts';
+import { floorTo, HOUR, type Instant, QUARTER_HOUR } from '../time/index.ts';
 import { planBattery } from './battery/battery-plan.ts';
 import { toBlocks } from './blocks.ts';
 import {
@@ -86,7 +80,7 @@ export function plan(input: PlanInput): Plan {
       lowPriceTimes: priceTimes,
     },
     blocks: sort(
-      blocks.filter(({ end }) => end > toIso(now)),
+      blocks.filter(({ end }) => Date.parse(end) > now),
       ({ start }) => start,
     ),
     chargerWh: carWhByQuarter(input, runs),

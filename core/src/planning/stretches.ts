@@ -1,4 +1,3 @@
-import { pairs, range } from 'd3-array';
 import { knownOr, valueAt } from '../energy/index.ts';
 import {
   expectedSurplusW,
@@ -6,8 +5,7 @@ import {
   quarterIndex,
 } from '../forecast/index.ts';
 import {
-  ceilTo,
-  contains,
+  floorTo,
   HOUR,
   type Instant,
   type Interval,
@@ -28,35 +26,39 @@ export interface Stretch extends Interval {
   exportPrice: number;
 }
 
+function stretchOf(forecast: Forecast, start: Instant, end: Instant): Stretch {
+  const index = quarterIndex(forecast, start);
+  return {
+    start,
+    end,
+    index,
+    hours: (end - start) / HOUR,
+    surplusW: expectedSurplusW(forecast, index),
+    importPrice: knownOr(
+      valueAt(forecast.importPrice, index),
+      NOMINAL_IMPORT_PRICE,
+    ),
+    exportPrice: knownOr(valueAt(forecast.exportPrice, index), 0),
+  };
+}
+
 /** Cuts a span at every quarter-hour and at each of `edges`. */
 export function stretchesOf(
   forecast: Forecast,
   span: Interval,
   edges: Instant[],
 ): Stretch[] {
-  const quarters = range(
-    ceilTo(span.start, QUARTER_HOUR),
-    span.end,
-    QUARTER_HOUR,
-  );
-  const starts = [...new Set([span.start, ...quarters, ...edges])]
-    .filter(edge => contains(span, edge))
-    .sort((a, b) => a - b);
-  return pairs([...starts, span.end], (start, end) => {
-    const index = quarterIndex(forecast, start);
-    return {
-      start,
-      end,
-      index,
-      hours: (end - start) / HOUR,
-      surplusW: expectedSurplusW(forecast, index),
-      importPrice: knownOr(
-        valueAt(forecast.importPrice, index),
-        NOMINAL_IMPORT_PRICE,
-      ),
-      exportPrice: knownOr(valueAt(forecast.exportPrice, index), 0),
-    };
-  });
+  const steps: Stretch[] = [];
+  let { start } = span;
+  while (start < span.end) {
+    let end = Math.min(span.end, floorTo(start, QUARTER_HOUR) + QUARTER_HOUR);
+    for (const edge of edges) {
+      if (start < edge && edge < end) end = edge;
+    }
+    steps.push(stretchOf(forecast, start, end));
+    start = end;
+  }
+  return steps;
 }
 
 export function edgesOf(intervals: Interval[]): Instant[] {

@@ -40,6 +40,12 @@ export function decideDevices(
   surplusW: number,
 ): DevicesOutcome {
   const { now, setup, report } = input;
+  const { verdicts, endedHolds, state }: DevicesOutcome = {
+    verdicts: {},
+    endedHolds: [],
+    state: { devices: {}, runtimes: {}, surplusRules: {} },
+  };
+  if (setup.devices.length === 0) return { verdicts, endedHolds, state };
   const reports = new Map(
     report.devices.map(reported => [reported.id, reported]),
   );
@@ -48,11 +54,7 @@ export function decideDevices(
     setup.devices.filter(({ key }) => reports.has(key)),
     surplusW,
   );
-  const { verdicts, endedHolds, state }: DevicesOutcome = {
-    verdicts: {},
-    endedHolds: [],
-    state: { devices: {}, runtimes: {}, surplusRules: context.surplusRules },
-  };
+  state.surplusRules = context.surplusRules;
   for (const device of setup.devices) {
     if (device.kind === 'appliance_meter') continue;
     const reported = reports.get(device.key);

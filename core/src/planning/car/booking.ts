@@ -110,8 +110,10 @@ function bestPath(
     };
     const choices = choicesAt(step, oddWh);
     for (const path of paths) {
-      for (const wh of choices) consider(extend(path, step, wh));
+      if (path.leftWh === 0) consider(extend(path, step, 0));
+      else for (const wh of choices) consider(extend(path, step, wh));
     }
+    if (best.size === 0) return undefined;
     paths = [...best.values()];
   }
   return least(paths, ({ loss }) => loss);

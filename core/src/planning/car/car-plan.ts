@@ -1,4 +1,3 @@
-import { range, rollup } from 'd3-array';
 import type { ChargeOutlook } from '../../contract/index.ts';
 import { HORIZON_MS } from '../../forecast/index.ts';
 import type { Interval } from '../../time/index.ts';
@@ -69,14 +68,11 @@ export function carWhByQuarter(input: PlanInput, runs: Run[]): number[] {
   const forced = overridesOf(input.setup, 'charger').flatMap(override =>
     runsOfOverride(input, override),
   );
-  const wh = rollup(
-    [...runs.filter(isPlanned), ...forced],
-    whOf,
-    ({ opening }) => opening.index,
-  );
-  return range(input.forecast.length).map(index =>
-    Math.round(wh.get(index) ?? 0),
-  );
+  const totalsWh = new Array<number>(input.forecast.length).fill(0);
+  for (const { opening, wh } of [...runs.filter(isPlanned), ...forced]) {
+    totalsWh[opening.index] = (totalsWh[opening.index] ?? 0) + wh;
+  }
+  return totalsWh.map(Math.round);
 }
 
 export function carBlocks(input: PlanInput, runs: Run[]): BlockDraft[] {

@@ -12,6 +12,12 @@ const SWITCH_COST = START_COST / 2;
 const sunOn = (day: Column, { index }: Opening): number =>
   Math.max(0, valueAt(day, index));
 
+function isSunSure(opening: Opening, scenarios: Column[]): boolean {
+  const [first] = scenarios;
+  const sunW = first && sunOn(first, opening);
+  return scenarios.every(day => sunOn(day, opening) === sunW);
+}
+
 /**
  * Books for the least cost over all the ways the sun may go, and not just for
  * its mean. What is sure is the present and, at night, all until dawn. How much
@@ -23,9 +29,7 @@ export function bookHedged(
   scenarios: Column[],
 ): number[] {
   const forMeanSun = book(openings, need);
-  const dawn = openings.findIndex(
-    opening => new Set(scenarios.map(day => sunOn(day, opening))).size > 1,
-  );
+  const dawn = openings.findIndex(opening => !isSunSure(opening, scenarios));
   if (dawn <= 0) return forMeanSun;
 
   const sure = openings.slice(0, dawn);

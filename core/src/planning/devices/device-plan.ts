@@ -1,17 +1,14 @@
 import { range } from 'd3-array';
 import type { DeviceAction } from '../../contract/index.ts';
 import { type Column, energyWh, valueAt } from '../../energy/index.ts';
-import { HORIZON_MS, quarterIndex, weekdayAt } from '../../forecast/index.ts';
+import { HORIZON_MS, quarterIndex } from '../../forecast/index.ts';
 import {
   DAY,
   floorTo,
-  type Instant,
-  instantAt,
+  instantOfWallClock,
   type Interval,
-  type TimeZone,
-  toIso,
-  type WallClock,
   wallClockAt,
+  weekdayAt,
 } from '../../time/index.ts';
 import type { BlockDraft } from '../blocks.ts';
 import { joined, timesWhen, within, without } from '../intervals.ts';
@@ -22,11 +19,6 @@ import { allowedMs, dailyWindow, usedMsOn } from './rule-times.ts';
 
 /** By rule id: when its surplus or its price is there. */
 type TriggerTimes = Record<string, Interval[]>;
-
-function instantShowing(clock: WallClock, zone: TimeZone): Instant {
-  const text = toIso(clock);
-  return instantAt(text.slice(0, 10), text.slice(11, 16), zone);
-}
 
 function firstOf(intervals: Interval[], durationMs: number): Interval[] {
   let leftMs = durationMs;
@@ -51,8 +43,8 @@ function allowedPart(
     days
       .filter(day => rule.days.includes(weekdayAt(day)))
       .flatMap(day => {
-        const start = instantShowing(day + fromMs, setup.timezone);
-        const end = instantShowing(day + toMs, setup.timezone);
+        const start = instantOfWallClock(day + fromMs, setup.timezone);
+        const end = instantOfWallClock(day + toMs, setup.timezone);
         const usedMs = usedMsOn(day, observed.runtimes[rule.id], now);
         return firstOf(within(ahead, { start, end }), allowedMs(rule) - usedMs);
       }),

@@ -1,5 +1,4 @@
 import type { RuleTerms } from '../../contract/index.ts';
-import { weekdayAt } from '../../forecast/index.ts';
 import {
   DAY,
   floorTo,
@@ -7,6 +6,7 @@ import {
   MINUTE,
   minutesOf,
   type WallClock,
+  weekdayAt,
 } from '../../time/index.ts';
 
 type RuleTiming = Pick<RuleTerms, 'startTime' | 'endTime' | 'days'>;
