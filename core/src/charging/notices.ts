@@ -20,7 +20,7 @@ export interface ChargerNotice {
   body: (format: Formats) => string;
 }
 
-export interface ChargerScene {
+export interface NoticeContext {
   now: Instant;
   reason: ChargerReason;
   stay: Stay | null;
@@ -30,9 +30,9 @@ export interface ChargerScene {
   noticed: Partial<Record<NotificationKind, string>>;
 }
 
-type Watch = (scene: ChargerScene) => ChargerNotice | null;
+type NoticeCheck = (context: NoticeContext) => ChargerNotice | null;
 
-const fault: Watch = ({ now, reason, noticed }) =>
+const fault: NoticeCheck = ({ now, reason, noticed }) =>
   reason.kind !== 'fault'
     ? null
     : {
@@ -44,7 +44,7 @@ const fault: Watch = ({ now, reason, noticed }) =>
           'The car cannot charge. Plug the cable in again and check the fuse. If the fault stays, call support.',
       };
 
-const notDrawing: Watch = ({ reason, stay, outlook }) =>
+const notDrawing: NoticeCheck = ({ reason, stay, outlook }) =>
   reason.kind !== 'car_not_drawing' || !stay || !outlook
     ? null
     : {
@@ -55,7 +55,7 @@ const notDrawing: Watch = ({ reason, stay, outlook }) =>
           `It has ${format.energy(stay.energyWh)} of the ${format.energy(outlook.targetWh)} planned. It may be full, or have a charge limit or timer of its own.`,
       };
 
-const done: Watch = ({ reason, stay, outlook, noticed }) => {
+const done: NoticeCheck = ({ reason, stay, outlook, noticed }) => {
   if (!stay || stay.energyWh === 0) return null;
   const isFull =
     reason.kind === 'car_not_drawing' && !outlook && !noticed.car_not_drawing;
@@ -71,7 +71,7 @@ const done: Watch = ({ reason, stay, outlook, noticed }) => {
   };
 };
 
-const atRisk: Watch = ({ now, reason, stay, outlook }) => {
+const atRisk: NoticeCheck = ({ now, reason, stay, outlook }) => {
   if (!stay || !outlook || reason.kind === 'car_not_drawing') return null;
   const { dueAt, latestStartAt, targetWh, expectedWh, doneAt } = outlook;
   const isStopped = reason.kind === 'user_stop';
@@ -94,7 +94,7 @@ const atRisk: Watch = ({ now, reason, stay, outlook }) => {
   };
 };
 
-const notPluggedIn: Watch = ({ now, reason, outlook }) => {
+const notPluggedIn: NoticeCheck = ({ now, reason, outlook }) => {
   if (reason.kind !== 'unplugged' || !outlook?.startAt) return null;
   const { startAt, dueAt, targetWh } = outlook;
   const remindAt = Math.max(
@@ -112,8 +112,8 @@ const notPluggedIn: Watch = ({ now, reason, outlook }) => {
 };
 
 /** What the site's members should know about the charger just now. */
-export function chargerNotices(scene: ChargerScene): ChargerNotice[] {
+export function chargerNotices(context: NoticeContext): ChargerNotice[] {
   return [fault, notDrawing, done, atRisk, notPluggedIn].flatMap(
-    watch => watch(scene) ?? [],
+    check => check(context) ?? [],
   );
 }

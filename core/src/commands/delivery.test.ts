@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../time/index.ts';
-import { contradicts } from './agreement.ts';
+import { contradicts } from './contradictions.ts';
 import {
   forget,
   issue,
@@ -43,13 +43,13 @@ function commandTimes(steps) {
 
 test('a charger that obeys gets one command for each change of mind', () => {
   fc.assert(
-    fc.property(fc.array(fc.boolean(), { maxLength: 200 }), wishes => {
-      const steps = wishes.map((charges, index) => ({
+    fc.property(fc.array(fc.boolean(), { maxLength: 200 }), intents => {
+      const steps = intents.map((charges, index) => ({
         wanted: charges ? START : STOP,
-        report: car(wishes[index - 1] ? 'charging' : 'paused'),
+        report: car(intents[index - 1] ? 'charging' : 'paused'),
       }));
-      const changes = wishes.filter(
-        (wish, index) => wish !== wishes[index - 1],
+      const changes = intents.filter(
+        (intent, index) => intent !== intents[index - 1],
       );
       expect(commandTimes(steps)).toHaveLength(changes.length);
     }),

@@ -5,7 +5,7 @@ import type {
   Instruction,
 } from '../contract/index.ts';
 import { type Instant, MINUTE, SECOND } from '../time/index.ts';
-import { contradicts } from './agreement.ts';
+import { contradicts } from './contradictions.ts';
 import { isSameJson } from './same-json.ts';
 
 const REPEAT_AFTER_MS = 60 * SECOND;
@@ -26,11 +26,11 @@ export interface PendingCommand {
 /** What one target has been told. */
 export interface Delivery {
   /** What the gateway holds. Null when that is not known. */
-  standing: Instruction | null;
+  acknowledged: Instruction | null;
   pending: PendingCommand | null;
   contradictedSince: Instant | null;
   hasRepeated: boolean;
-  setback: {
+  backoff: {
     action: Instruction['payload']['action'];
     failures: number;
     retryAt: Instant;
@@ -38,11 +38,11 @@ export interface Delivery {
 }
 
 export const NOTHING_DELIVERED: Delivery = {
-  standing: null,
+  acknowledged: null,
   pending: null,
   contradictedSince: null,
   hasRepeated: false,
-  setback: null,
+  backoff: null,
 };
 
 /** Takes in what became of the pending command. */
@@ -51,19 +51,24 @@ export function settle(
   { state, failure }: CommandOutcome,
   now: Instant,
 ): Delivery {
-  const { pending, standing, setback } = delivery;
+  const { pending, acknowledged, backoff } = delivery;
   if (!pending || state === 'queued' || state === 'sent') return delivery;
   const { instruction } = pending;
   if (state === 'acked') {
-    return { ...delivery, standing: instruction, pending: null, setback: null };
+    return {
+      ...delivery,
+      acknowledged: instruction,
+      pending: null,
+      backoff: null,
+    };
   }
-  const failures = setback?.failures ?? 0;
+  const failures = backoff?.failures ?? 0;
   return {
     ...delivery,
     // The gateway may have obeyed, and only its answer have been lost.
-    standing: failure === 'not_acknowledged' ? null : standing,
+    acknowledged: failure === 'not_acknowledged' ? null : acknowledged,
     pending: null,
-    setback: {
+    backoff: {
       action: instruction.payload.action,
       failures: failures + 1,
       retryAt: now + (RETRY_WAITS_MS[failures] ?? LONGEST_RETRY_WAIT_MS),
@@ -85,26 +90,26 @@ export function observe(
   message: GatewayMessage,
   now: Instant,
 ): Delivery {
-  const { standing, pending, contradictedSince } = delivery;
-  if (!standing || pending) return delivery;
-  return contradicts(message, standing)
+  const { acknowledged, pending, contradictedSince } = delivery;
+  if (!acknowledged || pending) return delivery;
+  return contradicts(message, acknowledged)
     ? { ...delivery, contradictedSince: contradictedSince ?? now }
     : { ...delivery, contradictedSince: null, hasRepeated: false };
 }
 
 /** Whether an automatic command for the wanted result should go out now. */
 export function needsCommand(
-  { standing, pending, contradictedSince, hasRepeated, setback }: Delivery,
+  { acknowledged, pending, contradictedSince, hasRepeated, backoff }: Delivery,
   wanted: Instruction,
   now: Instant,
 ): boolean {
   // Replacing a user's command would fail it, and undo what they asked for.
   if (pending?.request) return false;
   if (pending) return !isSameJson(wanted, pending.instruction);
-  if (setback?.action === wanted.payload.action && now < setback.retryAt) {
+  if (backoff?.action === wanted.payload.action && now < backoff.retryAt) {
     return false;
   }
-  if (!isSameJson(wanted, standing)) return true;
+  if (!isSameJson(wanted, acknowledged)) return true;
   return !hasRepeated && now - (contradictedSince ?? now) >= REPEAT_AFTER_MS;
 }
 
@@ -114,6 +119,7 @@ export function issue(delivery: Delivery, command: PendingCommand): Delivery {
     pending: command,
     contradictedSince: null,
     hasRepeated:
-      !command.request && isSameJson(command.instruction, delivery.standing),
+      !command.request &&
+      isSameJson(command.instruction, delivery.acknowledged),
   };
 }

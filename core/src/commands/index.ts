@@ -1,7 +1,15 @@
-export * from './command.ts';
-export type { CommandOutcome, PendingCommand } from './delivery.ts';
-export * from './ledger.ts';
-export * from './made-plan.ts';
-export * from './same-json.ts';
-export * from './status.ts';
-export * from './steer.ts';
+// Getting instructions to a gateway: when a command goes out, and what became of it.
+
+export { commandForMode } from './battery-mode.ts';
+export { checkRequest, queuedCommand, slotOf } from './command.ts';
+export {
+  commandsFor,
+  type Deliveries,
+  type DeliveryContext,
+} from './commands-for.ts';
+export {
+  type CommandOutcome,
+  type PendingCommand,
+  settle,
+} from './delivery.ts';
+export { isSameJson } from './same-json.ts';

@@ -7,10 +7,10 @@ import { netLoadW, type Report } from '../forecast/index.ts';
 import { overridesOf, runningAt } from '../planning/index.ts';
 import { toIso } from '../time/index.ts';
 import type { CarDemand } from './charger/demand.ts';
-import { firstWish } from './first-wish.ts';
+import { firstIntent } from './first-intent.ts';
 import { steadyPowerW } from './setpoint.ts';
 import type { BatteryMemory } from './state.ts';
-import type { BatteryVerdict, DecideInput } from './types.ts';
+import type { BatteryDecision, DecideInput } from './types.ts';
 
 /** How far above the reserve a battery must rise before it gives again. */
 const RESERVE_RELEASE_SOC = 1;
@@ -21,14 +21,14 @@ interface BatteryContext {
   car: CarDemand;
 }
 
-interface Wish {
+interface Intent {
   action: BatteryMode;
   reason: BatteryReason;
   targetSoc?: number;
   powerW?: number;
 }
 
-type Claim = (context: BatteryContext) => Wish | null;
+type IntentSource = (context: BatteryContext) => Intent | null;
 
 const hasReached = ({ soc = 0 }: Report, targetSoc = 100): boolean =>
   soc >= Math.min(targetSoc, FULL_SOC);
@@ -41,7 +41,7 @@ export function hasBatteryHoldEnded({ holds, report }: DecideInput): boolean {
   );
 }
 
-const usersCommand: Claim = ({ input }) => {
+const usersCommand: IntentSource = ({ input }) => {
   const hold = input.holds.battery;
   if (hold?.action === 'hold')
     return { action: 'hold', reason: { kind: 'user_hold' } };
@@ -54,7 +54,7 @@ const usersCommand: Claim = ({ input }) => {
   };
 };
 
-const overriddenBlock: Claim = ({ input: { setup, now } }) => {
+const overriddenBlock: IntentSource = ({ input: { setup, now } }) => {
   const override = runningAt(overridesOf(setup, 'battery'), now);
   if (!override) return null;
   return {
@@ -64,8 +64,10 @@ const overriddenBlock: Claim = ({ input: { setup, now } }) => {
   };
 };
 
-const plannedBlock: Claim = ({ input: { setup, agenda, now, report } }) => {
-  const slot = runningAt(agenda?.battery, now);
+const plannedBlock: IntentSource = ({
+  input: { setup, dispatch, now, report },
+}) => {
+  const slot = runningAt(dispatch?.battery, now);
   if (!slot || setup.optimisationMode === 'manual') return null;
   const { action, targetSoc, end } = slot;
   return action === 'grid_charge' && !hasReached(report, targetSoc)
@@ -76,61 +78,64 @@ const plannedBlock: Claim = ({ input: { setup, agenda, now, report } }) => {
       };
 };
 
-const carCharging: Claim = ({ car }) =>
+const carCharging: IntentSource = ({ car }) =>
   car.isBuying ? { action: 'hold', reason: { kind: 'car_charging' } } : null;
 
-/** The first that has a wish gets its way, within the grid limit and the reserve. */
-const PRECEDENCE: Claim[] = [
+/** The first that has an intent wins, within the grid limit and the reserve. */
+const PRECEDENCE: IntentSource[] = [
   usersCommand,
   overriddenBlock,
   plannedBlock,
   carCharging,
 ];
 
-const SELF_USE: Wish = { action: 'auto', reason: { kind: 'self_use' } };
+const SELF_USE: Intent = { action: 'auto', reason: { kind: 'self_use' } };
 
-function withinGridLimit(wish: Wish, { input, car }: BatteryContext): Wish {
+function withinGridLimit(
+  intent: Intent,
+  { input, car }: BatteryContext,
+): Intent {
   const { setup, report, state } = input;
   const { gridLimitW } = setup.charger;
-  if (gridLimitW === null || wish.action === 'auto') return wish;
+  if (gridLimitW === null || intent.action === 'auto') return intent;
   const besideHouseW = gridLimitW - netLoadW(report);
   if (besideHouseW < 0)
     return { action: 'auto', reason: { kind: 'grid_limit' } };
-  if (wish.action === 'hold') return wish;
+  if (intent.action === 'hold') return intent;
   const roomW = besideHouseW - car.powerW;
   if (roomW < LEAST_GRID_CHARGE_W)
     return { action: 'hold', reason: { kind: 'grid_limit' } };
   const mostW = setup.battery.maxPowerW ?? Infinity;
   return {
-    ...wish,
+    ...intent,
     powerW: steadyPowerW(mostW, state.battery?.powerW ?? null, roomW),
   };
 }
 
 /** With no level reported, the gateway alone keeps the reserve that it is told. */
-function aboveReserve(wish: Wish, { input }: BatteryContext): Wish {
+function aboveReserve(intent: Intent, { input }: BatteryContext): Intent {
   const { soc } = input.report;
-  if (soc === undefined) return wish;
+  if (soc === undefined) return intent;
   const { reserveSoc } = input.setup.battery;
   const wasAtReserve = input.state.battery?.reason === 'at_reserve';
   const floorSoc = reserveSoc + (wasAtReserve ? RESERVE_RELEASE_SOC : 0);
-  return wish.action === 'auto' && soc <= floorSoc
+  return intent.action === 'auto' && soc <= floorSoc
     ? { action: 'hold', reason: { kind: 'at_reserve', reserveSoc } }
-    : wish;
+    : intent;
 }
 
 export function decideBattery(context: BatteryContext): {
-  verdict: BatteryVerdict;
+  decision: BatteryDecision;
   memory: BatteryMemory;
 } {
-  const wish = firstWish(PRECEDENCE, context) ?? SELF_USE;
+  const intent = firstIntent(PRECEDENCE, context) ?? SELF_USE;
   const { reason, ...order } = aboveReserve(
-    withinGridLimit(wish, context),
+    withinGridLimit(intent, context),
     context,
   );
   const { reserveSoc } = context.input.setup.battery;
   return {
-    verdict: {
+    decision: {
       instruction: { target: 'battery', payload: { ...order, reserveSoc } },
       reason,
     },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { HOUR, localTimeAt, MINUTE, QUARTER_HOUR } from '../time/index.ts';
-import { daily, Trial, ZONE } from './trial.fixture.ts';
+import { daily, Simulation, ZONE } from './fixtures/simulation.fixture.ts';
 
 /** Seven values in turn never line up with a day, so the past misleads the forecast. */
 const erratic = (min: number, max: number, unit = 1) =>
@@ -34,19 +34,19 @@ it('meets every target that can be met, whatever the forecast did', () => {
       modes,
       stays,
       (world, mode, { minutes, fill, drawRatio }) => {
-        const trial = new Trial({ ...world, stepMs: MINUTE });
+        const site = new Simulation({ ...world, stepMs: MINUTE });
         const targetWh = Math.floor(
           (10_000 * drawRatio * minutes * fill) / 6000,
         );
-        trial.carDrawW = offerW => offerW * drawRatio;
-        trial
+        site.carDrawW = offerW => offerW * drawRatio;
+        site
           .plugIn()
           .schedule(
             targetWh / 1000,
-            localTimeAt(trial.now + minutes * MINUTE, ZONE),
+            localTimeAt(site.now + minutes * MINUTE, ZONE),
             { mode },
           );
-        expect(trial.runFor(minutes * MINUTE).chargedWh).toBeGreaterThan(
+        expect(site.runFor(minutes * MINUTE).chargedWh).toBeGreaterThan(
           targetWh - 1,
         );
       },
@@ -70,25 +70,25 @@ it('passes no limit of the grid, the charger or the battery', () => {
   fc.assert(
     fc.property(worlds, modes, settings, (world, mode, setting) => {
       const { gridLimitW, priority, soc, reserveSoc } = setting;
-      const trial = new Trial({
+      const site = new Simulation({
         ...world,
         stepMs: MINUTE,
         charger: { gridLimitW, priority },
         battery: { soc, reserveSoc },
       });
-      trial.holds = {
+      site.holds = {
         charger: setting.carHold,
         battery: setting.batteryHold,
         devices: {},
       };
-      trial
+      site
         .plugIn()
         .schedule(8, '00:00', { mode })
         .runFor(2 * HOUR);
 
-      expect(trial.peakGridW).toBeLessThanOrEqual(gridLimitW);
-      expect(trial.lowestSoc).toBeGreaterThan(Math.min(soc, reserveSoc) - 1e-6);
-      for (const { target, payload } of trial.commands) {
+      expect(site.peakGridW).toBeLessThanOrEqual(gridLimitW);
+      expect(site.lowestSoc).toBeGreaterThan(Math.min(soc, reserveSoc) - 1e-6);
+      for (const { target, payload } of site.commands) {
         if (target !== 'charger' || payload.action !== 'start') continue;
         expect(payload.powerW).toBeGreaterThanOrEqual(1380);
         expect(payload.powerW).toBeLessThanOrEqual(10_000);
@@ -99,17 +99,17 @@ it('passes no limit of the grid, the charger or the battery', () => {
 });
 
 it('keeps its state as it is while nothing happens', () => {
-  const trial = new Trial({
+  const site = new Simulation({
     solarW: daily(12_000),
     battery: { soc: 100 },
   }).plugIn();
-  trial.addRule(trial.addDevice(1000), {
+  site.addRule(site.addDevice(1000), {
     trigger: 'surplus',
     thresholdW: 500,
     maxRuntimeMin: 600,
   });
-  const { state } = trial.runFor(5 * MINUTE);
-  expect(trial.runFor(HOUR).state).toEqual(state);
+  const { state } = site.runFor(5 * MINUTE);
+  expect(site.runFor(HOUR).state).toEqual(state);
 });
 
 it.each([
@@ -119,20 +119,20 @@ it.each([
 ])(
   'leaves a rule what a car at $carW W really leaves of $solarW W',
   ({ carW, solarW, action }) => {
-    const trial = new Trial({
+    const site = new Simulation({
       charger: { priority: 'fastest', maxPowerW: 7360, powerConfirmed: false },
       solarW: daily(solarW),
     });
-    trial.carDrawW = () => carW;
-    const socket = trial.plugIn().runFor(MINUTE).addDevice(1800);
-    trial.addRule(socket, { trigger: 'surplus', thresholdW: 1500 });
-    trial.runFor(MINUTE);
+    site.carDrawW = () => carW;
+    const socket = site.plugIn().runFor(MINUTE).addDevice(1800);
+    site.addRule(socket, { trigger: 'surplus', thresholdW: 1500 });
+    site.runFor(MINUTE);
     expect(socket.action).toBe(action);
   },
 );
 
 it('keeps the battery out of a charger that cannot be turned down', () => {
-  const trial = new Trial({ solarW: daily(2000), battery: { soc: 100 } });
-  trial.carDrawW = () => 7400;
-  expect(trial.plugIn().runFor(HOUR).lowestSoc).toBeGreaterThan(98);
+  const site = new Simulation({ solarW: daily(2000), battery: { soc: 100 } });
+  site.carDrawW = () => 7400;
+  expect(site.plugIn().runFor(HOUR).lowestSoc).toBeGreaterThan(98);
 });

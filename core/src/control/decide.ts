@@ -30,9 +30,9 @@ export function decide(input: DecideInput): Decision {
     : null;
   const devices = decideDevices(input, surplusW(input) - car.surplusW);
   return {
-    charger: charging?.verdict ?? null,
-    battery: battery?.verdict ?? null,
-    devices: devices.verdicts,
+    charger: charging?.decision ?? null,
+    battery: battery?.decision ?? null,
+    devices: devices.decisions,
     endedHolds: {
       charger: input.holds.charger !== null && charger?.state === 'idle',
       battery: hasBatteryHoldEnded(input),
@@ -52,6 +52,6 @@ export function instructionsOf({
   devices,
 }: Decision): Instruction[] {
   return [charger, battery, ...Object.values(devices)].flatMap(
-    verdict => verdict?.instruction ?? [],
+    decision => decision?.instruction ?? [],
   );
 }

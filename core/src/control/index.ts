@@ -1,5 +1,6 @@
-export * from './decide.ts';
-export * from './replies.ts';
+// What each target should do now, and why.
+
+export { decide, hasTargets, instructionsOf } from './decide.ts';
 export { exceedsSetpoint } from './setpoint.ts';
-export { type ControlState, INITIAL_CONTROL_STATE } from './state.ts';
-export * from './types.ts';
+export { type DecisionState, INITIAL_DECISION_STATE } from './state.ts';
+export type { Decision } from './types.ts';

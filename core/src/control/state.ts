@@ -3,15 +3,15 @@ import type { Runtime } from '../planning/index.ts';
 import type { Instant } from '../time/index.ts';
 
 /** What has the car charge: the surplus, a block, the lack of time, or a setting. */
-export type Drive = 'surplus' | 'plan' | 'deadline' | 'setting';
+export type ChargeCause = 'surplus' | 'plan' | 'deadline' | 'setting';
 
 export interface ChargerMemory {
   /** Null while the car is paused. `since` is when it began to answer this power. */
-  offer: { drive: Drive; powerW: number; since: Instant } | null;
+  offer: { cause: ChargeCause; powerW: number; since: Instant } | null;
   /** Since when the surplus has spoken for a start or a stop. */
   turningSince: Instant | null;
   /** Set while the grid limit has the car paused, with since when there is room. */
-  squeezed: { roomSince: Instant | null } | null;
+  limitPause: { roomSince: Instant | null } | null;
   /** Since when the car has taken nothing of what it is offered. */
   idleSince: Instant | null;
   /** What the car takes when it is offered more, and the most of that this stay. */
@@ -39,7 +39,7 @@ export interface DeviceMemory {
 }
 
 /** What `decide` remembers. It is plain JSON, and changes only with events. */
-export interface ControlState {
+export interface DecisionState {
   charger: ChargerMemory;
   battery: BatteryMemory | null;
   /** By device id. */
@@ -50,11 +50,11 @@ export interface ControlState {
   surplusRules: Record<string, { shortSince: Instant | null }>;
 }
 
-export const INITIAL_CONTROL_STATE: ControlState = {
+export const INITIAL_DECISION_STATE: DecisionState = {
   charger: {
     offer: null,
     turningSince: null,
-    squeezed: null,
+    limitPause: null,
     idleSince: null,
     rateW: null,
     bestRateW: null,

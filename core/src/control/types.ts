@@ -5,21 +5,21 @@ import type {
   Instruction,
 } from '../contract/index.ts';
 import type { Report } from '../forecast/index.ts';
-import type { Agenda, Situation } from '../planning/index.ts';
-import type { ControlState } from './state.ts';
+import type { DispatchSchedule, Situation } from '../planning/index.ts';
+import type { DecisionState } from './state.ts';
 
 export interface DecideInput extends Situation {
   /** The newest. A backlog never drives control. */
   report: Report;
   /** Null before the first plan. Targets are met without one too. */
-  agenda: Agenda | null;
+  dispatch: DispatchSchedule | null;
   /** What the last decision left, or `INITIAL_CONTROL_STATE`. */
-  state: ControlState;
+  state: DecisionState;
 }
 
 type InstructionFor<Target> = Extract<Instruction, { target: Target }>;
 
-export interface ChargerVerdict {
+export interface ChargerDecision {
   /** Null leaves the charger alone. */
   instruction: InstructionFor<'charger'> | null;
   reason: ChargerReason;
@@ -27,12 +27,12 @@ export interface ChargerVerdict {
   isLimited: boolean;
 }
 
-export interface BatteryVerdict {
+export interface BatteryDecision {
   instruction: InstructionFor<'battery'>;
   reason: BatteryReason;
 }
 
-export interface DeviceVerdict {
+export interface DeviceDecision {
   /** Null leaves the device alone. */
   instruction: InstructionFor<'device'> | null;
   reason: DeviceReason;
@@ -40,11 +40,11 @@ export interface DeviceVerdict {
 
 /** What each target should do now, and why. One that is not reported has none. */
 export interface Decision {
-  charger: ChargerVerdict | null;
-  battery: BatteryVerdict | null;
+  charger: ChargerDecision | null;
+  battery: BatteryDecision | null;
   /** By device id. */
-  devices: Record<string, DeviceVerdict>;
+  devices: Record<string, DeviceDecision>;
   /** The users' commands that have run their course, and are to be dropped. */
   endedHolds: { charger: boolean; battery: boolean; deviceIds: string[] };
-  state: ControlState;
+  state: DecisionState;
 }

@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import {
   daily,
   local,
-  Trial,
-  type TrialOptions,
+  Simulation,
+  type SimulationOptions,
   ZONE,
-} from '../control/trial.fixture.ts';
+} from '../control/fixtures/simulation.fixture.ts';
 import { localDateAt, localTimeAt, weekdayOf } from '../time/index.ts';
 import {
   forecast,
@@ -24,7 +24,8 @@ const ROOF = {
   timezone: ZONE,
 };
 
-const inputOf = (options: TrialOptions) => new Trial(options).forecastInput();
+const inputOf = (options: SimulationOptions) =>
+  new Simulation(options).forecastInput();
 
 function firstDay(now: string, roof = {}) {
   const input = inputOf({ now });

@@ -8,10 +8,10 @@ import {
   type Interval,
   QUARTER_HOUR,
 } from '../time/index.ts';
-import { houseCourses } from './house.ts';
+import { houseScenarios } from './house.ts';
 import { forecastPrices, RECENT_PRICE_DAYS } from './prices.ts';
 import { meanColumn } from './quarters.ts';
-import { solarCourses } from './solar.ts';
+import { solarScenarios } from './solar.ts';
 import {
   type Forecast,
   type ForecastInput,
@@ -42,8 +42,8 @@ export function forecast(input: ForecastInput): Forecast {
     start: floorTo(input.now, QUARTER_HOUR),
     length: FORECAST_MS / QUARTER_HOUR,
   };
-  const solar = solarCourses(input, ahead);
-  const house = houseCourses(input, ahead);
+  const solar = solarScenarios(input, ahead);
+  const house = houseScenarios(input, ahead);
   return {
     ...forecastPrices(input, ahead),
     solarW: meanColumn(solar, ahead.length),

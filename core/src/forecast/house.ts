@@ -86,8 +86,11 @@ function presentOwnUseW(
   );
 }
 
-/** How the site's own use may go: one course for each recent day. */
-export function houseCourses(input: ForecastInput, ahead: Quarters): Column[] {
+/** How the site's own use may go: one scenario for each recent day. */
+export function houseScenarios(
+  input: ForecastInput,
+  ahead: Quarters,
+): Column[] {
   const { site, record, report } = input;
   const wallClockAt = wallClockReader(site.timezone);
   const likenessOf = (at: Instant): number => {

@@ -9,18 +9,18 @@ export interface Present {
   carryOver: Column;
 }
 
-function startFrom({ powerW, carryOver }: Present, course: Column): void {
-  const differenceW = powerW - valueAt(course, 0);
-  course[0] = powerW;
-  for (let index = 1; index < course.length; index++) {
+function startFrom({ powerW, carryOver }: Present, scenario: Column): void {
+  const differenceW = powerW - valueAt(scenario, 0);
+  scenario[0] = powerW;
+  for (let index = 1; index < scenario.length; index++) {
     const remainingW = differenceW * valueAt(carryOver, index);
-    course[index] = Math.max(0, valueAt(course, index) + remainingW);
+    scenario[index] = Math.max(0, valueAt(scenario, index) + remainingW);
   }
 }
 
 /**
- * One course of the coming quarter-hours for each recent day. `alike` holds, for
- * each of them, the power at the same time on those days. Every course starts
+ * One scenario of the coming quarter-hours for each recent day. `alike` holds, for
+ * each of them, the power at the same time on those days. Every scenario starts
  * from the present, and drifts back to its own day from there.
  */
 export function replayRecentDays(
@@ -28,12 +28,12 @@ export function replayRecentDays(
   present: Present | null,
 ): Column[] {
   return range(RECENT_DAYS).map(day => {
-    const course = new Float64Array(alike.length);
+    const scenario = new Float64Array(alike.length);
     alike.forEach((days, index) => {
       const daysAhead = Math.floor(index / QUARTERS_A_DAY);
-      course[index] = days[(day + daysAhead) % days.length] ?? 0;
+      scenario[index] = days[(day + daysAhead) % days.length] ?? 0;
     });
-    if (present) startFrom(present, course);
-    return course;
+    if (present) startFrom(present, scenario);
+    return scenario;
   });
 }

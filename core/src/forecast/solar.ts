@@ -44,8 +44,8 @@ function weatherCarryOver(alike: number[][]): Column {
   });
 }
 
-/** How solar power may go: one course for each recent day. */
-export function solarCourses(
+/** How solar power may go: one scenario for each recent day. */
+export function solarScenarios(
   { site, record, report }: ForecastInput,
   ahead: Quarters,
 ): Column[] {

@@ -40,11 +40,11 @@ export function plan(input: PlanInput): Plan {
   for (const { index, takenWh, start, end } of battery.moves) {
     take(spareW, index, meanPowerW(takenWh, end - start));
   }
-  const runs = car.agenda
+  const runs = car.dispatch
     ? car.runs
     : priorityRuns(input, index => valueAt(spareW, index));
-  for (const { opening, wh } of stay ? runs : []) {
-    take(spareW, opening.index, wh / opening.hours);
+  for (const { step, wh } of stay ? runs : []) {
+    take(spareW, step.index, wh / step.hours);
   }
   const priceTimes = lowPriceTimes(input);
   const triggers = { ...priceTimes, ...surplusTimes(input, spareW) };
@@ -70,8 +70,8 @@ export function plan(input: PlanInput): Plan {
     ),
   ];
   return {
-    agenda: {
-      charger: car.agenda,
+    dispatch: {
+      charger: car.dispatch,
       battery: battery.slots,
       cheapTimes: timesWhen(
         forecast,

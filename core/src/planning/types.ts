@@ -118,7 +118,7 @@ export interface BatterySlot extends Interval {
 }
 
 /** What `decide` follows until the next plan. It is small, and plain JSON. */
-export interface Agenda {
+export interface DispatchSchedule {
   charger: {
     /** Names the targets that the slots serve, so that stale ones are not run. */
     targetsKey: string;
@@ -134,9 +134,9 @@ export interface Agenda {
   lowPriceTimes: Record<string, Interval[]>;
 }
 
-/** Plain JSON throughout. All but the agenda is as the API gives it. */
+/** Plain JSON throughout. All but `dispatch` is as the API gives it. */
 export interface Plan {
-  agenda: Agenda;
+  dispatch: DispatchSchedule;
   blocks: PlanBlock[];
   /** What the car is expected to take in each quarter-hour of the forecast. */
   chargerWh: number[];

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { NEW_CHARGER } from '@noonwatt/core/charging';
+import { queuedCommand, slotOf } from '@noonwatt/core/commands';
 import {
   type ControlStatus,
+  defaultControlPlan,
   makePlan,
-  NEW_LEDGER,
+  INITIAL_CONTROL_STATE,
   type PlanSources,
-  queuedCommand,
-  slotOf,
   statusAt,
-  steer,
+  controlStep,
   withMessages,
   withOutcomes,
-} from '@noonwatt/core/commands';
+} from '@noonwatt/core/control-loop';
 import {
   type Command,
   commandErrors,
   type CommandFailure,
   type CommandRequest,
-  DEFAULT_BATTERY_SETTINGS,
 } from '@noonwatt/core/contract';
 import { forecastSpans } from '@noonwatt/core/forecast';
 import type { SiteSetup } from '@noonwatt/core/planning';
@@ -28,19 +26,16 @@ import type { MemorySite } from './memory-site.ts';
 import { keptFor } from './memory-state.ts';
 
 const setups = new WeakMap<MemorySite, SiteSetup>();
-const controlOf = keptFor<MemorySite, Pick<PlanSources, 'ledger'>>(() => ({
-  ledger: NEW_LEDGER,
-}));
+const controlOf = keptFor<MemorySite, Pick<PlanSources, 'controlState'>>(
+  () => ({
+    controlState: INITIAL_CONTROL_STATE,
+  }),
+);
 
 /** All that users have set. Handlers change it in place. */
 export function setupOf(site: MemorySite): SiteSetup {
   const { id, timezone, optimisationMode } = site.details;
-  const settings = setups.get(site) ?? {
-    charger: { ...NEW_CHARGER, id, schedules: [] },
-    battery: DEFAULT_BATTERY_SETTINGS,
-    devices: [],
-    overrides: [],
-  };
+  const settings = setups.get(site) ?? defaultControlPlan(id).setup;
   const setup = Object.assign(settings, { id, timezone, optimisationMode });
   setups.set(site, setup);
   return setup;
@@ -74,12 +69,19 @@ export function commandsOf(
 export function sourcesOf(site: MemorySite, now: Instant): PlanSources {
   const { newest: report = null, online } = site.gateway;
   const control = controlOf(site);
-  const settled = withOutcomes(control.ledger, commandsOf(site, now), now);
-  control.ledger = withMessages(settled, report ? [report] : []).ledger;
+  const settled = withOutcomes(
+    control.controlState,
+    commandsOf(site, now),
+    now,
+  );
+  control.controlState = withMessages(
+    settled,
+    report ? [report] : [],
+  ).controlState;
   const spans = forecastSpans(now);
   return {
     setup: setupOf(site),
-    ledger: control.ledger,
+    controlState: control.controlState,
     report,
     conditions: {
       now,
@@ -105,21 +107,21 @@ export function postCommand(
   request: CommandRequest,
   now: Instant,
 ): Command {
-  const { plan, ledger, report } = statusOf(site, now);
+  const { plan, controlState, report } = statusOf(site, now);
   if (!site.gateway.online || !report)
     throw commandErrors.installationOffline();
-  const steering = steer({
+  const step = controlStep({
     now,
-    ledger,
-    brief: plan.brief,
+    controlState,
+    controlPlan: plan.controlPlan,
     report,
     request,
     newId: randomUUID,
   });
-  controlOf(site).ledger = steering.ledger;
+  controlOf(site).controlState = step.controlState;
   const openFor = (slot: string): Command | undefined =>
     openCommands(site).find(command => slotOf(command) === slot);
-  for (const command of steering.commands) {
+  for (const command of step.commands) {
     const replaced = openFor(slotOf(command.instruction));
     if (replaced) fail(replaced, 'replaced');
     site.gateway.commands.push(queuedCommand(site.id, command));

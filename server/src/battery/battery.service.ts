@@ -5,7 +5,8 @@ import {
   DEFAULT_BATTERY_SETTINGS,
   siteErrors,
 } from '@noonwatt/core/contract';
-import { batteryOf, commandForMode } from '@noonwatt/core/control';
+import { commandForMode } from '@noonwatt/core/commands';
+import { batteryOf } from '@noonwatt/core/control-loop';
 import { SiteControl } from '../control/site-control.ts';
 import type { MemberSite } from '../http/index.ts';
 import { BatteryEntity } from './battery.entity.ts';
@@ -15,8 +16,7 @@ export class BatteryService {
   constructor(private readonly control: SiteControl) {}
 
   async get(site: MemberSite): Promise<Battery> {
-    const status = await this.control.status(site);
-    return batteryOf(status.plan.brief.setup, status);
+    return batteryOf(await this.control.status(site));
   }
 
   async update(

@@ -6,7 +6,11 @@ import {
   sessionsByMonth,
   spanOfStays,
 } from '@noonwatt/core/charging';
-import { type Brief, type Ledger, runningStays } from '@noonwatt/core/commands';
+import {
+  type ControlPlan,
+  type ControlState,
+  runningStays,
+} from '@noonwatt/core/control-loop';
 import type { ChargeSession } from '@noonwatt/core/contract';
 import {
   contains,
@@ -56,8 +60,8 @@ export class ChargeSessions {
     });
     const snapshot = await this.snapshots.read(site.id);
     const running = runningStays(
-      catchUp(snapshot).ledger,
-      snapshot.brief,
+      catchUp(snapshot).controlState,
+      snapshot.controlPlan,
     ).filter(stay => stay.energyWh > 0 && contains(interval, stay.pluggedInAt));
     const stretches = groups([...running, ...finished], stay =>
       floorTo(stay.pluggedInAt, READ_AT_ONCE_MS),
@@ -70,12 +74,12 @@ export class ChargeSessions {
 
   async running(
     site: Site,
-    ledger: Ledger,
-    brief: Brief,
+    controlState: ControlState,
+    controlPlan: ControlPlan,
   ): Promise<ChargeSession | null> {
     const [session = null] = await this.price(
       site,
-      runningStays(ledger, brief),
+      runningStays(controlState, controlPlan),
     );
     return session;
   }

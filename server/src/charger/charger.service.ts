@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { changeCharger } from '@noonwatt/core/charging';
-import { chargerOf } from '@noonwatt/core/commands';
+import { chargerOf } from '@noonwatt/core/control-loop';
 import type { Charger, ChargerSettings } from '@noonwatt/core/contract';
 import { SiteControl } from '../control/site-control.ts';
 import type { MemberSite } from '../http/index.ts';
@@ -19,8 +19,8 @@ export class ChargerService {
     const status = await this.control.status(site);
     const session = await this.sessions.running(
       site,
-      status.ledger,
-      status.plan.brief,
+      status.controlState,
+      status.plan.controlPlan,
     );
     return chargerOf(status, session);
   }

@@ -7,7 +7,7 @@ import {
   type SavedSchedule,
   scheduleAt,
 } from '@noonwatt/core/charging';
-import { previewSchedule } from '@noonwatt/core/commands';
+import { previewSchedule } from '@noonwatt/core/control-loop';
 import {
   chargerErrors,
   type ChargeSchedule,

@@ -84,13 +84,13 @@ export class SessionRecounts implements OnModuleInit {
     siteId,
     since,
   }: Claim): Promise<Instant | null> {
-    const { ledger, now } = await this.snapshots.read(siteId);
+    const { controlState, now } = await this.snapshots.read(siteId);
     const finished = await this.sessions.findOneBy({
       siteId,
       pluggedInAt: LessThan(since),
       unpluggedAt: MoreThanOrEqual(since),
     });
-    const stay = finished ?? openStay(ledger.meter);
+    const stay = finished ?? openStay(controlState.meter);
     if (!stay || stay.pluggedInAt >= since) return since;
     const hasSamples = stay.pluggedInAt >= now - MAX_MESSAGE_AGE_MS;
     return hasSamples ? stay.pluggedInAt : stay.unpluggedAt;
@@ -109,6 +109,6 @@ export class SessionRecounts implements OnModuleInit {
       { ...NEW_SESSION_METER, ...before },
       readings,
     );
-    await this.loop.take({ siteId, recount: { ...counted, since, until } });
+    await this.loop.run({ siteId, recount: { ...counted, since, until } });
   }
 }

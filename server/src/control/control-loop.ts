@@ -1,25 +1,25 @@
 import { Injectable } from '@nestjs/common';
-import type { Ledger } from '@noonwatt/core/commands';
+import type { ControlState } from '@noonwatt/core/control-loop';
 import { Batcher } from '../batching/batcher.ts';
 import { serverBusy } from '../http/index.ts';
 import { Jobs } from '../jobs/jobs.ts';
 import { RENEWAL_JOB } from '../planning/plans.queries.ts';
 import { EffectsWriter } from './effects-writer.ts';
 import { Snapshots } from './snapshots.ts';
-import { type Effects, effectsOf, type Turn } from './turn.ts';
+import { type Effects, effectsOf, type Cycle } from './cycle.ts';
 
 /** So many decisions keep the event loop for a few milliseconds. */
 export const SITES_A_BATCH = 100;
-/** A turn starts over when another process got to its site first. */
+/** A cycle starts over when another process got to its site first. */
 const MAX_RESTARTS = 10;
 
-type Result = { ledger: Ledger } | { error: unknown };
+type Result = { controlState: ControlState } | { error: unknown };
 
-/** Gives sites their turns, in batches: read, decide, and commit what changed. */
+/** Runs sites' cycles in batches: read, decide, and commit what changed. */
 @Injectable()
 export class ControlLoop {
-  private readonly turns = new Batcher<Turn, Map<Turn, Result>>({
-    run: turns => this.takeAll(turns),
+  private readonly cycles = new Batcher<Cycle, Map<Cycle, Result>>({
+    run: cycles => this.runAll(cycles),
     gatherMs: 0,
     maxBatchSize: SITES_A_BATCH,
     maxBatchesAtOnce: 1,
@@ -32,47 +32,47 @@ export class ControlLoop {
     private readonly jobs: Jobs,
   ) {}
 
-  async take(turn: Turn): Promise<Ledger> {
-    const result = (await this.turns.add(turn)).get(turn);
+  async run(cycle: Cycle): Promise<ControlState> {
+    const result = (await this.cycles.add(cycle)).get(cycle);
     if (!result) throw serverBusy();
     if ('error' in result) throw result.error;
-    return result.ledger;
+    return result.controlState;
   }
 
-  private async takeAll(turns: Turn[]): Promise<Map<Turn, Result>> {
-    const results = new Map<Turn, Result>();
+  private async runAll(cycles: Cycle[]): Promise<Map<Cycle, Result>> {
+    const results = new Map<Cycle, Result>();
     let restarts = 0;
-    while (results.size < turns.length && restarts <= MAX_RESTARTS) {
-      const waiting = turns.filter(turn => !results.has(turn));
+    while (results.size < cycles.length && restarts <= MAX_RESTARTS) {
+      const waiting = cycles.filter(cycle => !results.has(cycle));
       const decided = await this.decide(waiting, results);
       const overtaken = await this.writer.commit(decided);
       if (overtaken.length > 0) restarts++;
       for (const effects of decided) {
-        if (!overtaken.includes(effects)) results.set(effects.turn, effects);
+        if (!overtaken.includes(effects)) results.set(effects.cycle, effects);
       }
       if (decided.some(({ replan }) => replan)) this.jobs.wake(RENEWAL_JOB);
     }
     return results;
   }
 
-  /** Takes each site's first turn. One that fails gets its result at once. */
+  /** Runs each site's first cycle. One that fails gets its result at once. */
   private async decide(
-    turns: Turn[],
-    results: Map<Turn, Result>,
+    cycles: Cycle[],
+    results: Map<Cycle, Result>,
   ): Promise<Effects[]> {
     const firstBySite = new Map(
-      turns.toReversed().map(turn => [turn.siteId, turn]),
+      cycles.toReversed().map(cycle => [cycle.siteId, cycle]),
     );
     const decided: Effects[] = [];
     for (const snapshot of await this.snapshots.readAll([
       ...firstBySite.keys(),
     ])) {
-      const turn = firstBySite.get(snapshot.siteId);
-      if (!turn) continue;
+      const cycle = firstBySite.get(snapshot.siteId);
+      if (!cycle) continue;
       try {
-        decided.push(effectsOf(turn, snapshot));
+        decided.push(effectsOf(cycle, snapshot));
       } catch (error) {
-        results.set(turn, { error });
+        results.set(cycle, { error });
       }
     }
     return decided;

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { carPowerW, isSameJson } from '@noonwatt/core/commands';
+import { isSameJson } from '@noonwatt/core/commands';
+import { carPowerW } from '@noonwatt/core/control-loop';
 import { DEFAULT_CURRENCY } from '@noonwatt/core/contract';
 import { createFormats } from '@noonwatt/core/format';
 import { type EntityManager, MoreThanOrEqual } from 'typeorm';
@@ -9,15 +10,22 @@ import { CommandQueue } from '../commands/command-queue.ts';
 import { Database } from '../database/database.ts';
 import { Notifier } from '../notifications/notifier.ts';
 import { AT_ONCE, MARK_STALE } from '../planning/plans.queries.ts';
-import { WRITE_LEDGERS } from './control.queries.ts';
-import type { Effects } from './turn.ts';
+import { WRITE_STATES } from './control.queries.ts';
+import type { Effects } from './cycle.ts';
 
-function changesAnything({ turn, snapshot, ledger, replan }: Effects): boolean {
+function changesAnything({
+  cycle,
+  snapshot,
+  controlState,
+  replan,
+}: Effects): boolean {
   return (
-    Boolean(replan ?? turn.recount) || !isSameJson(ledger, snapshot.stored)
+    Boolean(replan ?? cycle.recount) ||
+    !isSameJson(controlState, snapshot.stored)
   );
 }
 
+/** Stores what cycles came to: state, commands, sessions, notices and stale plans. */
 @Injectable()
 export class EffectsWriter {
   constructor(
@@ -35,30 +43,30 @@ export class EffectsWriter {
     const changes = all.filter(changesAnything);
     if (changes.length === 0) return [];
     return this.db.transaction(async manager => {
-      const siteIds = await this.writeLedgers(changes, manager);
-      const written = changes.filter(({ turn }) => siteIds.has(turn.siteId));
+      const siteIds = await this.writeStates(changes, manager);
+      const written = changes.filter(({ cycle }) => siteIds.has(cycle.siteId));
       await this.queueCommands(written, manager);
       await this.markPlans(written, manager);
       for (const effects of written) {
         await this.keepSessions(effects, manager);
         await this.raiseNotices(effects, manager);
       }
-      return changes.filter(({ turn }) => !siteIds.has(turn.siteId));
+      return changes.filter(({ cycle }) => !siteIds.has(cycle.siteId));
     });
   }
 
-  private async writeLedgers(
+  private async writeStates(
     all: Effects[],
     manager: EntityManager,
   ): Promise<Set<string>> {
     const columns = [
-      all.map(({ turn }) => turn.siteId),
+      all.map(({ cycle }) => cycle.siteId),
       all.map(({ snapshot }) => snapshot.version + 1),
       all.map(({ reportedAt }) => new Date(reportedAt)),
-      all.map(({ ledger }) => JSON.stringify(ledger)),
+      all.map(({ controlState }) => JSON.stringify(controlState)),
     ];
     const rows = await this.db.query<{ siteId: string }>(
-      WRITE_LEDGERS,
+      WRITE_STATES,
       columns,
       manager,
     );
@@ -66,7 +74,7 @@ export class EffectsWriter {
   }
 
   private queueCommands(all: Effects[], manager: EntityManager): Promise<void> {
-    const queued = all.flatMap(({ turn: { siteId }, commands }) =>
+    const queued = all.flatMap(({ cycle: { siteId }, commands }) =>
       commands.map(command => ({ ...command, siteId })),
     );
     return this.commands.add(queued, manager);
@@ -80,21 +88,21 @@ export class EffectsWriter {
     if (stale.length === 0) return;
     const now = new Date(this.clock.now());
     const columns = [
-      stale.map(({ turn }) => turn.siteId),
-      stale.map(({ replan }) => (replan === 'at once' ? AT_ONCE : now)),
+      stale.map(({ cycle }) => cycle.siteId),
+      stale.map(({ replan }) => (replan === 'urgent' ? AT_ONCE : now)),
     ];
     await this.db.query(MARK_STALE, columns, manager);
   }
 
   private async keepSessions(
-    { turn: { siteId, recount }, snapshot, stays }: Effects,
+    { cycle: { siteId, recount }, snapshot, stays }: Effects,
     manager: EntityManager,
   ): Promise<void> {
     if (recount) {
       const pluggedInAt = MoreThanOrEqual(recount.since);
       await manager.delete(SessionEntity, { siteId, pluggedInAt });
     }
-    const fullPowerW = carPowerW(snapshot.stored, snapshot.brief);
+    const fullPowerW = carPowerW(snapshot.stored, snapshot.controlPlan);
     // Empty ones too: a backlog may yet show that the car charged.
     const finished = stays.flatMap(({ unpluggedAt, ...stay }) =>
       unpluggedAt !== null ? { ...stay, unpluggedAt, siteId, fullPowerW } : [],
@@ -104,12 +112,12 @@ export class EffectsWriter {
   }
 
   private async raiseNotices(
-    { turn: { siteId }, snapshot: { brief }, notices }: Effects,
+    { cycle: { siteId }, snapshot: { controlPlan }, notices }: Effects,
     manager: EntityManager,
   ): Promise<void> {
-    if (!brief || notices.length === 0) return;
+    if (notices.length === 0) return;
     // No notice names an amount of money.
-    const { timezone } = brief.setup;
+    const { timezone } = controlPlan.setup;
     const format = createFormats({ timezone, currency: DEFAULT_CURRENCY });
     for (const notice of notices) {
       await this.notifier.raise(

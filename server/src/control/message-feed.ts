@@ -3,19 +3,19 @@ import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { hasTargets } from '@noonwatt/core/control';
 import { type FreshMessage, SiteEvents } from '../events/site-events.ts';
 import { ControlLoop, SITES_A_BATCH } from './control-loop.ts';
-import type { Turn } from './turn.ts';
+import type { Cycle } from './cycle.ts';
 
 /** The feed rests after each round, so that under load its batches fill up. */
 const REST_A_SITE_MS = 2;
 const LONGEST_REST_MS = 400;
-const MAX_MESSAGES_A_TURN = 20;
+const MAX_MESSAGES_A_CYCLE = 20;
 
-/** Hands fresh messages to the loop. Those of one site that pile up share a turn. */
+/** Hands fresh messages to the loop. Those of one site that pile up share a cycle. */
 @Injectable()
 export class MessageFeed implements OnModuleInit {
   private readonly logger = new Logger(MessageFeed.name);
-  private readonly waiting = new Map<string, Turn>();
-  /** Sites whose gateway came back in a turn that failed. */
+  private readonly waiting = new Map<string, Cycle>();
+  /** Sites whose gateway came back in a cycle that failed. */
   private readonly returned = new Set<string>();
   private nextRound: Promise<void> | undefined;
   private rested: Promise<unknown> = Promise.resolve();
@@ -36,7 +36,7 @@ export class MessageFeed implements OnModuleInit {
       this.waiting.set(siteId, {
         siteId,
         messages: [...(earlier?.messages ?? []), message].slice(
-          -MAX_MESSAGES_A_TURN,
+          -MAX_MESSAGES_A_CYCLE,
         ),
         cameBack: this.returned.delete(siteId) || cameBack || earlier?.cameBack,
       });
@@ -45,21 +45,21 @@ export class MessageFeed implements OnModuleInit {
   }
 
   private startRound(): Promise<void> {
-    const turns = [...this.waiting.values()];
+    const cycles = [...this.waiting.values()];
     this.waiting.clear();
     this.nextRound = undefined;
-    const round = this.feed(turns);
-    const restMs = Math.min(LONGEST_REST_MS, turns.length * REST_A_SITE_MS);
+    const round = this.feed(cycles);
+    const restMs = Math.min(LONGEST_REST_MS, cycles.length * REST_A_SITE_MS);
     this.rested = round.then(() => setTimeout(restMs));
     return round;
   }
 
   /** A batch at a time, so that a user's command never waits behind a fleet. */
-  private async feed(turns: Turn[]): Promise<void> {
-    for (let from = 0; from < turns.length; from += SITES_A_BATCH) {
-      const batch = turns.slice(from, from + SITES_A_BATCH);
+  private async feed(cycles: Cycle[]): Promise<void> {
+    for (let from = 0; from < cycles.length; from += SITES_A_BATCH) {
+      const batch = cycles.slice(from, from + SITES_A_BATCH);
       const results = await Promise.allSettled(
-        batch.map(turn => this.take(turn)),
+        batch.map(cycle => this.run(cycle)),
       );
       const failures = results.filter(result => result.status === 'rejected');
       if (failures.length > 0) {
@@ -71,11 +71,11 @@ export class MessageFeed implements OnModuleInit {
     }
   }
 
-  private async take(turn: Turn): Promise<void> {
+  private async run(cycle: Cycle): Promise<void> {
     try {
-      await this.loop.take(turn);
+      await this.loop.run(cycle);
     } catch (error) {
-      if (turn.cameBack) this.returned.add(turn.siteId);
+      if (cycle.cameBack) this.returned.add(cycle.siteId);
       throw error;
     }
   }

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { type ControlStatus, slotOf, statusAt } from '@noonwatt/core/commands';
+import { slotOf } from '@noonwatt/core/commands';
+import { type ControlStatus, statusAt } from '@noonwatt/core/control-loop';
 import {
   ACTIONS_BY_KIND,
   type Command,
   commandErrors,
   type CommandRequest,
-  deviceErrors,
   ruleErrors,
 } from '@noonwatt/core/contract';
-import { type EntityManager, IsNull, Repository } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { CommandQueue } from '../commands/command-queue.ts';
-import { DeviceEntity } from '../devices/device.entity.ts';
+import { findAddedDevice } from '../devices/added-device.ts';
 import { SitePlans } from '../planning/site-plans.ts';
 import { ControlLoop } from './control-loop.ts';
 import { catchUp, Snapshots } from './snapshots.ts';
@@ -24,8 +23,7 @@ interface SiteRef {
 @Injectable()
 export class SiteControl {
   constructor(
-    @InjectRepository(DeviceEntity)
-    private readonly devices: Repository<DeviceEntity>,
+    private readonly manager: EntityManager,
     private readonly loop: ControlLoop,
     private readonly snapshots: Snapshots,
     private readonly plans: SitePlans,
@@ -38,8 +36,7 @@ export class SiteControl {
     request: CommandRequest,
   ): Promise<Command> {
     await this.checkDevice(siteId, request);
-    await this.plans.ensurePlanned(siteId);
-    const { deliveries } = await this.loop.take({ siteId, request });
+    const { deliveries } = await this.loop.run({ siteId, request });
     const pending = deliveries[slotOf(request)]?.pending;
     if (!pending) throw commandErrors.noSuchTarget(request.target);
     return this.commands.find(siteId, pending.id);
@@ -65,12 +62,11 @@ export class SiteControl {
     { target, payload }: CommandRequest,
   ): Promise<void> {
     if (target !== 'device') return;
-    const device = await this.devices.findOneBy({
+    const device = await findAddedDevice(
+      this.manager,
       siteId,
-      id: payload.deviceId,
-      removedAt: IsNull(),
-    });
-    if (!device?.kind) throw deviceErrors.notFound();
+      payload.deviceId,
+    );
     if (!ACTIONS_BY_KIND[device.kind].includes(payload.action)) {
       throw ruleErrors.wrongAction();
     }

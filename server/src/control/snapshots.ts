@@ -1,13 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import type { Stay } from '@noonwatt/core/charging';
 import {
-  type Brief,
-  type Ledger,
-  NEW_LEDGER,
+  type ControlPlan,
+  defaultControlPlan,
+  type ControlState,
+  INITIAL_CONTROL_STATE,
   pendingCommands,
   withMessages,
   withOutcomes,
-} from '@noonwatt/core/commands';
+} from '@noonwatt/core/control-loop';
 import { type GatewayMessage, isOnline } from '@noonwatt/core/contract';
 import type { Instant } from '@noonwatt/core/time';
 import { Clock } from '../clock/clock.ts';
@@ -19,10 +20,10 @@ import { READ_SNAPSHOTS } from './control.queries.ts';
 interface SnapshotRow {
   siteId: string;
   version: number;
-  ledger: Ledger | null;
+  controlState: ControlState | null;
   reportedAt: Instant;
   /** Null before the site's first plan. */
-  brief: Brief | null;
+  controlPlan: ControlPlan | null;
   isPlanStale: boolean;
   latest: GatewayMessage | null;
   lastSeenAt: Instant | null;
@@ -32,31 +33,34 @@ interface SnapshotRow {
 export interface Snapshot extends SnapshotRow {
   now: Instant;
   isOnline: boolean;
-  stored: Ledger;
+  hasPlan: boolean;
+  controlPlan: ControlPlan;
+  stored: ControlState;
   /** The stored one, with what has become of its commands since. */
-  ledger: Ledger;
+  controlState: ControlState;
 }
 
-interface CaughtUp extends Pick<Snapshot, 'ledger' | 'reportedAt'> {
+interface CaughtUp extends Pick<Snapshot, 'controlState' | 'reportedAt'> {
   /** Those that the messages began, added to or ended. */
   stays: Stay[];
   report: GatewayMessage | null;
 }
 
-/** Brings the ledger up to the messages that it has not seen yet. */
+/** Brings the state up to the messages that it has not seen yet. */
 export function catchUp(
-  { ledger, reportedAt, latest }: Snapshot,
+  { controlState, reportedAt, latest }: Snapshot,
   messages: GatewayMessage[] = latest ? [latest] : [],
 ): CaughtUp {
   const unseen = messages.filter(({ ts }) => Date.parse(ts) > reportedAt);
   const newest = unseen.at(-1);
   return {
-    ...withMessages(ledger, unseen),
+    ...withMessages(controlState, unseen),
     report: newest ?? latest,
     reportedAt: newest ? Date.parse(newest.ts) : reportedAt,
   };
 }
 
+/** Reads all that a cycle needs, for many sites at once. */
 @Injectable()
 export class Snapshots {
   constructor(
@@ -68,20 +72,22 @@ export class Snapshots {
   async readAll(siteIds: string[]): Promise<Snapshot[]> {
     const rows = await this.db.query<SnapshotRow>(READ_SNAPSHOTS, [siteIds]);
     const pending = rows.flatMap(row =>
-      pendingCommands(row.ledger ?? NEW_LEDGER),
+      pendingCommands(row.controlState ?? INITIAL_CONTROL_STATE),
     );
     const outcomes = await this.commands.findAll(pending.map(({ id }) => id));
     const now = this.clock.now();
     return rows.map(row => {
-      const stored = row.ledger ?? NEW_LEDGER;
+      const stored = row.controlState ?? INITIAL_CONTROL_STATE;
       // A gateway with a wrong clock is heard, but its figures are not of now.
       const hasFigures = isOnline(row.latest && Date.parse(row.latest.ts), now);
       return {
         ...row,
         now,
         isOnline: hasFigures && isOnline(row.lastSeenAt, now),
+        hasPlan: row.controlPlan !== null,
+        controlPlan: row.controlPlan ?? defaultControlPlan(row.siteId),
         stored,
-        ledger: withOutcomes(stored, outcomes, now),
+        controlState: withOutcomes(stored, outcomes, now),
       };
     });
   }

@@ -7,7 +7,7 @@ import {
   deviceErrors,
   type ReportedDevice,
 } from '@noonwatt/core/contract';
-import { deviceOf } from '@noonwatt/core/control';
+import { deviceOf } from '@noonwatt/core/control-loop';
 import {
   type EntityManager,
   In,

@@ -10,8 +10,8 @@ import { CLAIM_DUE, MARK_STALE, RENEWAL_JOB } from './plans.queries.ts';
 import { SitePlans } from './site-plans.ts';
 
 const PLANS_A_CLAIM = 8;
-/** Between claims, so that a fleet's plans leave most of the process to ingest. */
-const REST_MS = 150;
+/** Between claims, so that a fleet's plans leave time for control and other jobs. */
+const REST_MS = 25;
 const RETRY_AFTER_MS = MINUTE;
 
 /** Makes plans again as they fall due, and when a site or its prices change. */
@@ -52,6 +52,14 @@ export class PlanRenewals implements OnModuleInit {
     await this.db.query(MARK_STALE, [siteIds, siteIds.map(() => now)]);
   }
 
+  private async tryRenewing(siteId: string): Promise<void> {
+    try {
+      await this.plans.renew(siteId);
+    } catch (error) {
+      this.logger.warn(`Site ${siteId} is planned later`, error);
+    }
+  }
+
   private async renewDue(stopping: AbortSignal): Promise<void> {
     while (!stopping.aborted) {
       const now = this.clock.now();
@@ -60,13 +68,8 @@ export class PlanRenewals implements OnModuleInit {
         new Date(now + RETRY_AFTER_MS),
         PLANS_A_CLAIM,
       ]);
-      for (const { siteId } of due) {
-        await this.plans
-          .renew(siteId)
-          .catch(error =>
-            this.logger.warn(`Site ${siteId} is planned later`, error),
-          );
-      }
+      // Side by side, so that their cycles share a batch.
+      await Promise.all(due.map(({ siteId }) => this.tryRenewing(siteId)));
       if (due.length < PLANS_A_CLAIM) return;
       await setTimeout(REST_MS);
     }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { sitePlanOf } from '@noonwatt/core/commands';
+import { sitePlanOf } from '@noonwatt/core/control-loop';
 import {
   type ForecastHour,
   MAX_OVERRIDES_A_SITE,
@@ -16,7 +16,6 @@ import { Clock } from '../clock/clock.ts';
 import { SiteEntity } from '../sites/site.entity.ts';
 import { OverrideEntity } from './override.entity.ts';
 import { PlanInputs } from './plan-inputs.ts';
-import { readSetup } from './read-setup.ts';
 import { SitePlans } from './site-plans.ts';
 
 /** What users see of the plan, and what they can change in it. */
@@ -51,7 +50,7 @@ export class PlanService {
     const siteId = site.id;
     await this.plans.edit(siteId, async manager => {
       const now = this.clock.now();
-      const setup = await readSetup(manager, site, now);
+      const setup = await this.inputs.readSetup(site, now, manager);
       const override = newOverride(draft, randomUUID(), { now, setup });
       const replaced = replacedBy(override, setup.overrides).map(
         ({ id }) => id,

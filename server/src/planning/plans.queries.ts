@@ -34,22 +34,17 @@ export const FIND_SITE = prepared(
 
 export const FIND_CURRENT = prepared(
   'find-current-plan',
-  `SELECT brief, display FROM plans
+  `SELECT control_plan AS "controlPlan", display FROM plans
    WHERE site_id = $1 AND planned_revision = revision`,
 );
 
 /** Never replaces a plan made from newer inputs, nor forgets a change since. */
 export const STORE = prepared(
   'store-plan',
-  `INSERT INTO plans (site_id, revision, planned_revision, due_at, brief, display)
+  `INSERT INTO plans (site_id, revision, planned_revision, due_at, control_plan, display)
    VALUES ($1, $2, $2, $3, $4, $5)
    ON CONFLICT (site_id) DO UPDATE SET
-     planned_revision = $2, brief = $4, display = $5,
+     planned_revision = $2, control_plan = $4, display = $5,
      due_at = CASE WHEN plans.revision > $2 THEN plans.due_at ELSE $3 END
    WHERE plans.planned_revision <= $2`,
-);
-
-export const FIND_PLANNED = prepared(
-  'find-planned-site',
-  'SELECT FROM plans WHERE site_id = $1 AND brief IS NOT NULL',
 );

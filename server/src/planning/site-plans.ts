@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type MadePlan, makePlan } from '@noonwatt/core/commands';
+import { type StoredPlan, makePlan } from '@noonwatt/core/control-loop';
 import { siteErrors } from '@noonwatt/core/contract';
 import { nextPlanAt } from '@noonwatt/core/planning';
 import { HOUR, type Instant, MINUTE, SECOND } from '@noonwatt/core/time';
@@ -17,9 +17,9 @@ const SHOWN_FOR_MS = MINUTE;
 const EDIT_GRACE_MS = 5 * SECOND;
 
 /** Each site has its own moment in the hour, so a fleet's plans spread evenly. */
-function renewalTime({ brief, display }: MadePlan): Instant {
-  const phaseMs = parseInt(brief.setup.id.slice(0, 8), 16) % HOUR;
-  return nextPlanAt(display.madeAt - phaseMs, brief) + phaseMs;
+function renewalTime({ controlPlan, display }: StoredPlan): Instant {
+  const phaseMs = parseInt(controlPlan.setup.id.slice(0, 8), 16) % HOUR;
+  return nextPlanAt(display.madeAt - phaseMs, controlPlan) + phaseMs;
 }
 
 /** Makes and keeps each site's plan. */
@@ -33,8 +33,8 @@ export class SitePlans {
   ) {}
 
   /** The plan that control follows, with every change so far in it. */
-  async recent(siteId: string): Promise<MadePlan> {
-    const [plan] = await this.db.query<MadePlan>(sql.FIND_CURRENT, [siteId]);
+  async recent(siteId: string): Promise<StoredPlan> {
+    const [plan] = await this.db.query<StoredPlan>(sql.FIND_CURRENT, [siteId]);
     return plan && this.clock.now() - plan.display.madeAt < SHOWN_FOR_MS
       ? plan
       : this.renew(siteId);
@@ -57,13 +57,7 @@ export class SitePlans {
     return result;
   }
 
-  /** Control cannot act on a site before its first plan. */
-  async ensurePlanned(siteId: string): Promise<void> {
-    const [planned] = await this.db.query(sql.FIND_PLANNED, [siteId]);
-    if (!planned) await this.renew(siteId);
-  }
-
-  async renew(siteId: string): Promise<MadePlan> {
+  async renew(siteId: string): Promise<StoredPlan> {
     // The revision is read first: a change after it leaves the plan stale.
     const [site] = await this.db.query<SiteEntity & { revision: number }>(
       sql.FIND_SITE,
@@ -75,10 +69,10 @@ export class SitePlans {
       siteId,
       site.revision,
       new Date(renewalTime(plan)),
-      plan.brief,
+      plan.controlPlan,
       plan.display,
     ]);
-    await this.loop.take({ siteId });
+    await this.loop.run({ siteId });
     return plan;
   }
 }

@@ -283,7 +283,7 @@ test('two servers that hear of one change issue one command', async () => {
 test('messages that change nothing write nothing', async () => {
   const garage = await openGarage(server);
   const version = () =>
-    server.sql('SELECT version FROM control_ledgers WHERE site_id = $1', [
+    server.sql('SELECT version FROM control_states WHERE site_id = $1', [
       garage.siteId,
     ]);
   await garage.report('paused');

@@ -1,6 +1,6 @@
 import type { ChargerReason, GatewayMessage } from '../../contract/index.ts';
 import {
-  type Agenda,
+  type DispatchSchedule,
   type ChargeSlot,
   type ChargeTarget,
   isUnmet,
@@ -11,27 +11,27 @@ import {
   targetsOfStay,
 } from '../../planning/index.ts';
 import type { Instant } from '../../time/index.ts';
-import type { Drive } from '../state.ts';
+import type { ChargeCause } from '../state.ts';
 import { surplusW } from '../surplus.ts';
 import type { DecideInput } from '../types.ts';
 
 export type ChargerReport = NonNullable<GatewayMessage['charger']>;
 
 /** What the charger should do, before the grid limit has its say. */
-export interface Wish {
+export interface Intent {
   /** Null pauses. Infinite power is all that the charger has. */
-  charge: { powerW: number; drive: Drive } | null;
+  charge: { powerW: number; cause: ChargeCause } | null;
   reason: ChargerReason;
   /** Since when the surplus has spoken for the opposite. */
   turningSince?: Instant;
 }
 
 /** The target that the automation is working toward. */
-interface Duty {
+interface Goal {
   target: ChargeTarget;
   latestStartAt: Instant;
   /** Null until there is a plan for exactly these targets. */
-  agenda: Agenda['charger'];
+  dispatch: DispatchSchedule['charger'];
   slot: ChargeSlot | undefined;
 }
 
@@ -41,33 +41,33 @@ export interface ChargerContext {
   /** Of this stay, whether met or not. */
   targets: ChargeTarget[];
   /** Null with no target left, and in manual mode. */
-  duty: Duty | null;
+  goal: Goal | null;
   /** What the sun has for the car. */
   sunW: number;
 }
 
-export const pause = (reason: ChargerReason): Wish => ({
+export const pause = (reason: ChargerReason): Intent => ({
   charge: null,
   reason,
 });
 
 export const flatOut = (
   reason: ChargerReason,
-  drive: Drive = 'setting',
-): Wish => ({
-  charge: { powerW: Infinity, drive },
+  cause: ChargeCause = 'setting',
+): Intent => ({
+  charge: { powerW: Infinity, cause },
   reason,
 });
 
-function dutyOf(
-  { now, setup, state, agenda }: DecideInput,
+function goalOf(
+  { now, setup, state, dispatch }: DecideInput,
   unmet: ChargeTarget[],
-): Duty | null {
+): Goal | null {
   const [target] = unmet;
   if (!target || setup.optimisationMode === 'manual') return null;
   // A plan still serves the later targets once the earlier ones are met.
-  const planned = agenda?.charger?.targetsKey.endsWith(keyOfTargets(unmet))
-    ? agenda.charger
+  const planned = dispatch?.charger?.targetsKey.endsWith(keyOfTargets(unmet))
+    ? dispatch.charger
     : null;
   const powerW = Math.min(
     surePowerW(setup.charger, state.charger.rateW),
@@ -76,7 +76,7 @@ function dutyOf(
   return {
     target,
     latestStartAt: latestStart(unmet, powerW),
-    agenda: planned,
+    dispatch: planned,
     slot: runningAt(planned?.slots, now),
   };
 }
@@ -86,8 +86,8 @@ export function chargerContext(
   charger: ChargerReport,
 ): ChargerContext {
   const targets = targetsOfStay(input);
-  const duty = dutyOf(input, targets.filter(isUnmet));
+  const goal = goalOf(input, targets.filter(isUnmet));
   const storingW = Math.max(0, -(input.report.batteryW ?? 0));
-  const sunW = surplusW(input) + (duty?.slot?.usesSun ? storingW : 0);
-  return { input, charger, targets, duty, sunW: Math.max(0, Math.round(sunW)) };
+  const sunW = surplusW(input) + (goal?.slot?.usesSun ? storingW : 0);
+  return { input, charger, targets, goal, sunW: Math.max(0, Math.round(sunW)) };
 }

@@ -1,36 +1,36 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../../time/index.ts';
-import { daily, local, Trial } from '../trial.fixture.ts';
+import { daily, local, Simulation } from '../fixtures/simulation.fixture.ts';
 
 const CHEAP_AT_TWO = daily(0.4, { '02:00-04:00': 0.1 });
 const overnight = () =>
-  new Trial({ importPrice: CHEAP_AT_TWO }).plugIn().schedule(20, '07:00');
-const reasonOf = (trial: Trial) => trial.decision.charger?.reason;
-const payloadOf = (trial: Trial) =>
-  trial.decision.charger?.instruction?.payload;
+  new Simulation({ importPrice: CHEAP_AT_TWO }).plugIn().schedule(20, '07:00');
+const reasonOf = (site: Simulation) => site.decision.charger?.reason;
+const payloadOf = (site: Simulation) =>
+  site.decision.charger?.instruction?.payload;
 
 describe('a schedule', () => {
   it('really pauses between its blocks', () => {
-    const trial = overnight();
-    trial.importPrice = daily(0.4, { '01:00-02:00': 0.1, '04:00-05:00': 0.1 });
-    expect(trial.runUntil('07:00').switches()).toEqual([
+    const site = overnight();
+    site.importPrice = daily(0.4, { '01:00-02:00': 0.1, '04:00-05:00': 0.1 });
+    expect(site.runUntil('07:00').switches()).toEqual([
       '22:00 stop',
       '01:00 start',
       '02:00 stop',
       '04:00 start',
       '05:00 stop',
     ]);
-    expect(trial.carCost).toBeCloseTo(2);
-    expect(reasonOf(trial)).toEqual({ kind: 'target_met', targetWh: 20_000 });
+    expect(site.carCost).toBeCloseTo(2);
+    expect(reasonOf(site)).toEqual({ kind: 'target_met', targetWh: 20_000 });
   });
 
   it('says what it waits for, and leaves the gateway the last safe start', () => {
-    const trial = overnight().runUntil('01:00');
-    expect(reasonOf(trial)).toEqual({
+    const site = overnight().runUntil('01:00');
+    expect(reasonOf(site)).toEqual({
       kind: 'waiting_for_price',
       startAt: '2026-01-15T01:00:00.000Z',
     });
-    expect(trial.commands.map(({ payload }) => payload)).toEqual([
+    expect(site.commands.map(({ payload }) => payload)).toEqual([
       {
         action: 'stop',
         fallback: { startAt: '2026-01-15T03:45:00.000Z', powerW: 10_000 },
@@ -39,16 +39,16 @@ describe('a schedule', () => {
   });
 
   it('leaves that start with a car that trickles along on the sun, too', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       now: '2026-01-14 12:00',
       importPrice: CHEAP_AT_TWO,
       solarW: daily(1500),
     });
-    trial
+    site
       .plugIn()
       .schedule(20, '07:00')
       .runFor(2 * MINUTE);
-    expect(payloadOf(trial)).toMatchObject({
+    expect(payloadOf(site)).toMatchObject({
       action: 'start',
       powerW: 1500,
       fallback: { powerW: 10_000 },
@@ -58,30 +58,30 @@ describe('a schedule', () => {
   it.each([3755, 3600])(
     'starts once for a car that takes %i W of 3,680',
     drawW => {
-      const trial = new Trial({
+      const site = new Simulation({
         charger: { maxPowerW: 3680 },
         importPrice: daily(0.3, { '00:00-02:00': 0.2, '02:00-07:00': 0.1 }),
       });
-      trial.carDrawW = offerW => (offerW * drawW) / 3680;
-      trial.plugIn().schedule(20, '07:00').runUntil('07:00');
-      expect(trial.switches().map(text => text.slice(6))).toEqual([
+      site.carDrawW = offerW => (offerW * drawW) / 3680;
+      site.plugIn().schedule(20, '07:00').runUntil('07:00');
+      expect(site.switches().map(text => text.slice(6))).toEqual([
         'stop',
         'start',
         'stop',
       ]);
-      expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000);
+      expect(site.chargedWh).toBeGreaterThanOrEqual(20_000);
     },
   );
 
   it('starts at once for a late arrival, and goes on past the time', () => {
-    const trial = new Trial({ now: '2026-01-14 07:50' })
+    const site = new Simulation({ now: '2026-01-14 07:50' })
       .plugIn()
       .schedule(10, '08:00');
-    expect(trial.plan().outlook).toMatchObject({
+    expect(site.plan().outlook).toMatchObject({
       onTime: false,
       doneAt: '2026-01-14T07:50:00.000Z',
     });
-    expect(trial.runUntil('10:00').switches()).toEqual([
+    expect(site.runUntil('10:00').switches()).toEqual([
       '07:50 start',
       '08:50 stop',
     ]);
@@ -92,75 +92,73 @@ describe('a schedule', () => {
   });
 
   it('notices a car that stops drawing, and sends nothing more', () => {
-    const trial = overnight();
-    trial.carDrawW = offerW => (trial.chargedWh < 12_000 ? offerW : 0);
-    trial.runUntil('03:20');
-    expect(reasonOf(trial)).toEqual({ kind: 'car_not_drawing' });
-    expect(trial.runUntil('08:00').commands).toHaveLength(2);
-    expect(reasonOf(trial)).toEqual({ kind: 'car_not_drawing' });
+    const site = overnight();
+    site.carDrawW = offerW => (site.chargedWh < 12_000 ? offerW : 0);
+    site.runUntil('03:20');
+    expect(reasonOf(site)).toEqual({ kind: 'car_not_drawing' });
+    expect(site.runUntil('08:00').commands).toHaveLength(2);
+    expect(reasonOf(site)).toEqual({ kind: 'car_not_drawing' });
   });
 
   it('remembers a slow car, and starts earlier for it the next time', () => {
-    const trial = overnight();
-    trial.importPrice = daily(0.4, { '00:00-04:00': 0.2, '04:00-07:00': 0.1 });
-    trial.carDrawW = offerW =>
-      Math.min(offerW, trial.chargedWh < 19_000 ? 4000 : 3000);
-    trial.runUntil('12:00').stay = null;
-    trial.runUntil('22:00').plugIn().runUntil('07:00');
-    expect(trial.chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
+    const site = overnight();
+    site.importPrice = daily(0.4, { '00:00-04:00': 0.2, '04:00-07:00': 0.1 });
+    site.carDrawW = offerW =>
+      Math.min(offerW, site.chargedWh < 19_000 ? 4000 : 3000);
+    site.runUntil('12:00').stay = null;
+    site.runUntil('22:00').plugIn().runUntil('07:00');
+    expect(site.chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
   });
 
   it.each([3680, 11_000])(
     'is met on a new site whose charger turns out to give %i W',
     mostW => {
-      const trial = new Trial({
+      const site = new Simulation({
         charger: { maxPowerW: 7360, powerConfirmed: false },
         importPrice: daily(0.4, { '04:00-07:00': 0.1 }),
       });
-      trial.carDrawW = offerW => Math.min(offerW, mostW);
-      trial.plugIn().schedule(20, '07:00');
+      site.carDrawW = offerW => Math.min(offerW, mostW);
+      site.plugIn().schedule(20, '07:00');
       const dearWh = Math.max(0, 20_000 - 2.75 * mostW);
-      expect(trial.runUntil('04:00').chargedWh).toBeLessThan(dearWh + 500);
-      expect(trial.runUntil('07:00').chargedWh).toBeGreaterThan(20_000 - 1);
+      expect(site.runUntil('04:00').chargedWh).toBeLessThan(dearWh + 500);
+      expect(site.runUntil('07:00').chargedWh).toBeGreaterThan(20_000 - 1);
     },
   );
 
   it("does not take a full car's trickle for its rate", () => {
-    const trial = overnight();
-    trial.carDrawW = () => 600;
-    trial.runUntil('02:05').stay = null;
-    expect(trial.runFor(MINUTE).plan().outlook).toMatchObject({ onTime: true });
+    const site = overnight();
+    site.carDrawW = () => 600;
+    site.runUntil('02:05').stay = null;
+    expect(site.runFor(MINUTE).plan().outlook).toMatchObject({ onTime: true });
   });
 
   it('takes what room there is when the forecast saw none', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       charger: { gridLimitW: 5000 },
       houseW: at => (at < local('2026-01-14 22:02') ? 4500 : 0),
     });
-    trial.plugIn().schedule(20, '07:00');
-    expect(reasonOf(trial.runFor(MINUTE))).toMatchObject({
+    site.plugIn().schedule(20, '07:00');
+    expect(reasonOf(site.runFor(MINUTE))).toMatchObject({
       kind: 'grid_limit',
     });
-    expect(trial.runUntil('22:05').switches().at(-1)).toBe('22:03 start');
+    expect(site.runUntil('22:05').switches().at(-1)).toBe('22:03 start');
   });
 
   it('buys nothing at night for sure sun, and is still ready when that fails', () => {
     const sun = daily(0, { '10:00-15:00': 5000 });
-    const trial = new Trial({
+    const site = new Simulation({
       importPrice: daily(0.2, { '07:00-22:00': 0.25 }),
       solarW: at => (at < local('2026-01-15 00:00') ? sun(at) : 0),
     });
-    trial.plugIn().schedule(20, '16:00', { mode: 'either' });
-    expect(trial.runUntil('10:00').chargedWh).toBe(0);
-    expect(trial.runUntil('16:00').chargedWh).toBeGreaterThanOrEqual(
-      20_000 - 1,
-    );
+    site.plugIn().schedule(20, '16:00', { mode: 'either' });
+    expect(site.runUntil('10:00').chargedWh).toBe(0);
+    expect(site.runUntil('16:00').chargedWh).toBeGreaterThanOrEqual(20_000 - 1);
   });
 
   it('is met even if no plan is ever made', () => {
-    const trial = overnight();
-    while (trial.now < local('2026-01-15 07:00')) trial.step();
-    expect(trial.switches()).toEqual([
+    const site = overnight();
+    while (site.now < local('2026-01-15 07:00')) site.step();
+    expect(site.switches()).toEqual([
       '22:00 stop',
       '04:45 start',
       '06:45 stop',
@@ -168,53 +166,53 @@ describe('a schedule', () => {
   });
 
   it('is not run in manual mode, which says why', () => {
-    const trial = overnight();
-    trial.setup.optimisationMode = 'manual';
-    expect(trial.blocks()).toEqual(['charge 02:00-04:00']);
-    expect(trial.runUntil('06:00').commands).toMatchObject([
+    const site = overnight();
+    site.setup.optimisationMode = 'manual';
+    expect(site.blocks()).toEqual(['charge 02:00-04:00']);
+    expect(site.runUntil('06:00').commands).toMatchObject([
       { payload: { action: 'stop' } },
     ]);
-    expect(payloadOf(trial)).toEqual({ action: 'stop' });
-    expect(reasonOf(trial)).toMatchObject({ kind: 'manual_mode' });
+    expect(payloadOf(site)).toEqual({ action: 'stop' });
+    expect(reasonOf(site)).toMatchObject({ kind: 'manual_mode' });
   });
 });
 
 describe('precedence', () => {
   it('keeps a Stop through blocks and deadlines, with no fallback, until unplugging', () => {
-    const trial = overnight();
-    trial.holds.charger = 'stop';
-    expect(trial.runUntil('08:00').chargedWh).toBe(0);
-    expect(payloadOf(trial)).toEqual({ action: 'stop' });
-    trial.stay = null;
-    expect(trial.decide().endedHolds.charger).toBe(true);
+    const site = overnight();
+    site.holds.charger = 'stop';
+    expect(site.runUntil('08:00').chargedWh).toBe(0);
+    expect(payloadOf(site)).toEqual({ action: 'stop' });
+    site.stay = null;
+    expect(site.decide().endedHolds.charger).toBe(true);
   });
 
   it('keeps a Start in a dear hour through new plans, and past the target', () => {
-    const trial = overnight();
-    trial.holds.charger = 'start';
-    expect(trial.runUntil('01:00').switches()).toEqual(['22:00 start']);
+    const site = overnight();
+    site.holds.charger = 'start';
+    expect(site.runUntil('01:00').switches()).toEqual(['22:00 start']);
   });
 
   it('puts an override above the plan and below a command', () => {
-    const trial = overnight();
-    trial.override('22:00', '06:30', { target: 'charger', action: 'pause' });
-    expect(reasonOf(trial.runUntil('06:00'))).toMatchObject({
+    const site = overnight();
+    site.override('22:00', '06:30', { target: 'charger', action: 'pause' });
+    expect(reasonOf(site.runUntil('06:00'))).toMatchObject({
       kind: 'override_pause',
     });
-    expect(trial.chargedWh).toBe(0);
-    trial.holds.charger = 'start';
-    expect(reasonOf(trial.runFor(MINUTE))).toEqual({ kind: 'user_start' });
+    expect(site.chargedWh).toBe(0);
+    site.holds.charger = 'start';
+    expect(reasonOf(site.runFor(MINUTE))).toEqual({ kind: 'user_start' });
   });
 
   it('sends nothing to a charger with a fault', () => {
-    const trial = overnight();
-    trial.holds.charger = 'start';
-    const report = trial.report();
-    trial.report = () => ({
+    const site = overnight();
+    site.holds.charger = 'start';
+    const report = site.report();
+    site.report = () => ({
       ...report,
       charger: { state: 'fault', powerW: 0, sessionWh: 0 },
     });
-    expect(trial.decide().charger).toMatchObject({
+    expect(site.decide().charger).toMatchObject({
       instruction: null,
       reason: { kind: 'fault' },
     });
@@ -223,21 +221,21 @@ describe('precedence', () => {
 
 describe('priorities', () => {
   const atNoon = () =>
-    new Trial({
+    new Simulation({
       now: '2026-01-14 12:00',
       solarW: daily(2000),
       stepMs: 10 * SECOND,
     }).plugIn();
 
   it('solar only starts after a minute, rides out two of cloud, and stops after three', () => {
-    const trial = atNoon();
-    trial.solarW = daily(2000, { '12:10-12:12': 0, '12:20-13:00': 900 });
-    expect(trial.runUntil('12:30').switches()).toEqual([
+    const site = atNoon();
+    site.solarW = daily(2000, { '12:10-12:12': 0, '12:20-13:00': 900 });
+    expect(site.runUntil('12:30').switches()).toEqual([
       '12:00 stop',
       '12:01 start',
       '12:23 stop',
     ]);
-    expect(reasonOf(trial)).toEqual({
+    expect(reasonOf(site)).toEqual({
       kind: 'too_little_surplus',
       surplusW: 900,
       neededW: 1380,
@@ -245,24 +243,24 @@ describe('priorities', () => {
   });
 
   it('does not chase small changes in the surplus', () => {
-    const trial = atNoon();
-    trial.solarW = at => 3000 + 80 * Math.sin(at / MINUTE);
-    expect(trial.runUntil('12:30').commands).toHaveLength(2);
+    const site = atNoon();
+    site.solarW = at => 3000 + 80 * Math.sin(at / MINUTE);
+    expect(site.runUntil('12:30').commands).toHaveLength(2);
   });
 
   it('does not take what the battery gives for surplus', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       now: '2026-01-14 12:00',
       solarW: daily(0, { '12:00-12:10': 2000 }),
       battery: { soc: 100 },
     });
-    expect(trial.plugIn().runUntil('12:30').switches().at(-1)).toBe(
+    expect(site.plugIn().runUntil('12:30').switches().at(-1)).toBe(
       '12:13 stop',
     );
   });
 
   it('solar + cheap adds full power in cheap time, unless a target is due', () => {
-    const free = new Trial({
+    const free = new Simulation({
       importPrice: CHEAP_AT_TWO,
       charger: { priority: 'solar_cheap' },
     }).plugIn();
@@ -274,7 +272,10 @@ describe('priorities', () => {
     ]);
 
     const importPrice = daily(0.4, { '00:00-01:00': 0.2, '02:00-04:00': 0.1 });
-    const due = new Trial({ importPrice, charger: { priority: 'solar_cheap' } })
+    const due = new Simulation({
+      importPrice,
+      charger: { priority: 'solar_cheap' },
+    })
       .plugIn()
       .schedule(10, '07:00');
     expect(due.runUntil('07:00').switches()).toEqual([
@@ -285,42 +286,42 @@ describe('priorities', () => {
   });
 
   it('fastest sets schedules aside, and caps no charger whose power is a guess', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       charger: { priority: 'fastest', powerConfirmed: false },
     });
-    trial.plugIn().schedule(20, '07:00').runFor(HOUR);
-    expect(trial.commands.map(({ payload }) => payload)).toEqual([
+    site.plugIn().schedule(20, '07:00').runFor(HOUR);
+    expect(site.commands.map(({ payload }) => payload)).toEqual([
       { action: 'start' },
     ]);
-    expect(trial.plan().outlook).toBeNull();
+    expect(site.plan().outlook).toBeNull();
   });
 });
 
 describe('the grid limit', () => {
   const limited = () =>
-    new Trial({
+    new Simulation({
       charger: { priority: 'fastest', gridLimitW: 5500 },
       houseW: daily(500),
     }).plugIn();
 
   it("holds even a user's Start to what the house leaves", () => {
-    const trial = limited();
-    trial.holds.charger = 'start';
-    expect(trial.runFor(4 * HOUR).chargedWh).toBeCloseTo(20_000);
-    expect(trial.decision.charger).toMatchObject({
+    const site = limited();
+    site.holds.charger = 'start';
+    expect(site.runFor(4 * HOUR).chargedWh).toBeCloseTo(20_000);
+    expect(site.decision.charger).toMatchObject({
       isLimited: true,
       instruction: { payload: { powerW: 5000 } },
     });
   });
 
   it('pauses the car at once for an oven, and resumes a minute after it', () => {
-    const trial = limited();
-    trial.houseW = daily(500, { '22:10-22:20': 4500 });
-    expect(reasonOf(trial.runUntil('22:15'))).toEqual({
+    const site = limited();
+    site.houseW = daily(500, { '22:10-22:20': 4500 });
+    expect(reasonOf(site.runUntil('22:15'))).toEqual({
       kind: 'grid_limit',
       limitW: 5500,
     });
-    expect(trial.runUntil('22:30').switches()).toEqual([
+    expect(site.runUntil('22:30').switches()).toEqual([
       '22:00 start',
       '22:10 stop',
       '22:21 start',
@@ -328,9 +329,9 @@ describe('the grid limit', () => {
   });
 
   it('allows for a car that takes more than it is told', () => {
-    const trial = limited();
-    trial.carDrawW = offerW => offerW * 1.02;
-    expect(trial.runFor(10 * MINUTE).report().gridW).toBeLessThanOrEqual(5500);
-    expect(trial.commands).toHaveLength(2);
+    const site = limited();
+    site.carDrawW = offerW => offerW * 1.02;
+    expect(site.runFor(10 * MINUTE).report().gridW).toBeLessThanOrEqual(5500);
+    expect(site.commands).toHaveLength(2);
   });
 });

@@ -28,7 +28,7 @@ export function demandOf(
   const { input, charger, sunW } = context;
   const awaitedW = Math.min(sunW, input.setup.charger.maxPowerW);
   const offeredW = offer?.powerW ?? (isStarting ? awaitedW : 0);
-  const followsSun = offer === null || offer.drive === 'surplus';
+  const followsSun = offer === null || offer.cause === 'surplus';
   // Surplus is set aside only for a car that follows it, and can take it.
   const setAsideW = followsSun
     ? Math.min(offeredW, input.state.charger.rateW ?? Infinity)

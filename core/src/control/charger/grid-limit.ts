@@ -17,11 +17,14 @@ export function roomForCarW({ input, charger }: ChargerContext): number {
 }
 
 /** The limit pauses the car at once, and lets it resume after a minute of room. */
-export function squeeze(context: ChargerContext): ChargerMemory['squeezed'] {
+export function limitPauseOf(
+  context: ChargerContext,
+): ChargerMemory['squeezed'] {
   const { now, setup, state } = context.input;
   if (roomForCarW(context) < setup.charger.minPowerW)
     return { roomSince: null };
-  if (!state.charger.squeezed || setup.charger.gridLimitW === null) return null;
-  const roomSince = state.charger.squeezed.roomSince ?? now;
+  if (!state.charger.limitPause || setup.charger.gridLimitW === null)
+    return null;
+  const roomSince = state.charger.limitPause.roomSince ?? now;
   return now - roomSince < RESUME_AFTER_MS ? { roomSince } : null;
 }

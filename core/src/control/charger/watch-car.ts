@@ -15,7 +15,10 @@ const HELD_BACK_SHARE = 0.8;
 /** A smaller change in the rate is the meter's noise. */
 const NOTABLE_CHANGE = 0.02;
 
-export type Habits = Pick<ChargerMemory, 'idleSince' | 'rateW' | 'bestRateW'>;
+export type CarBehaviour = Pick<
+  ChargerMemory,
+  'idleSince' | 'rateW' | 'bestRateW'
+>;
 
 /** The most that the car takes, if the present offer shows that. */
 function shownRateW({ input, charger }: ChargerContext): number | null {
@@ -27,7 +30,7 @@ function shownRateW({ input, charger }: ChargerContext): number | null {
   return isHeldBack ? Math.max(charger.powerW, bestRateW ?? 0) : null;
 }
 
-export function watchCar(context: ChargerContext): Habits {
+export function watchCar(context: ChargerContext): CarBehaviour {
   const { input, charger } = context;
   const { offer, idleSince, rateW, bestRateW } = input.state.charger;
   if (charger.state === 'idle') {
@@ -43,22 +46,29 @@ export function watchCar(context: ChargerContext): Habits {
   const isAsked =
     offer !== null || isNotDrawing(input.state.charger, input.now);
   const isIdle = isAsked && charger.powerW < LEAST_DRAW_W;
-  const habits = {
+  const behaviour = {
     idleSince: isIdle ? (idleSince ?? input.now) : null,
     rateW,
     bestRateW,
   };
   const shownW = shownRateW(context);
-  if (shownW === null) return habits;
+  if (shownW === null) return behaviour;
   const isNews =
     bestRateW === null ||
     Math.abs(shownW - (rateW ?? 0)) > NOTABLE_CHANGE * shownW;
   return isNews
-    ? { ...habits, rateW: shownW, bestRateW: Math.max(shownW, bestRateW ?? 0) }
-    : habits;
+    ? {
+        ...behaviour,
+        rateW: shownW,
+        bestRateW: Math.max(shownW, bestRateW ?? 0),
+      }
+    : behaviour;
 }
 
-export function isNotDrawing({ idleSince }: Habits, now: Instant): boolean {
+export function isNotDrawing(
+  { idleSince }: CarBehaviour,
+  now: Instant,
+): boolean {
   return idleSince !== null && now - idleSince >= NOT_DRAWING_AFTER_MS;
 }
 

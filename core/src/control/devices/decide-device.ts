@@ -1,21 +1,21 @@
 import { ACTIONS_BY_KIND } from '../../contract/index.ts';
 import { type DeviceSetup, drawsPower } from '../../planning/index.ts';
 import type { DeviceMemory } from '../state.ts';
-import type { DeviceVerdict } from '../types.ts';
-import { type RuleContext, rulingRule } from './triggers.ts';
+import type { DeviceDecision } from '../types.ts';
+import { type RuleContext, winningRule } from './triggers.ts';
 import {
   type DeviceContext,
   presentAction,
-  wishOfOverride,
-  wishOfRules,
-  wishOfUser,
-} from './wishes.ts';
+  intentOfOverride,
+  intentOfRules,
+  intentOfUser,
+} from './intents.ts';
 
 /** A smaller draw is standby, and a smaller change of it is noise. */
 const NOTABLE_DRAW_W = 100;
 
 interface DeviceOutcome {
-  verdict: DeviceVerdict;
+  decision: DeviceDecision;
   memory: DeviceMemory;
   hasHoldEnded: boolean;
 }
@@ -47,7 +47,7 @@ export function decideDevice(
   const memory = state.devices[device.id] ?? UNTOUCHED;
   const context = { device, reported, memory, ...rules };
 
-  const rule = rulingRule(rules, device);
+  const rule = winningRule(rules, device);
   const ruled = rule?.action ?? null;
   const ruling =
     ruled === memory.ruling.action
@@ -60,8 +60,8 @@ export function decideDevice(
     !device.isRemoved &&
     ACTIONS_BY_KIND[device.kind].includes(hold.action);
   const { action, undo, ruleId, reason } = isHeld
-    ? wishOfUser(context, hold.action, rule)
-    : (wishOfOverride(context) ?? wishOfRules(context, rule));
+    ? intentOfUser(context, hold.action, rule)
+    : (intentOfOverride(context) ?? intentOfRules(context, rule));
 
   const switches = action !== null && action !== presentAction(context);
   const payload = action && {
@@ -71,7 +71,7 @@ export function decideDevice(
     ...(undo && { fallback: undo }),
   };
   return {
-    verdict: { instruction: payload && { target: 'device', payload }, reason },
+    decision: { instruction: payload && { target: 'device', payload }, reason },
     memory: {
       action,
       undo,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../../time/index.ts';
-import { daily, local, Trial } from '../trial.fixture.ts';
+import { daily, local, Simulation } from '../fixtures/simulation.fixture.ts';
 
 const ON_SURPLUS = { trigger: 'surplus', thresholdW: 1500 } as const;
 const between = (startTime: string, endTime: string) => ({
@@ -12,87 +12,87 @@ function withSocket(
   solarW = daily(2000),
   kind: 'socket' | 'heat_pump' = 'socket',
 ) {
-  const trial = new Trial({ now: '2026-01-16 12:00', solarW });
-  return { trial, device: trial.addDevice(1800, kind) };
+  const site = new Simulation({ now: '2026-01-16 12:00', solarW });
+  return { site, device: site.addDevice(1800, kind) };
 }
 
 describe('a surplus rule', () => {
   it('switches on at once, and counts its own draw as surplus', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, ON_SURPLUS);
-    expect(trial.runFor(HOUR).switches(device)).toEqual(['12:00 on']);
+    const { site, device } = withSocket();
+    site.addRule(device, ON_SURPLUS);
+    expect(site.runFor(HOUR).switches(device)).toEqual(['12:00 on']);
     expect(
-      trial.decision.devices[device.id]?.instruction?.payload.fallback,
+      site.decision.devices[device.id]?.instruction?.payload.fallback,
     ).toBe('off');
   });
 
   it('gives the same surplus to the oldest rule only', () => {
-    const { trial, device: younger } = withSocket();
-    const older = trial.addDevice(1800);
-    trial.addRule(older, ON_SURPLUS);
-    trial.addRule(younger, ON_SURPLUS);
-    expect(trial.plan().blocks.map(({ targetId }) => targetId)).toEqual([
+    const { site, device: younger } = withSocket();
+    const older = site.addDevice(1800);
+    site.addRule(older, ON_SURPLUS);
+    site.addRule(younger, ON_SURPLUS);
+    expect(site.plan().blocks.map(({ targetId }) => targetId)).toEqual([
       older.id,
     ]);
-    trial.runFor(HOUR);
-    expect([trial.switches(older), trial.switches(younger)]).toEqual([
+    site.runFor(HOUR);
+    expect([site.switches(older), site.switches(younger)]).toEqual([
       ['12:00 on'],
       [],
     ]);
   });
 
   it('passes on what a satisfied thermostat leaves', () => {
-    const { trial, device: boiler } = withSocket();
-    const heater = trial.addDevice(1800);
+    const { site, device: boiler } = withSocket();
+    const heater = site.addDevice(1800);
     boiler.drawW = 0;
-    trial.addRule(boiler, ON_SURPLUS);
-    trial.addRule(heater, ON_SURPLUS);
-    expect(trial.runFor(HOUR).switches(heater)).toEqual(['12:01 on']);
+    site.addRule(boiler, ON_SURPLUS);
+    site.addRule(heater, ON_SURPLUS);
+    expect(site.runFor(HOUR).switches(heater)).toEqual(['12:01 on']);
   });
 
   it('gives way to the car', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, ON_SURPLUS);
-    trial.runUntil('12:30').plugIn().runUntil('13:00');
-    expect(trial.switches(device)).toEqual(['12:00 on', '12:32 off']);
-    expect(trial.report().charger?.powerW).toBe(2000);
+    const { site, device } = withSocket();
+    site.addRule(device, ON_SURPLUS);
+    site.runUntil('12:30').plugIn().runUntil('13:00');
+    expect(site.switches(device)).toEqual(['12:00 on', '12:32 off']);
+    expect(site.report().charger?.powerW).toBe(2000);
   });
 
   it('gets what a full car leaves, without a stream of commands to that car', () => {
-    const { trial, device } = withSocket(
+    const { site, device } = withSocket(
       at => 4000 + 1000 * Math.sin(at / MINUTE),
     );
-    trial.carDrawW = () => 0;
-    trial.addRule(device, ON_SURPLUS);
-    const sent = trial.plugIn().runUntil('12:10').commands.length;
-    expect(trial.switches(device)).toEqual(['12:04 on']);
-    expect(trial.runUntil('13:00').commands).toHaveLength(sent);
+    site.carDrawW = () => 0;
+    site.addRule(device, ON_SURPLUS);
+    const sent = site.plugIn().runUntil('12:10').commands.length;
+    expect(site.switches(device)).toEqual(['12:04 on']);
+    expect(site.runUntil('13:00').commands).toHaveLength(sent);
   });
 
   it.each([
     ['socket', ['12:00 on', '12:05 off', '12:10 on']],
     ['heat_pump', ['12:00 on']],
   ] as const)('lets a %s rest between switches', (kind, switches) => {
-    const { trial, device } = withSocket(
+    const { site, device } = withSocket(
       daily(2000, { '12:01-12:06': 0 }),
       kind,
     );
-    trial.addRule(device, ON_SURPLUS);
-    expect(trial.runFor(HOUR).switches(device)).toEqual(switches);
+    site.addRule(device, ON_SURPLUS);
+    expect(site.runFor(HOUR).switches(device)).toEqual(switches);
   });
 
   it("is undone when the day's runtime is used, and runs again the next day", () => {
-    const { trial, device } = withSocket(
+    const { site, device } = withSocket(
       daily(0, { '12:00-12:18': 2000, '13:00-16:00': 2000 }),
     );
-    const { id } = trial.addRule(device, { ...ON_SURPLUS, maxRuntimeMin: 30 });
-    trial.runUntil('14:00');
-    expect(trial.decision.devices[device.id]?.reason).toEqual({
+    const { id } = site.addRule(device, { ...ON_SURPLUS, maxRuntimeMin: 30 });
+    site.runUntil('14:00');
+    expect(site.decision.devices[device.id]?.reason).toEqual({
       kind: 'runtime_used',
       ruleId: id,
     });
-    expect(trial.blocks('device')[0]).toBe('on 12:00-12:30');
-    expect(trial.runUntil('12:10').switches(device)).toEqual([
+    expect(site.blocks('device')[0]).toBe('on 12:00-12:30');
+    expect(site.runUntil('12:10').switches(device)).toEqual([
       '12:00 on',
       '12:20 off',
       '13:00 on',
@@ -104,23 +104,23 @@ describe('a surplus rule', () => {
 
 describe('a time rule', () => {
   it('runs from Friday night into Saturday morning', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, { ...between('22:00', '06:00'), days: [5] });
-    expect(trial.blocks('device')).toEqual(['on 22:00-06:00']);
-    expect(trial.runFor(40 * HOUR).switches(device)).toEqual([
+    const { site, device } = withSocket();
+    site.addRule(device, { ...between('22:00', '06:00'), days: [5] });
+    expect(site.blocks('device')).toEqual(['on 22:00-06:00']);
+    expect(site.runFor(40 * HOUR).switches(device)).toEqual([
       '22:00 on',
       '06:00 off',
     ]);
-    expect(trial.decision.devices[device.id]).toEqual({
+    expect(site.decision.devices[device.id]).toEqual({
       instruction: null,
       reason: { kind: 'no_rule' },
     });
   });
 
   it('gets no fresh runtime at midnight', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, { ...between('22:00', '06:00'), maxRuntimeMin: 60 });
-    expect(trial.runUntil('07:00').switches(device)).toEqual([
+    const { site, device } = withSocket();
+    site.addRule(device, { ...between('22:00', '06:00'), maxRuntimeMin: 60 });
+    expect(site.runUntil('07:00').switches(device)).toEqual([
       '22:00 on',
       '23:00 off',
     ]);
@@ -135,31 +135,31 @@ describe('a time rule', () => {
   ] as const)(
     'undoes %s on a heat pump that was %s',
     (action, before, switches) => {
-      const { trial, device } = withSocket(daily(0), 'heat_pump');
+      const { site, device } = withSocket(daily(0), 'heat_pump');
       device.action = before;
-      trial.addRule(device, { ...between('13:00', '14:00'), action });
-      expect(trial.runUntil('15:00').switches(device)).toEqual(switches);
+      site.addRule(device, { ...between('13:00', '14:00'), action });
+      expect(site.runUntil('15:00').switches(device)).toEqual(switches);
     },
   );
 
   it('is undone when it is deleted', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, between('12:00', '18:00'));
-    trial.runUntil('13:00');
+    const { site, device } = withSocket();
+    site.addRule(device, between('12:00', '18:00'));
+    site.runUntil('13:00');
     device.rules = [];
-    expect(trial.runUntil('14:00').switches(device)).toEqual([
+    expect(site.runUntil('14:00').switches(device)).toEqual([
       '12:00 on',
       '13:00 off',
     ]);
   });
 
   it('waits for room under the grid limit', () => {
-    const { trial, device } = withSocket(daily(0));
-    trial.setup.charger.gridLimitW = 5000;
-    trial.houseW = daily(500, { '14:00-14:30': 4000 });
-    trial.addRule(device, between('12:00', '13:00'));
-    trial.addRule(device, between('14:00', '15:00'));
-    expect(trial.runUntil('14:45').switches(device)).toEqual([
+    const { site, device } = withSocket(daily(0));
+    site.setup.charger.gridLimitW = 5000;
+    site.houseW = daily(500, { '14:00-14:30': 4000 });
+    site.addRule(device, between('12:00', '13:00'));
+    site.addRule(device, between('14:00', '15:00'));
+    expect(site.runUntil('14:45').switches(device)).toEqual([
       '12:00 on',
       '13:00 off',
       '14:30 on',
@@ -169,13 +169,12 @@ describe('a time rule', () => {
 
 describe('a price rule', () => {
   it('follows published prices, and never an estimate', () => {
-    const { trial, device } = withSocket();
+    const { site, device } = withSocket();
     const price = daily(0.3, { '13:00-14:00': 0.1, '15:00-16:00': 0.2 });
-    trial.importPrice = at =>
-      at < local('2026-01-17 00:00') ? price(at) : NaN;
-    trial.addRule(device, { trigger: 'price', priceBelow: 0.2 });
-    expect(trial.blocks('device')).toEqual(['on 13:00-14:00']);
-    expect(trial.runFor(28 * HOUR).switches(device)).toEqual([
+    site.importPrice = at => (at < local('2026-01-17 00:00') ? price(at) : NaN);
+    site.addRule(device, { trigger: 'price', priceBelow: 0.2 });
+    expect(site.blocks('device')).toEqual(['on 13:00-14:00']);
+    expect(site.runFor(28 * HOUR).switches(device)).toEqual([
       '13:00 on',
       '14:00 off',
     ]);
@@ -184,57 +183,54 @@ describe('a price rule', () => {
 
 describe('precedence', () => {
   it('gives a conflict to the rule that was edited last', () => {
-    const { trial, device } = withSocket();
-    const on = trial.addRule(device, between('13:00', '16:00'));
-    trial.addRule(device, { ...between('14:00', '15:00'), action: 'off' });
-    expect(trial.blocks('device').slice(0, 3)).toEqual([
+    const { site, device } = withSocket();
+    const on = site.addRule(device, between('13:00', '16:00'));
+    site.addRule(device, { ...between('14:00', '15:00'), action: 'off' });
+    expect(site.blocks('device').slice(0, 3)).toEqual([
       'on 13:00-14:00',
       'off 14:00-15:00',
       'on 15:00-16:00',
     ]);
-    expect(trial.runUntil('17:00').switches(device)).toEqual([
+    expect(site.runUntil('17:00').switches(device)).toEqual([
       '13:00 on',
       '14:00 off',
       '15:00 on',
       '16:00 off',
     ]);
-    on.editedAt = trial.now;
-    expect(trial.blocks('device')).toEqual([
-      'on 13:00-16:00',
-      'on 13:00-16:00',
-    ]);
+    on.editedAt = site.now;
+    expect(site.blocks('device')).toEqual(['on 13:00-16:00', 'on 13:00-16:00']);
   });
 
   it('keeps a manual switch until a rule next changes its mind', () => {
-    const { trial, device } = withSocket();
-    trial.addRule(device, between('12:00', '14:00'));
-    trial.addRule(device, between('15:00', '16:00'));
-    trial.runUntil('12:01').holds.devices[device.id] = {
+    const { site, device } = withSocket();
+    site.addRule(device, between('12:00', '14:00'));
+    site.addRule(device, between('15:00', '16:00'));
+    site.runUntil('12:01').holds.devices[device.id] = {
       action: 'off',
-      at: trial.now,
+      at: site.now,
     };
-    expect(trial.runUntil('15:30').switches(device)).toEqual([
+    expect(site.runUntil('15:30').switches(device)).toEqual([
       '12:00 on',
       '12:01 off',
       '15:00 on',
     ]);
-    expect(trial.holds.devices).toEqual({});
+    expect(site.holds.devices).toEqual({});
   });
 
   it('puts an override above a rule, and runs both in manual mode', () => {
-    const { trial, device } = withSocket();
-    trial.setup.optimisationMode = 'manual';
-    trial.addRule(device, between('13:00', '16:00'));
-    trial.override('13:00', '14:00', {
+    const { site, device } = withSocket();
+    site.setup.optimisationMode = 'manual';
+    site.addRule(device, between('13:00', '16:00'));
+    site.override('13:00', '14:00', {
       target: 'device',
       targetId: device.id,
       action: 'off',
     });
-    expect(trial.blocks('device').slice(0, 2)).toEqual([
+    expect(site.blocks('device').slice(0, 2)).toEqual([
       'off 13:00-14:00',
       'on 14:00-16:00',
     ]);
-    expect(trial.runUntil('17:00').switches(device)).toEqual([
+    expect(site.runUntil('17:00').switches(device)).toEqual([
       '13:00 off',
       '14:00 on',
       '16:00 off',

@@ -5,15 +5,15 @@ import {
   usedMsOn,
 } from '../../planning/index.ts';
 import { wallClockAt } from '../../time/index.ts';
-import type { ControlState } from '../state.ts';
+import type { DecisionState } from '../state.ts';
 import type { DecideInput, Decision } from '../types.ts';
 import { decideDevice } from './decide-device.ts';
 import { type RuleContext, shareSurplus } from './triggers.ts';
 
 interface DevicesOutcome {
-  verdicts: Decision['devices'];
+  decisions: Decision['devices'];
   endedHolds: string[];
-  state: Pick<ControlState, 'devices' | 'runtimes' | 'surplusRules'>;
+  state: Pick<DecisionState, 'devices' | 'runtimes' | 'surplusRules'>;
 }
 
 function runtimeOf(
@@ -40,12 +40,12 @@ export function decideDevices(
   surplusW: number,
 ): DevicesOutcome {
   const { now, setup, report } = input;
-  const { verdicts, endedHolds, state }: DevicesOutcome = {
-    verdicts: {},
+  const { decisions, endedHolds, state }: DevicesOutcome = {
+    decisions: {},
     endedHolds: [],
     state: { devices: {}, runtimes: {}, surplusRules: {} },
   };
-  if (setup.devices.length === 0) return { verdicts, endedHolds, state };
+  if (setup.devices.length === 0) return { decisions, endedHolds, state };
   const reports = new Map(
     report.devices.map(reported => [reported.id, reported]),
   );
@@ -61,7 +61,7 @@ export function decideDevices(
     const outcome = reported && decideDevice(context, device, reported);
     const memory = outcome?.memory ?? input.state.devices[device.id];
     if (memory) state.devices[device.id] = memory;
-    if (outcome) verdicts[device.id] = outcome.verdict;
+    if (outcome) decisions[device.id] = outcome.decision;
     if (outcome?.hasHoldEnded) endedHolds.push(device.id);
     for (const rule of device.rules) {
       const runtime = runtimeOf(
@@ -72,5 +72,5 @@ export function decideDevices(
       if (runtime) state.runtimes[rule.id] = runtime;
     }
   }
-  return { verdicts, endedHolds, state };
+  return { decisions, endedHolds, state };
 }

@@ -11,7 +11,7 @@ import {
   usedMsOn,
 } from '../../planning/index.ts';
 import { MINUTE, type WallClock } from '../../time/index.ts';
-import type { ControlState } from '../state.ts';
+import type { DecisionState } from '../state.ts';
 import { surplusDrawW } from '../surplus.ts';
 import type { DecideInput } from '../types.ts';
 
@@ -23,7 +23,7 @@ const SETTLED_AFTER_MS = MINUTE;
 export interface RuleContext {
   input: DecideInput;
   clock: WallClock;
-  surplusRules: ControlState['surplusRules'];
+  surplusRules: DecisionState['surplusRules'];
 }
 
 export function isTriggered(
@@ -36,7 +36,8 @@ export function isTriggered(
       return true;
     case 'price':
       return (
-        runningAt(input.agenda?.lowPriceTimes[rule.id], input.now) !== undefined
+        runningAt(input.dispatch?.lowPriceTimes[rule.id], input.now) !==
+        undefined
       );
     case 'surplus':
       return rule.id in surplusRules;
@@ -55,7 +56,7 @@ function hasRuntimeLeft(
 }
 
 /** Of the rules that apply to a device now, the one that was edited last. */
-export function rulingRule(
+export function winningRule(
   context: RuleContext,
   device: DeviceSetup,
 ): SavedRule | undefined {
@@ -78,7 +79,7 @@ function shareW(
   const isStarting =
     drawsPower(imposed?.action ?? rule.action) &&
     now - since < SETTLED_AFTER_MS &&
-    rulingRule(context, device) === rule;
+    winningRule(context, device) === rule;
   const expectedW = Math.max(
     rule.thresholdW ?? 0,
     state.devices[device.id]?.drawW ?? 0,

@@ -9,20 +9,20 @@ import {
   mostGainWh,
   ONE_WAY_EFFICIENCY,
   selfUseWh,
-  type Shift,
-  shiftsOf,
+  type BatteryStep,
+  batteryStepsOf,
   socAt,
   type Storage,
   storageOf,
   storedWhAt,
 } from './storage.ts';
-import { type Levels, levelsWorthHaving } from './worth.ts';
+import { type Levels, levelsWorthHaving } from './value-curve.ts';
 
 /** Less than this share of the battery is not worth a command or a block. */
 const NOTABLE_SHARE = 0.01;
 const NO_LEVELS: Levels = { keepWh: 0, buyWh: 0 };
 
-/** What the battery is expected to do in one shift. */
+/** What the battery is expected to do in one step. */
 interface Move extends Interval {
   choice: Choice;
   index: number;
@@ -55,10 +55,14 @@ function choose(
     : { action: 'auto', reason: 'own_use' };
 }
 
-function movesOf(input: PlanInput, storage: Storage, shifts: Shift[]): Move[] {
+function movesOf(
+  input: PlanInput,
+  storage: Storage,
+  steps: BatteryStep[],
+): Move[] {
   const worthHaving = levelsWorthHaving(
     storage,
-    shifts,
+    steps,
     input.forecast.scenarios,
   );
   const hold = input.holds.battery;
@@ -68,22 +72,22 @@ function movesOf(input: PlanInput, storage: Storage, shifts: Shift[]): Move[] {
       : null;
   let { storedWh } = storage;
 
-  return shifts.map((shift, place) => {
-    const { start, end, index, surplusW } = shift.stretch;
+  return steps.map((step, place) => {
+    const { start, end, index, surplusW } = step.time;
     const levels = worthHaving[place] ?? NO_LEVELS;
-    const ownWh = selfUseWh(storage, shift, surplusW);
+    const ownWh = selfUseWh(storage, step, surplusW);
     if (orderedWh !== null && storedWh >= orderedWh) orderedWh = null;
     const choice: Choice =
       orderedWh === null
-        ? (shift.imposed ?? choose(storage, storedWh, ownWh, levels))
+        ? (step.imposed ?? choose(storage, storedWh, ownWh, levels))
         : { action: 'grid_charge', reason: 'user_command' };
 
     const goalWh =
-      orderedWh ?? (shift.imposed ? storage.usableWh : levels.buyWh);
+      orderedWh ?? (step.imposed ? storage.usableWh : levels.buyWh);
     const floorWh = {
       auto: Math.min(0, storedWh),
       hold: storedWh,
-      grid_charge: Math.min(goalWh, storedWh + mostGainWh(shift)),
+      grid_charge: Math.min(goalWh, storedWh + mostGainWh(step)),
     }[choice.action];
     const endWh = Math.min(
       storage.usableWh,
@@ -123,7 +127,11 @@ function blockOf(
 export function planBattery(input: PlanInput, carRuns: Run[]): BatteryPlan {
   const storage = storageOf(input);
   if (!storage) return { slots: [], blocks: [], moves: [] };
-  const moves = movesOf(input, storage, shiftsOf(input, storage, carRuns));
+  const moves = movesOf(
+    input,
+    storage,
+    batteryStepsOf(input, storage, carRuns),
+  );
   const blocks = chain(moves, isSameBlock).map(each => blockOf(storage, each));
   return {
     moves,

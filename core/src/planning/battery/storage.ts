@@ -6,7 +6,7 @@ import type { BlockDraft } from '../blocks.ts';
 import { buysPower, type Run } from '../car/runs.ts';
 import { runningAt } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
-import { edgesOf, type Stretch, stretchesOf } from '../stretches.ts';
+import { edgesOf, type TimeStep, timeStepsOf } from '../time-steps.ts';
 import type { PlanInput } from '../types.ts';
 
 /** What is left of a kWh on its way in, and again on its way out. */
@@ -25,9 +25,9 @@ export interface Choice extends Pick<BlockDraft, 'reason' | 'overrideId'> {
   action: BatteryMode;
 }
 
-/** A stretch of time, as the battery meets it. */
-export interface Shift {
-  stretch: Stretch;
+/** A time step, as the battery meets it. */
+export interface BatteryStep {
+  time: TimeStep;
   carW: number;
   /** The most that it can take in, within its own power and the grid limit. */
   intakeW: number;
@@ -63,19 +63,19 @@ export function storedWhAt(
   return usableWh - (capacityWh * (100 - soc)) / 100;
 }
 
-export function shiftsOf(
+export function batteryStepsOf(
   input: PlanInput,
   storage: Storage,
   carRuns: Run[],
-): Shift[] {
+): BatteryStep[] {
   const { now, setup, holds, forecast } = input;
   const overrides = overridesOf(setup, 'battery');
-  const runsByQuarter = group(carRuns, ({ opening }) => opening.index);
+  const runsByQuarter = group(carRuns, ({ step }) => step.index);
 
-  const imposedOn = (stretch: Stretch, runs: Run[]): Choice | null => {
+  const imposedOn = (time: TimeStep, runs: Run[]): Choice | null => {
     if (holds.battery?.action === 'hold')
       return { action: 'hold', reason: 'user_command' };
-    const override = runningAt(overrides, stretch.start);
+    const override = runningAt(overrides, time.start);
     if (override)
       return {
         action: override.action,
@@ -88,19 +88,18 @@ export function shiftsOf(
   };
 
   const span = { start: now, end: now + HORIZON_MS };
-  return stretchesOf(forecast, span, edgesOf(overrides)).map(stretch => {
-    const runs = runsByQuarter.get(stretch.index) ?? [];
+  return timeStepsOf(forecast, span, edgesOf(overrides)).map(time => {
+    const runs = runsByQuarter.get(time.index) ?? [];
     const carW =
-      sum(runs, run => run.powerW * overlapOf(run, stretch)) /
-      (stretch.end - stretch.start);
-    const roomW =
-      (setup.charger.gridLimitW ?? Infinity) + stretch.surplusW - carW;
+      sum(runs, run => run.powerW * overlapOf(run, time)) /
+      (time.end - time.start);
+    const roomW = (setup.charger.gridLimitW ?? Infinity) + time.surplusW - carW;
     return {
-      stretch,
+      time,
       carW,
       intakeW: Math.max(0, Math.min(storage.maxPowerW, roomW)),
-      isCheap: forecast.isCheap[stretch.index] ?? false,
-      imposed: imposedOn(stretch, runs),
+      isCheap: forecast.isCheap[time.index] ?? false,
+      imposed: imposedOn(time, runs),
     };
   });
 }
@@ -108,18 +107,18 @@ export function shiftsOf(
 /** What the store gains by itself from a surplus, or loses to a lack. */
 export function selfUseWh(
   { maxPowerW }: Storage,
-  shift: Shift,
+  step: BatteryStep,
   surplusW: number,
 ): number {
   const powerW = Math.max(
     -maxPowerW,
-    Math.min(maxPowerW, surplusW - shift.carW),
+    Math.min(maxPowerW, surplusW - step.carW),
   );
-  const wh = powerW * shift.stretch.hours;
+  const wh = powerW * step.time.hours;
   return wh > 0 ? wh * ONE_WAY_EFFICIENCY : wh / ONE_WAY_EFFICIENCY;
 }
 
 /** The most that the store can gain, from the sun and the grid together. */
-export function mostGainWh({ intakeW, stretch }: Shift): number {
-  return intakeW * stretch.hours * ONE_WAY_EFFICIENCY;
+export function mostGainWh({ intakeW, time }: BatteryStep): number {
+  return intakeW * time.hours * ONE_WAY_EFFICIENCY;
 }

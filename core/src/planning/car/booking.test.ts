@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import loadSolver from 'highs';
 import { expect, it } from 'vitest';
-import { local, Trial } from '../../control/trial.fixture.ts';
+import {
+  local,
+  Simulation,
+} from '../../control/fixtures/simulation.fixture.ts';
 import { columnOf } from '../../energy/index.ts';
 import { localTimeAt, QUARTER_HOUR } from '../../time/index.ts';
 import { plan } from '../index.ts';
@@ -36,18 +39,18 @@ function planFor(problem: Problem) {
       valueOf(quarters[index % quarters.length]!),
     );
   const solarW = column(({ sunW }) => sunW);
-  const trial = new Trial({
+  const site = new Simulation({
     now: START,
     charger: { minPowerW: range[0], maxPowerW: range[1], marginMs: 0 },
   });
   const readyBy = localTimeAt(
     start + quarters.length * QUARTER_HOUR,
-    trial.setup.timezone,
+    site.setup.timezone,
   );
   return plan({
-    ...trial.plugIn().schedule(needKwh(problem), readyBy, { mode: 'either' }),
+    ...site.plugIn().schedule(needKwh(problem), readyBy, { mode: 'either' }),
     report: null,
-    observed: trial.state,
+    observed: site.state,
     forecast: {
       start,
       length: FORECAST_LENGTH,

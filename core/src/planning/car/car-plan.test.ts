@@ -3,9 +3,9 @@ import { chargeOutlookSchema, planBlockSchema } from '../../contract/index.ts';
 import {
   daily,
   local,
-  Trial,
-  type TrialOptions,
-} from '../../control/trial.fixture.ts';
+  Simulation,
+  type SimulationOptions,
+} from '../../control/fixtures/simulation.fixture.ts';
 import { forecast } from '../../forecast/index.ts';
 import { QUARTER_HOUR } from '../../time/index.ts';
 import { planTimeline } from '../index.ts';
@@ -17,7 +17,7 @@ const SUNNY_DAYS = {
 };
 
 describe('booking 20 kWh by 07:00', () => {
-  it.each<[string, TrialOptions, string[]]>([
+  it.each<[string, SimulationOptions, string[]]>([
     [
       'pauses between two cheap hours',
       { importPrice: TWO_DIPS },
@@ -58,19 +58,19 @@ describe('booking 20 kWh by 07:00', () => {
       ['charge 04:45-06:45'],
     ],
   ])('%s', (_, options, blocks) => {
-    expect(new Trial(options).plugIn().schedule(20, '07:00').blocks()).toEqual(
-      blocks,
-    );
+    expect(
+      new Simulation(options).plugIn().schedule(20, '07:00').blocks(),
+    ).toEqual(blocks);
   });
 });
 
 describe('clock changes', () => {
   it('finds the cheap evening of the day on which clocks go back', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       now: '2026-10-25 00:30',
       importPrice: daily(0.3, { '18:00-20:00': 0.1 }),
     });
-    expect(trial.plugIn().schedule(20, '23:00').plan().blocks).toMatchObject([
+    expect(site.plugIn().schedule(20, '23:00').plan().blocks).toMatchObject([
       {
         start: '2026-10-25T17:00:00.000Z',
         end: '2026-10-25T19:00:00.000Z',
@@ -80,7 +80,7 @@ describe('clock changes', () => {
   });
 
   it('warns at once when the skipped hour puts the target out of reach', () => {
-    const { outlook } = new Trial({ now: '2026-03-29 00:00' })
+    const { outlook } = new Simulation({ now: '2026-03-29 00:00' })
       .plugIn()
       .schedule(70, '07:00')
       .plan();
@@ -95,7 +95,7 @@ describe('clock changes', () => {
 
 describe('the outlook', () => {
   it('sets the cost beside that of charging now', () => {
-    const { outlook, blocks } = new Trial({ importPrice: TWO_DIPS })
+    const { outlook, blocks } = new Simulation({ importPrice: TWO_DIPS })
       .plugIn()
       .schedule(20, '07:00')
       .plan();
@@ -113,20 +113,23 @@ describe('the outlook', () => {
 
   it('counts what is already in when the target is raised', () => {
     expect(
-      new Trial().plugIn(5000).schedule(20, '07:00').plan().outlook
+      new Simulation().plugIn(5000).schedule(20, '07:00').plan().outlook
         ?.remainingWh,
     ).toBe(15_000);
   });
 
   it('is there while the car is away', () => {
     expect(
-      new Trial({ importPrice: TWO_DIPS }).schedule(10, '07:00').blocks(),
+      new Simulation({ importPrice: TWO_DIPS }).schedule(10, '07:00').blocks(),
     ).toEqual(['charge 01:00-02:00']);
   });
 
   it('meets the target and names no cost on a site without a tariff', () => {
-    const trial = new Trial({ importPrice: () => NaN, exportPrice: () => NaN });
-    expect(trial.plugIn().schedule(20, '07:00').plan().outlook).toMatchObject({
+    const site = new Simulation({
+      importPrice: () => NaN,
+      exportPrice: () => NaN,
+    });
+    expect(site.plugIn().schedule(20, '07:00').plan().outlook).toMatchObject({
       onTime: true,
       cost: null,
       costIfNow: null,
@@ -136,10 +139,10 @@ describe('the outlook', () => {
   it('says so when it rests on estimated prices', () => {
     const importPrice = (at: number) =>
       at < local('2026-01-15 00:00') ? TWO_DIPS(at) : NaN;
-    const trial = new Trial({ now: '2026-01-14 10:00', importPrice })
+    const site = new Simulation({ now: '2026-01-14 10:00', importPrice })
       .plugIn()
       .schedule(10, '07:00');
-    expect(trial.plan().outlook).toMatchObject({
+    expect(site.plan().outlook).toMatchObject({
       isEstimate: true,
       cost: expect.closeTo(1),
     });
@@ -151,25 +154,25 @@ describe('the outlook', () => {
     ['a schedule that is off', { enabled: false }],
   ])('is empty for %s', (_, schedule) => {
     expect(
-      new Trial().plugIn().schedule(20, '07:00', schedule).plan().outlook,
+      new Simulation().plugIn().schedule(20, '07:00', schedule).plan().outlook,
     ).toBeNull();
   });
 
   it('does not catch up on a time that had passed when the schedule was saved', () => {
-    const trial = new Trial({ now: '2026-01-14 06:00' })
+    const site = new Simulation({ now: '2026-01-14 06:00' })
       .plugIn()
       .runUntil('08:00')
       .schedule(20, '07:00');
-    expect(trial.plan().outlook?.dueAt).toBe('2026-01-15T06:00:00.000Z');
+    expect(site.plan().outlook?.dueAt).toBe('2026-01-15T06:00:00.000Z');
   });
 
   it('lays the blocks over the forecast', () => {
-    const trial = new Trial({ importPrice: TWO_DIPS })
+    const site = new Simulation({ importPrice: TWO_DIPS })
       .plugIn()
       .schedule(10, '07:00');
     const { chargerWh, importPrice } = planTimeline(
-      forecast(trial.forecastInput()),
-      trial.plan(),
+      forecast(site.forecastInput()),
+      site.plan(),
     );
     expect(chargerWh.slice(11, 17)).toEqual([0, 2500, 2500, 2500, 2500, 0]);
     expect(importPrice.slice(11, 13)).toEqual([0.4, 0.1]);
@@ -182,10 +185,10 @@ describe('modes', () => {
     ['solar', /^charge 10:00-1[34]/],
     ['either', /^charge 10:00-1[34]/],
   ] as const)('%s, when the sun has been sure', (mode, block) => {
-    const trial = new Trial(SUNNY_DAYS)
+    const site = new Simulation(SUNNY_DAYS)
       .plugIn()
       .schedule(20, '16:00', { mode });
-    expect(trial.blocks()).toEqual([expect.stringMatching(block)]);
+    expect(site.blocks()).toEqual([expect.stringMatching(block)]);
   });
 
   it.each([
@@ -194,19 +197,19 @@ describe('modes', () => {
   ] as const)(
     '%s, when night power costs less than export earns',
     (mode, solarWh) => {
-      const trial = new Trial({
+      const site = new Simulation({
         ...SUNNY_DAYS,
         importPrice: daily(0.3, { '00:00-05:00': 0.07 }),
         exportPrice: daily(0.15),
       });
       expect(
-        trial.plugIn().schedule(20, '16:00', { mode }).plan().outlook?.solarWh,
+        site.plugIn().schedule(20, '16:00', { mode }).plan().outlook?.solarWh,
       ).toBe(solarWh);
     },
   );
 
   it('solar buys only what the sun will not deliver, and at the lowest price', () => {
-    const { outlook } = new Trial(SUNNY_DAYS)
+    const { outlook } = new Simulation(SUNNY_DAYS)
       .plugIn()
       .schedule(35, '16:00', { mode: 'solar' })
       .plan();
@@ -216,37 +219,33 @@ describe('modes', () => {
   });
 
   it('either buys at night when the sun fails often and the day is dear', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       importPrice: daily(0.2, { '07:00-22:00': 0.6 }),
       solarW: at =>
         new Date(at).getUTCDate() % 2 ? 2 * SUNNY_DAYS.solarW(at) : 0,
     });
     expect(
-      trial.plugIn().schedule(20, '16:00', { mode: 'either' }).blocks(),
+      site.plugIn().schedule(20, '16:00', { mode: 'either' }).blocks(),
     ).toEqual(['charge 22:00-00:00']);
   });
 });
 
 describe('several targets', () => {
   it('starts early enough for a large one that follows a small one', () => {
-    const trial = new Trial({
+    const site = new Simulation({
       importPrice: daily(0.3, { '05:00-07:00': 0.1 }),
     });
-    trial
-      .plugIn()
-      .schedule(10, '07:00')
-      .schedule(60, '08:00')
-      .runUntil('08:00');
-    expect(trial.chargedWh).toBeGreaterThanOrEqual(60_000 - 1);
-    expect(trial.carCost).toBeCloseTo(14, 1);
+    site.plugIn().schedule(10, '07:00').schedule(60, '08:00').runUntil('08:00');
+    expect(site.chargedWh).toBeGreaterThanOrEqual(60_000 - 1);
+    expect(site.carCost).toBeCloseTo(14, 1);
   });
 
   it('warns of a later one that cannot be met', () => {
-    const trial = new Trial()
+    const site = new Simulation()
       .plugIn()
       .schedule(10, '07:00')
       .schedule(150, '08:00');
-    expect(trial.plan().outlook).toMatchObject({
+    expect(site.plan().outlook).toMatchObject({
       targetWh: 150_000,
       onTime: false,
       expectedWh: 100_000,
@@ -256,21 +255,18 @@ describe('several targets', () => {
 
 describe('overrides', () => {
   it('plans the rest round a paused block', () => {
-    const trial = new Trial({ importPrice: TWO_DIPS })
+    const site = new Simulation({ importPrice: TWO_DIPS })
       .plugIn()
       .schedule(10, '07:00');
-    trial.override('01:00', '02:00', { target: 'charger', action: 'pause' });
-    expect(trial.blocks()).toEqual(['pause 01:00-02:00', 'charge 04:00-05:00']);
+    site.override('01:00', '02:00', { target: 'charger', action: 'pause' });
+    expect(site.blocks()).toEqual(['pause 01:00-02:00', 'charge 04:00-05:00']);
   });
 
   it('counts forced charging toward the target', () => {
-    const trial = new Trial({ importPrice: TWO_DIPS })
+    const site = new Simulation({ importPrice: TWO_DIPS })
       .plugIn()
       .schedule(15, '07:00');
-    trial.override('23:00', '23:30', { target: 'charger', action: 'charge' });
-    expect(trial.blocks()).toEqual([
-      'charge 23:00-23:30',
-      'charge 01:00-02:00',
-    ]);
+    site.override('23:00', '23:30', { target: 'charger', action: 'charge' });
+    expect(site.blocks()).toEqual(['charge 23:00-23:30', 'charge 01:00-02:00']);
   });
 });

@@ -4,9 +4,9 @@ import type { Interval } from '../../time/index.ts';
 import type { BlockDraft } from '../blocks.ts';
 import { chain } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
-import type { Agenda, PlanInput } from '../types.ts';
-import { carAgenda } from './car-agenda.ts';
-import { openingsIn } from './openings.ts';
+import type { DispatchSchedule, PlanInput } from '../types.ts';
+import { carDispatch } from './car-dispatch.ts';
+import { chargeStepsIn } from './charge-steps.ts';
 import { outlookFor } from './outlook.ts';
 import { type Run, runsFlatOut, runThrough, solarWhOf, whOf } from './runs.ts';
 import { scheduleRuns } from './schedule-runs.ts';
@@ -15,25 +15,25 @@ import { chargeTargets, latestStart, surePowerW, TRACE_WH } from './targets.ts';
 interface CarPlan {
   /** What the schedules count on. */
   runs: Run[];
-  agenda: Agenda['charger'];
+  dispatch: DispatchSchedule['charger'];
   outlook: ChargeOutlook | null;
 }
 
 export function planCar(input: PlanInput): CarPlan {
   const targets = chargeTargets(input);
   const runs = scheduleRuns(input, targets);
-  const agenda = carAgenda(input, targets, runs);
-  if (!agenda) return { runs, agenda, outlook: null };
+  const dispatch = carDispatch(input, targets, runs);
+  if (!dispatch) return { runs, dispatch, outlook: null };
   const sureW = surePowerW(input.setup.charger, input.observed.charger.rateW);
   const latestStartAt = latestStart(
     targets,
-    Math.min(sureW, agenda.lastChanceW),
+    Math.min(sureW, dispatch.lastChanceW),
   );
   const outlooks = targets.map(target =>
     outlookFor(input, target, { runs, latestStartAt }),
   );
   const outlook = outlooks.find(({ onTime }) => !onTime) ?? outlooks[0] ?? null;
-  return { runs, agenda, outlook };
+  return { runs, dispatch, outlook };
 }
 
 /** What the priority alone has a plugged-in car take, if it has the room. */
@@ -44,14 +44,14 @@ export function priorityRuns(
   const { now, setup, holds, stay, forecast } = input;
   const { priority } = setup.charger;
   if (!stay || holds.charger || priority === 'fastest') return [];
-  return openingsIn(input, { start: now, end: now + HORIZON_MS }).flatMap(
-    opening => {
-      const { index, minW, maxW } = opening;
+  return chargeStepsIn(input, { start: now, end: now + HORIZON_MS }).flatMap(
+    step => {
+      const { index, minW, maxW } = step;
       if (priority === 'solar_cheap' && forecast.isCheap[index] && maxW > 0) {
-        return [runThrough(opening, maxW, 'cheap_time')];
+        return [runThrough(step, maxW, 'cheap_time')];
       }
       const powerW = Math.min(maxW, spareW(index));
-      return powerW >= minW ? [runThrough(opening, powerW, 'surplus')] : [];
+      return powerW >= minW ? [runThrough(step, powerW, 'surplus')] : [];
     },
   );
 }
@@ -59,18 +59,18 @@ export function priorityRuns(
 /** All that an override has the car take, which may be more than a target needs. */
 function runsOfOverride(input: PlanInput, { start, end }: Interval): Run[] {
   const ahead = { start: Math.max(start, input.now), end };
-  return runsFlatOut(openingsIn(input, ahead), 'override');
+  return runsFlatOut(chargeStepsIn(input, ahead), 'override');
 }
 
-const isPlanned = ({ opening }: Run): boolean => !opening.isForced;
+const isPlanned = ({ step }: Run): boolean => !step.isForced;
 
 export function carWhByQuarter(input: PlanInput, runs: Run[]): number[] {
   const forced = overridesOf(input.setup, 'charger').flatMap(override =>
     runsOfOverride(input, override),
   );
   const totalsWh = new Array<number>(input.forecast.length).fill(0);
-  for (const { opening, wh } of [...runs.filter(isPlanned), ...forced]) {
-    totalsWh[opening.index] = (totalsWh[opening.index] ?? 0) + wh;
+  for (const { step, wh } of [...runs.filter(isPlanned), ...forced]) {
+    totalsWh[step.index] = (totalsWh[step.index] ?? 0) + wh;
   }
   return totalsWh.map(Math.round);
 }

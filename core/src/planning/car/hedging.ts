@@ -2,20 +2,20 @@ import { cumsum, least, mean, sum } from 'd3-array';
 import { type Column, valueAt } from '../../energy/index.ts';
 import { book, type Need, START_COST } from './booking.ts';
 import { cheapestOffers, leastCost, meritOrder } from './merit-order.ts';
-import type { Opening } from './openings.ts';
+import type { ChargeStep } from './charge-steps.ts';
 
 /** Less than this is no reason to leave the booking for the expected sun. */
 const LEAST_GAIN = 0.001;
 /** A stop and the start after it share the cost of that start. */
 const SWITCH_COST = START_COST / 2;
 
-const sunOn = (day: Column, { index }: Opening): number =>
+const sunOn = (day: Column, { index }: ChargeStep): number =>
   Math.max(0, valueAt(day, index));
 
-function isSunSure(opening: Opening, scenarios: Column[]): boolean {
+function isSunSure(step: ChargeStep, scenarios: Column[]): boolean {
   const [first] = scenarios;
-  const sunW = first && sunOn(first, opening);
-  return scenarios.every(day => sunOn(day, opening) === sunW);
+  const sunW = first && sunOn(first, step);
+  return scenarios.every(day => sunOn(day, step) === sunW);
 }
 
 /**
@@ -24,19 +24,19 @@ function isSunSure(opening: Opening, scenarios: Column[]): boolean {
  * to take there is chosen by what the rest would cost on each of the recent days.
  */
 export function bookHedged(
-  openings: Opening[],
+  steps: ChargeStep[],
   need: Need,
   scenarios: Column[],
 ): number[] {
-  const forMeanSun = book(openings, need);
-  const dawn = openings.findIndex(opening => !isSunSure(opening, scenarios));
+  const forMeanSun = book(steps, need);
+  const dawn = steps.findIndex(step => !isSunSure(step, scenarios));
   if (dawn <= 0) return forMeanSun;
 
-  const sure = openings.slice(0, dawn);
-  const unsure = openings.slice(dawn);
+  const sure = steps.slice(0, dawn);
+  const unsure = steps.slice(dawn);
   const sureOffers = cheapestOffers(meritOrder(sure), need.wh);
   const outcomes = scenarios.map(day =>
-    meritOrder(unsure, opening => sunOn(day, opening)),
+    meritOrder(unsure, step => sunOn(day, step)),
   );
   const expectedCost = (sureWh: number): number =>
     leastCost(sureOffers, sureWh) +

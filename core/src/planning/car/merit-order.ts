@@ -1,36 +1,36 @@
-import { type Opening, priceAt } from './openings.ts';
+import { type ChargeStep, priceAt } from './charge-steps.ts';
 import { TRACE_WH } from './targets.ts';
 
 /** Energy that can be had at one price. */
 export interface Offer {
-  /** Its opening's place in the list. */
+  /** Its step's place in the list. */
   place: number;
   wh: number;
   price: number;
 }
 
 /** The most power at which a kWh is at its cheapest: the sun's, if there is any. */
-export function thriftiestW(opening: Opening, sunW = opening.sunW): number {
-  const { minW, maxW, importPrice, exportPrice } = opening;
+export function cheapestPowerW(step: ChargeStep, sunW = step.sunW): number {
+  const { minW, maxW, importPrice, exportPrice } = step;
   const sunIsCheaper = sunW > 0 && exportPrice < importPrice;
   return sunIsCheaper ? Math.min(maxW, Math.max(minW, sunW)) : maxW;
 }
 
-/** All that the openings offer, cheapest first, and earliest among equals. */
+/** All that the steps offer, cheapest first, and earliest among equals. */
 export function meritOrder(
-  openings: Opening[],
-  sunOf = (opening: Opening): number => opening.sunW,
+  steps: ChargeStep[],
+  sunOf = (step: ChargeStep): number => step.sunW,
 ): Offer[] {
   const offers: Offer[] = [];
-  openings.forEach((opening, place) => {
-    const { maxW, hours, importPrice } = opening;
+  steps.forEach((step, place) => {
+    const { maxW, hours, importPrice } = step;
     if (maxW === 0) return;
-    const sunW = sunOf(opening);
-    const firstW = thriftiestW(opening, sunW);
+    const sunW = sunOf(step);
+    const firstW = cheapestPowerW(step, sunW);
     offers.push({
       place,
       wh: firstW * hours,
-      price: priceAt(opening, firstW, sunW),
+      price: priceAt(step, firstW, sunW),
     });
     if (firstW < maxW) {
       offers.push({ place, wh: (maxW - firstW) * hours, price: importPrice });

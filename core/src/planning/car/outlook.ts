@@ -37,6 +37,6 @@ export function outlookFor(
     solarWh: Math.round(solarWhOf(runs)),
     cost: isPriced ? costOf(runs) : null,
     costIfNow: isPriced ? costOf(atOnce) : null,
-    isEstimate: runs.some(({ opening }) => forecast.isEstimate[opening.index]),
+    isEstimate: runs.some(({ step }) => forecast.isEstimate[step.index]),
   };
 }

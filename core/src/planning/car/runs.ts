@@ -1,13 +1,13 @@
 import { sum } from 'd3-array';
 import type { PlanBlock } from '../../contract/index.ts';
 import { HOUR, type Interval } from '../../time/index.ts';
-import { thriftiestW } from './merit-order.ts';
-import { gentlestW, type Opening, priceAt } from './openings.ts';
+import { cheapestPowerW } from './merit-order.ts';
+import { lowestPowerW, type ChargeStep, priceAt } from './charge-steps.ts';
 import { TRACE_WH } from './targets.ts';
 
-/** Charging at one power within one opening. */
+/** Charging at one power within one step. */
 export interface Run extends Interval {
-  opening: Opening;
+  step: ChargeStep;
   powerW: number;
   wh: number;
   reason: PlanBlock['reason'];
@@ -17,42 +17,42 @@ const msToCharge = (wh: number, powerW: number): number =>
   Math.round((wh / powerW) * HOUR);
 
 export function runThrough(
-  opening: Opening,
+  step: ChargeStep,
   powerW: number,
   reason: Run['reason'],
 ): Run {
-  const { start, end, hours } = opening;
-  return { start, end, opening, powerW, wh: powerW * hours, reason };
+  const { start, end, hours } = step;
+  return { start, end, step, powerW, wh: powerW * hours, reason };
 }
 
-export function runsFlatOut(openings: Opening[], reason: Run['reason']): Run[] {
-  return openings
+export function runsFlatOut(steps: ChargeStep[], reason: Run['reason']): Run[] {
+  return steps
     .filter(({ maxW }) => maxW > 0)
-    .map(opening => runThrough(opening, opening.maxW, reason));
+    .map(step => runThrough(step, step.maxW, reason));
 }
 
 /**
- * Turns booked energy into times and powers. An opening that is not used in full
+ * Turns booked energy into times and powers. A step that is not used in full
  * starts its block late or ends it early; inside a block it lowers the power.
  */
 export function runsOf(
-  openings: Opening[],
+  steps: ChargeStep[],
   amounts: number[],
   isCharging: boolean,
 ): Run[] {
   const isBooked = (place: number): boolean => (amounts[place] ?? 0) > TRACE_WH;
-  return openings.flatMap((opening, place): Run[] => {
+  return steps.flatMap((step, place): Run[] => {
     if (!isBooked(place)) return [];
     const wh = amounts[place] ?? 0;
     const follows = place === 0 ? isCharging : isBooked(place - 1);
     const leadsOn = isBooked(place + 1);
-    const leastW = gentlestW(opening, wh);
+    const leastW = lowestPowerW(step, wh);
     const powerW =
-      follows && leadsOn ? leastW : Math.max(leastW, thriftiestW(opening));
+      follows && leadsOn ? leastW : Math.max(leastW, cheapestPowerW(step));
     const duration = msToCharge(wh, powerW);
-    const start = leadsOn && !follows ? opening.end - duration : opening.start;
+    const start = leadsOn && !follows ? step.end - duration : step.start;
     return [
-      { start, end: start + duration, opening, powerW, wh, reason: 'cheapest' },
+      { start, end: start + duration, step, powerW, wh, reason: 'cheapest' },
     ];
   });
 }
@@ -77,16 +77,14 @@ export function whOf(runs: Run[]): number {
 export function solarWhOf(runs: Run[]): number {
   return sum(
     runs,
-    ({ opening, powerW, wh }) => wh * Math.min(1, opening.sunW / powerW),
+    ({ step, powerW, wh }) => wh * Math.min(1, step.sunW / powerW),
   );
 }
 
 export function costOf(runs: Run[]): number {
-  return (
-    sum(runs, ({ opening, powerW, wh }) => priceAt(opening, powerW) * wh) / 1000
-  );
+  return sum(runs, ({ step, powerW, wh }) => priceAt(step, powerW) * wh) / 1000;
 }
 
-export function buysPower({ opening, powerW }: Run): boolean {
-  return Math.round(powerW) > Math.round(opening.sunW);
+export function buysPower({ step, powerW }: Run): boolean {
+  return Math.round(powerW) > Math.round(step.sunW);
 }

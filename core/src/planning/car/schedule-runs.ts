@@ -5,25 +5,28 @@ import type { Instant } from '../../time/index.ts';
 import type { PlanInput } from '../types.ts';
 import { book, type Need } from './booking.ts';
 import { bookHedged } from './hedging.ts';
-import { capacityWh, type Opening, openingsIn } from './openings.ts';
+import { capacityWh, type ChargeStep, chargeStepsIn } from './charge-steps.ts';
 import { type Run, runsFlatOut, runsOf, runsUpTo, whOf } from './runs.ts';
 import { type ChargeTarget, TRACE_WH } from './targets.ts';
 
-const COUNTS_ON_SUN: Record<ScheduleMode, (opening: Opening) => boolean> = {
+const COUNTS_ON_SUN: Record<ScheduleMode, (step: ChargeStep) => boolean> = {
   cheap: () => false,
   solar: ({ sunW, minW }) => sunW >= minW,
   either: () => true,
 };
 
 /** Prices that put what a user insists on ahead of all else in the merit order. */
-function withPreferences(openings: Opening[], mode: ScheduleMode): Opening[] {
+function withPreferences(
+  steps: ChargeStep[],
+  mode: ScheduleMode,
+): ChargeStep[] {
   const lowest =
-    min(openings, each => Math.min(each.importPrice, each.exportPrice)) ?? 0;
-  return openings.map(opening => {
-    if (opening.isForced) {
-      return { ...opening, importPrice: lowest - 2, exportPrice: lowest - 2 };
+    min(steps, each => Math.min(each.importPrice, each.exportPrice)) ?? 0;
+  return steps.map(step => {
+    if (step.isForced) {
+      return { ...step, importPrice: lowest - 2, exportPrice: lowest - 2 };
     }
-    return mode === 'solar' ? { ...opening, exportPrice: lowest - 1 } : opening;
+    return mode === 'solar' ? { ...step, exportPrice: lowest - 1 } : step;
   });
 }
 
@@ -33,8 +36,8 @@ export function runsAtOnce(
   reason: Run['reason'],
 ): Run[] {
   const span = { start: from, end: input.now + HORIZON_MS };
-  const openings = openingsIn(input, span, { hopeForSun: true });
-  return runsUpTo(runsFlatOut(openings, reason), wh);
+  const steps = chargeStepsIn(input, span, { hopeForSun: true });
+  return runsUpTo(runsFlatOut(steps, reason), wh);
 }
 
 function runsFor(
@@ -44,19 +47,18 @@ function runsFor(
 ): Run[] {
   if (input.holds.charger === 'start')
     return runsAtOnce(input, need, 'user_command');
-  const openings = openingsIn(input, { start: need.from, end: finishBy }).map(
-    opening =>
-      COUNTS_ON_SUN[mode](opening) ? opening : { ...opening, sunW: 0 },
+  const steps = chargeStepsIn(input, { start: need.from, end: finishBy }).map(
+    step => (COUNTS_ON_SUN[mode](step) ? step : { ...step, sunW: 0 }),
   );
-  if (capacityWh(openings) < need.wh - TRACE_WH) {
+  if (capacityWh(steps) < need.wh - TRACE_WH) {
     return runsAtOnce(input, need, 'last_chance');
   }
-  const ranked = withPreferences(openings, mode);
+  const ranked = withPreferences(steps, mode);
   const amounts =
     mode === 'either'
       ? bookHedged(ranked, need, input.forecast.scenarios)
       : book(ranked, need);
-  return runsOf(openings, amounts, need.isCharging);
+  return runsOf(steps, amounts, need.isCharging);
 }
 
 /** Its own energy, or more if a later target could not be met otherwise. */
@@ -67,7 +69,7 @@ function neededBy(
 ): number {
   const needs = targets.map(other => {
     const afterwards = { start: finishBy, end: other.finishBy };
-    return other.remainingWh - capacityWh(openingsIn(input, afterwards));
+    return other.remainingWh - capacityWh(chargeStepsIn(input, afterwards));
   });
   return max(needs) ?? 0;
 }

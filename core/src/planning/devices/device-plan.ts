@@ -13,7 +13,12 @@ import {
 import type { BlockDraft } from '../blocks.ts';
 import { joined, timesWhen, within, without } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
-import type { Agenda, DeviceSetup, PlanInput, SavedRule } from '../types.ts';
+import type {
+  DispatchSchedule,
+  DeviceSetup,
+  PlanInput,
+  SavedRule,
+} from '../types.ts';
 import { drawsPower, latestEditedFirst, surplusQueue } from './rule-order.ts';
 import { allowedMs, dailyWindow, usedMsOn } from './rule-times.ts';
 
@@ -55,7 +60,7 @@ function allowedPart(
 export function lowPriceTimes({
   setup,
   forecast,
-}: PlanInput): Agenda['lowPriceTimes'] {
+}: PlanInput): DispatchSchedule['lowPriceTimes'] {
   const times: TriggerTimes = {};
   for (const { id, priceBelow } of setup.devices.flatMap(
     ({ rules }) => rules,

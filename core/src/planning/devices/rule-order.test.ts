@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { savedRule } from '../../control/trial.fixture.ts';
+import { savedRule } from '../../control/fixtures/simulation.fixture.ts';
 import { winnerOver } from './rule-order.ts';
 
 const between = (startTime: string, endTime: string) => ({

@@ -1,16 +1,17 @@
+import { commandForMode } from '@noonwatt/core/commands';
 import {
   type Battery,
   type batteryRoutes,
   siteErrors,
 } from '@noonwatt/core/contract';
-import { batteryOf, commandForMode } from '@noonwatt/core/control';
+import { batteryOf } from '@noonwatt/core/control-loop';
 import type { Instant } from '@noonwatt/core/time';
 import { postCommand, setupOf, statusOf } from '../control.ts';
 import type { HandlersOf } from '../handler.ts';
 import type { MemorySite } from '../memory-site.ts';
 
 const batteryAt = (site: MemorySite, now: Instant): Battery =>
-  batteryOf(setupOf(site), statusOf(site, now));
+  batteryOf(statusOf(site, now));
 
 export const batteryHandlers: HandlersOf<typeof batteryRoutes> = {
   getBattery: ({ site, now }) => batteryAt(site, now),

@@ -14,7 +14,7 @@ import {
   chargerOf,
   previewSchedule,
   runningStays,
-} from '@noonwatt/core/commands';
+} from '@noonwatt/core/control-loop';
 import {
   type Charger,
   chargerErrors,
@@ -48,7 +48,7 @@ function chargerNow(site: MemorySite, now: Instant): Charger {
   const status = statusOf(site, now);
   const [session = null] = priced(
     site,
-    runningStays(status.ledger, status.plan.brief),
+    runningStays(status.controlState, status.plan.controlPlan),
     now,
   );
   return chargerOf(status, session);
@@ -59,12 +59,13 @@ function listSessions({
   query,
   now,
 }: Call<'listChargeSessions'>): ChargeSession[] {
-  const { ledger, plan } = statusOf(site, now);
+  const { controlState, plan } = statusOf(site, now);
   const range = resolveRange(query, site.details.timezone);
   const past = pastSessions(site.spec, { start: site.recordedFrom, end: now });
-  const stays = [...past, ...runningStays(ledger, plan.brief)].filter(
-    stay => stay.energyWh > 0 && contains(range, stay.pluggedInAt),
-  );
+  const stays = [
+    ...past,
+    ...runningStays(controlState, plan.controlPlan),
+  ].filter(stay => stay.energyWh > 0 && contains(range, stay.pluggedInAt));
   return priced(site, stays.reverse(), now);
 }
 

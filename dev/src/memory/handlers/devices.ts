@@ -7,7 +7,7 @@ import {
   impliedDetails,
   type RuleDraft,
 } from '@noonwatt/core/contract';
-import { deviceOf } from '@noonwatt/core/control';
+import { deviceOf } from '@noonwatt/core/control-loop';
 import { knownOrNull, sumKnown } from '@noonwatt/core/energy';
 import type { DeviceRule, DeviceSetup } from '@noonwatt/core/planning';
 import { dayInterval, type Instant, localDateAt } from '@noonwatt/core/time';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sitePlanOf } from '@noonwatt/core/commands';
+import { sitePlanOf } from '@noonwatt/core/control-loop';
 import {
   planErrors,
   type planRoutes,

@@ -26,12 +26,12 @@ export class Control1799280000007 implements MigrationInterface {
       CREATE INDEX ON commands (created_at);
 
       -- Rewritten with each message while a car charges, so pages keep room.
-      CREATE TABLE control_ledgers (
+      CREATE TABLE control_states (
         site_id uuid PRIMARY KEY REFERENCES sites ON DELETE CASCADE,
         version integer NOT NULL,
         -- The stamp of the newest message that it had seen when it was written.
         reported_at timestamptz NOT NULL,
-        ledger json NOT NULL
+        state json NOT NULL
       ) WITH (fillfactor = 40);
 
       CREATE TABLE plans (
@@ -40,7 +40,7 @@ export class Control1799280000007 implements MigrationInterface {
         revision integer NOT NULL DEFAULT 1,
         planned_revision integer NOT NULL DEFAULT 0,
         due_at timestamptz NOT NULL,
-        brief json,
+        control_plan json,
         display json
       );
       CREATE INDEX ON plans (due_at);
@@ -79,7 +79,7 @@ export class Control1799280000007 implements MigrationInterface {
       );
       CREATE INDEX ON charge_schedules (site_id);
 
-      -- Finished sessions. The one that is running is in the site's ledger.
+      -- Finished sessions. The one that is running is in control_states.
       CREATE TABLE charge_sessions (
         site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
         plugged_in_at timestamptz NOT NULL,
@@ -102,7 +102,7 @@ export class Control1799280000007 implements MigrationInterface {
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE session_recounts, charge_sessions, charge_schedules, chargers,
-        plan_overrides, plans, control_ledgers, commands
+        plan_overrides, plans, control_states, commands
     `);
   }
 }

@@ -3,12 +3,12 @@ import { valueAt } from '../../energy/index.ts';
 import type { Interval } from '../../time/index.ts';
 import { runningAt } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
-import { edgesOf, type Stretch, stretchesOf } from '../stretches.ts';
+import { edgesOf, type TimeStep, timeStepsOf } from '../time-steps.ts';
 import type { PlanInput } from '../types.ts';
 import { fullPowerW } from './targets.ts';
 
-/** A stretch of time, as the car can use it. */
-export interface Opening extends Omit<Stretch, 'surplusW'> {
+/** A time step, as the car can use it. */
+export interface ChargeStep extends Omit<TimeStep, 'surplusW'> {
   minW: number;
   /** Zero when the grid limit or an override leaves no room. */
   maxW: number;
@@ -22,17 +22,17 @@ export interface Opening extends Omit<Stretch, 'surplusW'> {
  * Under a grid limit the sun makes extra room, but a target must be met without
  * it. Only a car that is charging flat out anyway may `hopeForSun`.
  */
-export function openingsIn(
+export function chargeStepsIn(
   { forecast, setup, observed }: PlanInput,
   span: Interval,
   { hopeForSun = false } = {},
-): Opening[] {
+): ChargeStep[] {
   const { minPowerW, gridLimitW } = setup.charger;
   const fullW = fullPowerW(setup.charger, observed.charger.rateW);
   const overrides = overridesOf(setup, 'charger');
-  return stretchesOf(forecast, span, edgesOf(overrides)).map(stretch => {
+  return timeStepsOf(forecast, span, edgesOf(overrides)).map(step => {
     const { start, end, index, hours, surplusW, importPrice, exportPrice } =
-      stretch;
+      step;
     const action = runningAt(overrides, start)?.action;
     const loadW = hopeForSun ? -surplusW : valueAt(forecast.houseW, index);
     const roomW = (gridLimitW ?? Infinity) - loadW;
@@ -52,21 +52,21 @@ export function openingsIn(
   });
 }
 
-export function capacityWh(openings: Opening[]): number {
-  return sum(openings, ({ maxW, hours }) => maxW * hours);
+export function capacityWh(steps: ChargeStep[]): number {
+  return sum(steps, ({ maxW, hours }) => maxW * hours);
 }
 
 /** The mean price of a kWh at some power. Own solar costs its export price. */
 export function priceAt(
-  opening: Opening,
+  step: ChargeStep,
   powerW: number,
-  sunW = opening.sunW,
+  sunW = step.sunW,
 ): number {
   const sunShare = Math.min(1, sunW / powerW);
-  return sunShare * opening.exportPrice + (1 - sunShare) * opening.importPrice;
+  return sunShare * step.exportPrice + (1 - sunShare) * step.importPrice;
 }
 
 /** The lowest power that delivers the energy. It may not need the whole time. */
-export function gentlestW({ minW, hours }: Opening, wh: number): number {
+export function lowestPowerW({ minW, hours }: ChargeStep, wh: number): number {
   return Math.max(minW, wh / hours);
 }

@@ -1,8 +1,8 @@
 import { meanPowerW } from '../../energy/index.ts';
 import type { Interval } from '../../time/index.ts';
 import { chain, joined } from '../intervals.ts';
-import type { Agenda, ChargeSlot, PlanInput } from '../types.ts';
-import { openingsIn } from './openings.ts';
+import type { DispatchSchedule, ChargeSlot, PlanInput } from '../types.ts';
+import { chargeStepsIn } from './charge-steps.ts';
 import {
   buysPower,
   costOf,
@@ -18,16 +18,16 @@ const LEAST_EXPORT_GAIN = 0.005;
 
 function slotsOf(runs: Run[], maxPowerW: number): ChargeSlot[] {
   const slots = runs.map(run => {
-    const { start, end, opening, powerW } = run;
+    const { start, end, step, powerW } = run;
     // Flat out means all there is: live control applies the limit of the moment.
-    const isFlatOut = Math.round(powerW) >= Math.round(opening.maxW);
+    const isFlatOut = Math.round(powerW) >= Math.round(step.maxW);
     const leastW = isFlatOut ? maxPowerW : Math.ceil(powerW);
     const followsSun = run.reason === 'cheapest' && !buysPower(run);
     return {
       start,
       end,
       powerW: followsSun ? null : leastW,
-      usesSun: opening.sunW > 0,
+      usesSun: step.sunW > 0,
     };
   });
   return chain(
@@ -44,7 +44,7 @@ function exportTimes(
   if (mode !== 'either') return [];
   const bookedPrice = (1000 * costOf(runs)) / whOf(runs);
   return joined(
-    openingsIn(input, { start: input.now, end: finishBy }).filter(
+    chargeStepsIn(input, { start: input.now, end: finishBy }).filter(
       ({ sunW, minW, exportPrice }) =>
         sunW >= minW && exportPrice > bookedPrice + LEAST_EXPORT_GAIN,
     ),
@@ -56,22 +56,22 @@ function lastChanceW(
   input: PlanInput,
   { finishBy, remainingWh }: ChargeTarget,
 ): number {
-  const openings = openingsIn(input, { start: input.now, end: finishBy });
+  const steps = chargeStepsIn(input, { start: input.now, end: finishBy });
   const runs = runsUpTo(
-    runsFlatOut(openings, 'last_chance').reverse(),
+    runsFlatOut(steps, 'last_chance').reverse(),
     remainingWh,
   );
   const earliest = runs.at(-1);
   if (!earliest) return Infinity;
-  const start = earliest.opening.end - (earliest.end - earliest.start);
+  const start = earliest.step.end - (earliest.end - earliest.start);
   return meanPowerW(whOf(runs), finishBy - start);
 }
 
-export function carAgenda(
+export function carDispatch(
   input: PlanInput,
   targets: ChargeTarget[],
   runs: Run[],
-): Agenda['charger'] {
+): DispatchSchedule['charger'] {
   const [next] = targets;
   if (!next) return null;
   return {

@@ -3,7 +3,7 @@ import {
   mostGainWh,
   ONE_WAY_EFFICIENCY,
   selfUseWh,
-  type Shift,
+  type BatteryStep,
   type Storage,
 } from './storage.ts';
 
@@ -22,59 +22,63 @@ interface Layer {
  * What stored energy will save later, in layers from the reserve up to full. The
  * lowest is worth most, since the dearest hours are served first.
  */
-type Worth = Layer[];
+type ValueCurve = Layer[];
 
-function insert(worth: Worth, wh: number, price: number): void {
-  const found = worth.findIndex(layer => layer.price <= price);
-  const equal = worth[found];
+function insert(curve: ValueCurve, wh: number, price: number): void {
+  const found = curve.findIndex(layer => layer.price <= price);
+  const equal = curve[found];
   if (equal?.price === price) equal.wh += wh;
-  else worth.splice(found === -1 ? worth.length : found, 0, { wh, price });
+  else curve.splice(found === -1 ? curve.length : found, 0, { wh, price });
 }
 
-function remove(worth: Worth, wh: number, end: 'dearest' | 'cheapest'): void {
+function remove(
+  curve: ValueCurve,
+  wh: number,
+  end: 'dearest' | 'cheapest',
+): void {
   const place = end === 'dearest' ? 0 : -1;
   let leftWh = wh;
-  for (let layer = worth.at(place); layer; layer = worth.at(place)) {
+  for (let layer = curve.at(place); layer; layer = curve.at(place)) {
     if (layer.wh > leftWh) {
       layer.wh -= leftWh;
       return;
     }
     leftWh -= layer.wh;
-    worth.splice(place, 1);
+    curve.splice(place, 1);
   }
 }
 
-/** Turns the worth after a shift into that before it. */
+/** Turns the curve after a step into that before it. */
 function stepBack(
-  worth: Worth,
+  curve: ValueCurve,
   storage: Storage,
-  shift: Shift,
+  step: BatteryStep,
   surplusW: number,
 ): void {
-  const { importPrice, exportPrice } = shift.stretch;
+  const { importPrice, exportPrice } = step.time;
   const { usableWh } = storage;
-  const ownWh = Math.min(usableWh, selfUseWh(storage, shift, surplusW));
-  const buyableWh = Math.min(usableWh, mostGainWh(shift) - Math.max(0, ownWh));
-  const action = shift.imposed?.action;
+  const ownWh = Math.min(usableWh, selfUseWh(storage, step, surplusW));
+  const buyableWh = Math.min(usableWh, mostGainWh(step) - Math.max(0, ownWh));
+  const action = step.imposed?.action;
 
   // What can be bought here serves the dearest hours, so stored energy need not.
-  if (buyableWh > 0 && (action ? action === 'grid_charge' : shift.isCheap)) {
-    insert(worth, buyableWh, importPrice / ONE_WAY_EFFICIENCY);
-    remove(worth, buyableWh, 'dearest');
+  if (buyableWh > 0 && (action ? action === 'grid_charge' : step.isCheap)) {
+    insert(curve, buyableWh, importPrice / ONE_WAY_EFFICIENCY);
+    remove(curve, buyableWh, 'dearest');
   }
   if (ownWh > 0) {
     // So does surplus, and energy that takes its room only sends it to the grid.
-    remove(worth, ownWh, 'dearest');
-    insert(worth, ownWh, exportPrice / ONE_WAY_EFFICIENCY);
+    remove(curve, ownWh, 'dearest');
+    insert(curve, ownWh, exportPrice / ONE_WAY_EFFICIENCY);
   } else if (ownWh < 0 && (!action || action === 'auto')) {
-    insert(worth, -ownWh, importPrice * ONE_WAY_EFFICIENCY);
-    remove(worth, -ownWh, 'cheapest');
+    insert(curve, -ownWh, importPrice * ONE_WAY_EFFICIENCY);
+    remove(curve, -ownWh, 'cheapest');
   }
 }
 
-function priceAt(worth: Worth, levelWh: number): number {
+function priceAt(curve: ValueCurve, levelWh: number): number {
   let topWh = 0;
-  for (const { wh, price } of worth) {
+  for (const { wh, price } of curve) {
     topWh += wh;
     if (topWh > levelWh) return price;
   }
@@ -84,15 +88,15 @@ function priceAt(worth: Worth, levelWh: number): number {
 /** The level up to which energy is worth more than a price, in the mean. */
 function levelWorth(
   price: number,
-  worths: Worth[],
+  curves: ValueCurve[],
   { usableWh }: Storage,
 ): number {
   const isWorthIt = (share: number): boolean =>
-    worths.reduce(
-      (total, worth) => total + priceAt(worth, share * usableWh),
+    curves.reduce(
+      (total, curve) => total + priceAt(curve, share * usableWh),
       0,
     ) >
-    price * worths.length;
+    price * curves.length;
   if (!isWorthIt(LEVEL_PRECISION)) return 0;
   let [low, high] = [0, 1];
   while (high - low > LEVEL_PRECISION) {
@@ -103,7 +107,7 @@ function levelWorth(
   return high * usableWh;
 }
 
-/** The levels that are worth having at the end of a shift. */
+/** The levels that are worth having at the end of a step. */
 export interface Levels {
   /** Energy up to here saves more later than it would now. */
   keepWh: number;
@@ -114,22 +118,22 @@ export interface Levels {
 /** Works back from the horizon through each of the ways that the sun may go. */
 export function levelsWorthHaving(
   storage: Storage,
-  shifts: Shift[],
+  steps: BatteryStep[],
   scenarios: Column[],
 ): Levels[] {
-  const courses = scenarios.map(surplusW => ({
+  const outcomes = scenarios.map(surplusW => ({
     surplusW,
-    worth: [{ wh: storage.usableWh, price: 0 }],
+    curve: [{ wh: storage.usableWh, price: 0 }],
   }));
-  const worths = courses.map(({ worth }) => worth);
-  const levels = [...shifts].reverse().map(shift => {
-    const { importPrice, index } = shift.stretch;
+  const curves = outcomes.map(({ curve }) => curve);
+  const levels = [...steps].reverse().map(step => {
+    const { importPrice, index } = step.time;
     const savedNow = importPrice * ONE_WAY_EFFICIENCY + LEAST_HOLDING_GAIN;
     const paidNow = importPrice / ONE_WAY_EFFICIENCY + LEAST_BUYING_GAIN;
-    const keepWh = levelWorth(savedNow, worths, storage);
-    const buyWh = shift.isCheap ? levelWorth(paidNow, worths, storage) : 0;
-    for (const { surplusW, worth } of courses) {
-      stepBack(worth, storage, shift, valueAt(surplusW, index));
+    const keepWh = levelWorth(savedNow, curves, storage);
+    const buyWh = step.isCheap ? levelWorth(paidNow, curves, storage) : 0;
+    for (const { surplusW, curve } of outcomes) {
+      stepBack(curve, storage, step, valueAt(surplusW, index));
     }
     return { keepWh, buyWh };
   });

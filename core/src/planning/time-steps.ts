@@ -16,7 +16,7 @@ import {
 const NOMINAL_IMPORT_PRICE = 0.3;
 
 /** A quarter-hour of the forecast, or the part of one in which nothing changes. */
-export interface Stretch extends Interval {
+export interface TimeStep extends Interval {
   /** Its place in the forecast's columns. */
   index: number;
   hours: number;
@@ -26,7 +26,11 @@ export interface Stretch extends Interval {
   exportPrice: number;
 }
 
-function stretchOf(forecast: Forecast, start: Instant, end: Instant): Stretch {
+function timeStepOf(
+  forecast: Forecast,
+  start: Instant,
+  end: Instant,
+): TimeStep {
   const index = quarterIndex(forecast, start);
   return {
     start,
@@ -43,19 +47,19 @@ function stretchOf(forecast: Forecast, start: Instant, end: Instant): Stretch {
 }
 
 /** Cuts a span at every quarter-hour and at each of `edges`. */
-export function stretchesOf(
+export function timeStepsOf(
   forecast: Forecast,
   span: Interval,
   edges: Instant[],
-): Stretch[] {
-  const steps: Stretch[] = [];
+): TimeStep[] {
+  const steps: TimeStep[] = [];
   let { start } = span;
   while (start < span.end) {
     let end = Math.min(span.end, floorTo(start, QUARTER_HOUR) + QUARTER_HOUR);
     for (const edge of edges) {
       if (start < edge && edge < end) end = edge;
     }
-    steps.push(stretchOf(forecast, start, end));
+    steps.push(timeStepOf(forecast, start, end));
     start = end;
   }
   return steps;

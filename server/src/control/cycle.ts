@@ -5,12 +5,11 @@ import type {
   Stay,
 } from '@noonwatt/core/charging';
 import {
-  type Brief,
   hasPlanRunOut,
-  type Ledger,
+  type ControlState,
   outdatesPlan,
   type PendingCommand,
-  steer,
+  controlStep,
   takeNotices,
   withMeter,
 } from '@noonwatt/core/commands';
@@ -30,8 +29,8 @@ interface Recount {
   stays: Stay[];
 }
 
-/** A reason to look at a site. With none given, its settings or plan are new. */
-export interface Turn {
+/** One pass of the loop over a site, with its cause. With none, its plan is new. */
+export interface Cycle {
   siteId: string;
   /** Fresh ones, oldest first. */
   messages?: GatewayMessage[];
@@ -40,78 +39,73 @@ export interface Turn {
   recount?: Recount;
 }
 
-/** What a turn comes to. It is committed whole, or not at all. */
+/** What a cycle comes to. It is committed whole, or not at all. */
 export interface Effects {
-  turn: Turn;
+  cycle: Cycle;
   snapshot: Snapshot;
-  ledger: Ledger;
+  controlState: ControlState;
   reportedAt: Instant;
   stays: Stay[];
   commands: PendingCommand[];
   notices: ChargerNotice[];
   /** A whole fleet can come back at once, and must not delay a plug-in's plan. */
-  replan: 'at once' | 'in turn' | null;
+  replan: 'urgent' | 'routine' | null;
 }
 
 function afterRecount(snapshot: Snapshot, { meter, until }: Recount): Snapshot {
   return {
     ...snapshot,
-    ledger: withMeter(snapshot.ledger, meter),
+    controlState: withMeter(snapshot.controlState, meter),
     reportedAt: until,
   };
 }
 
-function steered(
-  watched: Effects,
-  brief: Brief,
-  report: GatewayMessage,
-): Effects {
-  const { turn, snapshot, ledger } = watched;
-  const { now, stored, isPlanStale } = snapshot;
-  const { request, cameBack, messages } = turn;
-  const steering = steer({
+function withControlStep(metered: Effects, report: GatewayMessage): Effects {
+  const { cycle, snapshot, controlState } = metered;
+  const { now, stored, controlPlan, hasPlan, isPlanStale } = snapshot;
+  const { request, cameBack, messages } = cycle;
+  const step = controlStep({
     now,
-    ledger,
-    brief,
+    controlState,
+    controlPlan,
     report,
     request,
     cameBack,
     newId: randomUUID,
   });
   const effects = {
-    ...watched,
-    ledger: steering.ledger,
-    commands: steering.commands,
+    ...metered,
+    controlState: step.controlState,
+    commands: step.commands,
   };
-  if (outdatesPlan(stored, steering.ledger))
-    return { ...effects, replan: 'at once' };
-  // Notices speak of the plan, so they wait for the turn that follows a new one.
-  if (isPlanStale || cameBack) return effects;
+  if (outdatesPlan(stored, step.controlState)) {
+    return { ...effects, replan: hasPlan ? 'urgent' : 'routine' };
+  }
+  // Notices speak of the plan, so they wait for the cycle that follows a new one.
+  if (!hasPlan || isPlanStale || cameBack) return effects;
   return {
     ...effects,
-    ...takeNotices(steering, brief, now),
-    replan: messages && hasPlanRunOut(steering, brief) ? 'at once' : null,
+    ...takeNotices(step, controlPlan, now),
+    replan: messages && hasPlanRunOut(step, controlPlan) ? 'urgent' : null,
   };
 }
 
 /** Throws an `ApiError` when it refuses a user's request. */
-export function effectsOf(turn: Turn, snapshot: Snapshot): Effects {
-  const { messages, cameBack, request, recount } = turn;
-  const { brief, isOnline, isPlanStale } = snapshot;
+export function effectsOf(cycle: Cycle, snapshot: Snapshot): Effects {
+  const { messages, cameBack, request, recount } = cycle;
+  const { hasPlan, isOnline, isPlanStale } = snapshot;
   if (request && !isOnline) throw commandErrors.installationOffline();
   const start = recount ? afterRecount(snapshot, recount) : snapshot;
-  const { ledger, stays, report, reportedAt } = catchUp(start, messages);
-  const watched: Effects = {
-    turn,
+  const { controlState, stays, report, reportedAt } = catchUp(start, messages);
+  const metered: Effects = {
+    cycle,
     snapshot,
-    ledger,
+    controlState,
     reportedAt,
     stays: [...(recount?.stays ?? []), ...stays],
     commands: [],
     notices: [],
-    replan: cameBack || (!brief && !isPlanStale) ? 'in turn' : null,
+    replan: cameBack || (!hasPlan && !isPlanStale) ? 'routine' : null,
   };
-  return brief && report && isOnline
-    ? steered(watched, brief, report)
-    : watched;
+  return report && isOnline ? withControlStep(metered, report) : metered;
 }

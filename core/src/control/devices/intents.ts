@@ -26,7 +26,7 @@ export interface DeviceContext extends RuleContext {
   memory: DeviceMemory;
 }
 
-interface Wish extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
+interface Intent extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
   reason: DeviceReason;
 }
 
@@ -45,7 +45,7 @@ function undoOf(context: DeviceContext, action: DeviceAction): DeviceAction {
 }
 
 /** Undoes what was done until a report shows it, and then leaves the device alone. */
-function letGo(context: DeviceContext): Wish {
+function release(context: DeviceContext): Intent {
   const { input, device, memory, reported } = context;
   const spent = latestEditedFirst(device.rules).find(rule =>
     isTriggered(context, rule),
@@ -77,40 +77,40 @@ function wouldPassGridLimit(
   );
 }
 
-export function wishOfRules(
+export function intentOfRules(
   context: DeviceContext,
   rule: SavedRule | undefined,
-): Wish {
+): Intent {
   const { input, device, memory } = context;
   const { action, undo, ruleId } = memory;
   const unchanged = { action, undo, ruleId };
   if (rule && wouldPassGridLimit(context, rule.action)) {
     return { ...unchanged, reason: { kind: 'grid_limit' } };
   }
-  const wish: Wish = rule
+  const intent: Intent = rule
     ? {
         action: rule.action,
         undo: undoOf(context, rule.action),
         ruleId: rule.id,
         reason: { kind: 'rule', ruleId: rule.id },
       }
-    : letGo(context);
+    : release(context);
   const restsUntil = (memory.switchedAt ?? 0) + REST_MS[device.kind];
   const mustRest =
-    input.now < restsUntil && wish.reason.kind !== 'runtime_used';
-  return mustRest && wish.action && wish.action !== presentAction(context)
+    input.now < restsUntil && intent.reason.kind !== 'runtime_used';
+  return mustRest && intent.action && intent.action !== presentAction(context)
     ? {
         ...unchanged,
         reason: {
           kind: 'resting',
-          next: wish.action,
+          next: intent.action,
           until: toIso(restsUntil),
         },
       }
-    : wish;
+    : intent;
 }
 
-export function wishOfOverride(context: DeviceContext): Wish | null {
+export function intentOfOverride(context: DeviceContext): Intent | null {
   const { input, device } = context;
   const override = runningAt(
     overridesOf(input.setup, 'device', device.id),
@@ -127,11 +127,11 @@ export function wishOfOverride(context: DeviceContext): Wish | null {
 }
 
 /** A switch to what a rule wants anyway is undone with that rule. */
-export function wishOfUser(
+export function intentOfUser(
   context: DeviceContext,
   action: DeviceAction,
   rule: SavedRule | undefined,
-): Wish {
+): Intent {
   const reason = { kind: 'user_switch' } as const;
   return rule?.action === action
     ? { action, undo: undoOf(context, action), ruleId: rule.id, reason }

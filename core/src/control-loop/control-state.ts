@@ -1,13 +1,22 @@
 import {
-  type ChargerScene,
+  type NoticeContext,
   NEW_SESSION_METER,
   openStay,
   type SessionMeter,
   type Stay,
   trackSessions,
 } from '../charging/index.ts';
+import {
+  type CommandOutcome,
+  type Deliveries,
+  type PendingCommand,
+  settle,
+} from '../commands/index.ts';
 import type { GatewayMessage } from '../contract/index.ts';
-import { type ControlState, INITIAL_CONTROL_STATE } from '../control/index.ts';
+import {
+  type DecisionState,
+  INITIAL_DECISION_STATE,
+} from '../control/index.ts';
 import {
   type Holds,
   NO_HOLDS,
@@ -15,59 +24,54 @@ import {
   type Situation,
 } from '../planning/index.ts';
 import type { Instant } from '../time/index.ts';
-import {
-  type CommandOutcome,
-  type Delivery,
-  type PendingCommand,
-  settle,
-} from './delivery.ts';
 import { withRequest } from './holds.ts';
 
 /**
  * All that control remembers of a site, as plain JSON. It changes only when
  * something happens, so most messages need no write.
  */
-export interface Ledger {
+export interface ControlState {
   meter: SessionMeter;
   /** What users asked for, and the gateway acknowledged. */
   holds: Holds;
-  /** By `slotOf`. */
-  deliveries: Record<string, Delivery>;
-  decider: ControlState;
-  noticed: ChargerScene['noticed'];
+  deliveries: Deliveries;
+  decisionState: DecisionState;
+  noticed: NoticeContext['noticed'];
 }
 
-export const NEW_LEDGER: Ledger = {
+export const INITIAL_CONTROL_STATE: ControlState = {
   meter: NEW_SESSION_METER,
   holds: NO_HOLDS,
   deliveries: {},
-  decider: INITIAL_CONTROL_STATE,
+  decisionState: INITIAL_DECISION_STATE,
   noticed: {},
 };
 
-export function pendingCommands({ deliveries }: Ledger): PendingCommand[] {
+export function pendingCommands({
+  deliveries,
+}: ControlState): PendingCommand[] {
   return Object.values(deliveries).flatMap(({ pending }) => pending ?? []);
 }
 
 /** A user's command counts while it is on its way, and no longer if it fails. */
-export function holdsInForce(ledger: Ledger): Holds {
-  return pendingCommands(ledger).reduce(
+export function holdsInForce(controlState: ControlState): Holds {
+  return pendingCommands(controlState).reduce(
     (holds, { request, createdAt }) =>
       request ? withRequest(holds, request, createdAt) : holds,
-    ledger.holds,
+    controlState.holds,
   );
 }
 
 export function situationOf(
-  ledger: Ledger,
+  controlState: ControlState,
   setup: SiteSetup,
   now: Instant,
 ): Situation {
   return {
     now,
     setup,
-    holds: holdsInForce(ledger),
-    stay: openStay(ledger.meter),
+    holds: holdsInForce(controlState),
+    stay: openStay(controlState.meter),
   };
 }
 
@@ -76,12 +80,12 @@ const PURGED: CommandOutcome = { state: 'failed', failure: 'not_acknowledged' };
 
 /** Takes in what became of the pending commands, by their ids. */
 export function withOutcomes(
-  ledger: Ledger,
+  controlState: ControlState,
   outcomes: ReadonlyMap<string, CommandOutcome>,
   now: Instant,
-): Ledger {
-  const deliveries = { ...ledger.deliveries };
-  let { holds } = ledger;
+): ControlState {
+  const deliveries = { ...controlState.deliveries };
+  let { holds } = controlState;
   for (const [slot, delivery] of Object.entries(deliveries)) {
     const { pending } = delivery;
     if (!pending) continue;
@@ -91,26 +95,29 @@ export function withOutcomes(
       holds = withRequest(holds, pending.request, pending.createdAt);
     }
   }
-  return { ...ledger, holds, deliveries };
+  return { ...controlState, holds, deliveries };
 }
 
 /** A user's Start or Stop ends with the stay that it was meant for. */
-export function withMeter(ledger: Ledger, meter: SessionMeter): Ledger {
-  const before = openStay(ledger.meter);
+export function withMeter(
+  controlState: ControlState,
+  meter: SessionMeter,
+): ControlState {
+  const before = openStay(controlState.meter);
   const after = openStay(meter);
   const isSameStay = before && after && after.pluggedInAt <= before.pluggedInAt;
-  const charger = isSameStay ? ledger.holds.charger : null;
-  return { ...ledger, meter, holds: { ...ledger.holds, charger } };
+  const charger = isSameStay ? controlState.holds.charger : null;
+  return { ...controlState, meter, holds: { ...controlState.holds, charger } };
 }
 
 /** Follows the charger through messages, oldest first. */
 export function withMessages(
-  ledger: Ledger,
+  controlState: ControlState,
   messages: readonly GatewayMessage[],
-): { ledger: Ledger; stays: Stay[] } {
+): { controlState: ControlState; stays: Stay[] } {
   const readings = messages.flatMap(({ ts, charger }) =>
     charger ? { ...charger, at: Date.parse(ts) } : [],
   );
-  const { meter, stays } = trackSessions(ledger.meter, readings);
-  return { ledger: withMeter(ledger, meter), stays };
+  const { meter, stays } = trackSessions(controlState.meter, readings);
+  return { controlState: withMeter(controlState, meter), stays };
 }
