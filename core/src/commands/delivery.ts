@@ -28,8 +28,11 @@ export interface Delivery {
   /** What the gateway holds. Null when that is not known. */
   acknowledged: Instruction | null;
   pending: PendingCommand | null;
+  /** Since when reports have shown something else than was acknowledged. */
   contradictedSince: Instant | null;
+  /** Such reports get one repeat, and no more. */
   hasRepeated: boolean;
+  /** Set after a failure: that action waits until `retryAt`. */
   backoff: {
     action: Instruction['payload']['action'];
     failures: number;

@@ -54,24 +54,24 @@ export function pendingCommands({
 }
 
 /** A user's command counts while it is on its way, and no longer if it fails. */
-export function holdsInForce(controlState: ControlState): Holds {
-  return pendingCommands(controlState).reduce(
+export function holdsInForce(state: ControlState): Holds {
+  return pendingCommands(state).reduce(
     (holds, { request, createdAt }) =>
       request ? withRequest(holds, request, createdAt) : holds,
-    controlState.holds,
+    state.holds,
   );
 }
 
 export function situationOf(
-  controlState: ControlState,
+  state: ControlState,
   setup: SiteSetup,
   now: Instant,
 ): Situation {
   return {
     now,
     setup,
-    holds: holdsInForce(controlState),
-    stay: openStay(controlState.meter),
+    holds: holdsInForce(state),
+    stay: openStay(state.meter),
   };
 }
 
@@ -80,12 +80,12 @@ const PURGED: CommandOutcome = { state: 'failed', failure: 'not_acknowledged' };
 
 /** Takes in what became of the pending commands, by their ids. */
 export function withOutcomes(
-  controlState: ControlState,
+  state: ControlState,
   outcomes: ReadonlyMap<string, CommandOutcome>,
   now: Instant,
 ): ControlState {
-  const deliveries = { ...controlState.deliveries };
-  let { holds } = controlState;
+  const deliveries = { ...state.deliveries };
+  let { holds } = state;
   for (const [slot, delivery] of Object.entries(deliveries)) {
     const { pending } = delivery;
     if (!pending) continue;
@@ -95,19 +95,19 @@ export function withOutcomes(
       holds = withRequest(holds, pending.request, pending.createdAt);
     }
   }
-  return { ...controlState, holds, deliveries };
+  return { ...state, holds, deliveries };
 }
 
 /** A user's Start or Stop ends with the stay that it was meant for. */
 export function withMeter(
-  controlState: ControlState,
+  state: ControlState,
   meter: SessionMeter,
 ): ControlState {
-  const before = openStay(controlState.meter);
+  const before = openStay(state.meter);
   const after = openStay(meter);
   const isSameStay = before && after && after.pluggedInAt <= before.pluggedInAt;
-  const charger = isSameStay ? controlState.holds.charger : null;
-  return { ...controlState, meter, holds: { ...controlState.holds, charger } };
+  const charger = isSameStay ? state.holds.charger : null;
+  return { ...state, meter, holds: { ...state.holds, charger } };
 }
 
 /** Follows the charger through messages, oldest first. */

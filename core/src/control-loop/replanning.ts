@@ -4,22 +4,22 @@ import { holdsInForce, type ControlState } from './control-state.ts';
 import type { StepResult } from './step.ts';
 import type { ControlPlan } from './stored-plan.ts';
 
-/** What of the state a plan rests on. */
-function planBasis(controlState: ControlState): unknown[] {
-  const stay = openStay(controlState.meter);
+/** What of the state a plan rests on. The car's rate matters only to a target. */
+function planBasis({ outlook }: ControlPlan, state: ControlState): unknown[] {
   return [
-    stay?.pluggedInAt,
-    holdsInForce(controlState),
-    controlState.decisionState.charger.rateW,
+    openStay(state.meter)?.pluggedInAt,
+    holdsInForce(state),
+    outlook && state.decisionState.charger.rateW,
   ];
 }
 
 /** Whether a plan made for `before` no longer fits `after`. */
 export function outdatesPlan(
+  plan: ControlPlan,
   before: ControlState,
   after: ControlState,
 ): boolean {
-  return !isSameJson(planBasis(before), planBasis(after));
+  return !isSameJson(planBasis(plan, before), planBasis(plan, after));
 }
 
 /** Whether the plan's target is met, or it has nothing for one that is due. */

@@ -1,9 +1,51 @@
-export * from './car/targets.ts';
-export * from './devices/rule-edits.ts';
-export * from './devices/rule-order.ts';
-export * from './devices/rule-times.ts';
+// What the car, the battery and the devices should do over the next 48 hours.
+
+export {
+  type ChargeTarget,
+  isUncapped,
+  isUnmet,
+  keyOfTargets,
+  latestStart,
+  surePowerW,
+  targetsOfStay,
+  TRACE_WH,
+} from './car/targets.ts';
+export {
+  changeRule,
+  type DeviceRule,
+  listOfRules,
+  newRule,
+  type RuleEdit,
+  ruleOf,
+} from './devices/rule-edits.ts';
+export {
+  drawsPower,
+  latestEditedFirst,
+  surplusLoadsOf,
+  surplusQueue,
+} from './devices/rule-order.ts';
+export {
+  allowedMs,
+  ruleDayAt,
+  type Runtime,
+  usedMsOn,
+} from './devices/rule-times.ts';
 export { runningAt } from './intervals.ts';
-export * from './overrides.ts';
-export * from './plan.ts';
-export * from './timeline.ts';
-export * from './types.ts';
+export { newOverride, overridesOf, replacedBy } from './overrides.ts';
+export { nextPlanAt, plan } from './plan.ts';
+export { planTimeline } from './timeline.ts';
+export {
+  type CarStay,
+  type ChargerSetup,
+  type ChargeSlot,
+  type DeviceSetup,
+  type DispatchSchedule,
+  type Holds,
+  NO_HOLDS,
+  type Override,
+  type Plan,
+  type SavedRule,
+  type Schedule,
+  type SiteSetup,
+  type Situation,
+} from './types.ts';

@@ -4,20 +4,20 @@ import type {
   SessionMeter,
   Stay,
 } from '@noonwatt/core/charging';
-import {
-  hasPlanRunOut,
-  type ControlState,
-  outdatesPlan,
-  type PendingCommand,
-  controlStep,
-  takeNotices,
-  withMeter,
-} from '@noonwatt/core/commands';
+import type { PendingCommand } from '@noonwatt/core/commands';
 import {
   commandErrors,
   type CommandRequest,
   type GatewayMessage,
 } from '@noonwatt/core/contract';
+import {
+  type ControlState,
+  controlStep,
+  hasPlanRunOut,
+  outdatesPlan,
+  takeNotices,
+  withMeter,
+} from '@noonwatt/core/control-loop';
 import type { Instant } from '@noonwatt/core/time';
 import { catchUp, type Snapshot } from './snapshots.ts';
 
@@ -78,7 +78,7 @@ function withControlStep(metered: Effects, report: GatewayMessage): Effects {
     controlState: step.controlState,
     commands: step.commands,
   };
-  if (outdatesPlan(stored, step.controlState)) {
+  if (outdatesPlan(controlPlan, stored, step.controlState)) {
     return { ...effects, replan: hasPlan ? 'urgent' : 'routine' };
   }
   // Notices speak of the plan, so they wait for the cycle that follows a new one.

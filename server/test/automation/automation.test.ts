@@ -305,3 +305,13 @@ test('a command that was purged while the server was down holds up no other', as
     { payload: { action: 'auto' } },
   ]);
 });
+
+test('a new site is controlled on the defaults before its first plan', async () => {
+  const { gateway } = await server.pairSite();
+  await gateway.send({
+    charger: { state: 'plugged', powerW: 0, sessionWh: 0 },
+  });
+  expect(await gateway.api.fetchCommands({ query: {} })).toMatchObject([
+    { target: 'charger', payload: { action: 'start' } },
+  ]);
+});

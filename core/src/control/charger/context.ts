@@ -35,6 +35,7 @@ interface Goal {
   slot: ChargeSlot | undefined;
 }
 
+/** What one decision for the charger goes by. */
 export interface ChargerContext {
   input: DecideInput;
   charger: ChargerReport;

@@ -19,7 +19,7 @@ export function roomForCarW({ input, charger }: ChargerContext): number {
 /** The limit pauses the car at once, and lets it resume after a minute of room. */
 export function limitPauseOf(
   context: ChargerContext,
-): ChargerMemory['squeezed'] {
+): ChargerMemory['limitPause'] {
   const { now, setup, state } = context.input;
   if (roomForCarW(context) < setup.charger.minPowerW)
     return { roomSince: null };

@@ -15,6 +15,7 @@ const HELD_BACK_SHARE = 0.8;
 /** A smaller change in the rate is the meter's noise. */
 const NOTABLE_CHANGE = 0.02;
 
+/** What reports have shown of the car itself. */
 export type CarBehaviour = Pick<
   ChargerMemory,
   'idleSince' | 'rateW' | 'bestRateW'
@@ -24,8 +25,10 @@ export type CarBehaviour = Pick<
 function shownRateW({ input, charger }: ChargerContext): number | null {
   const { offer, bestRateW } = input.state.charger;
   if (!offer || input.now - offer.since < SETTLED_AFTER_MS) return null;
-  if (charger.powerW < LEAST_DRAW_W) return null;
-  if (offer.powerW >= input.setup.charger.maxPowerW) return charger.powerW;
+  const { minPowerW, maxPowerW } = input.setup.charger;
+  const leastW = Math.min(LEAST_RATE_W, HELD_BACK_SHARE * minPowerW);
+  if (charger.powerW < leastW) return null;
+  if (offer.powerW >= maxPowerW) return charger.powerW;
   const isHeldBack = charger.powerW < HELD_BACK_SHARE * offer.powerW;
   return isHeldBack ? Math.max(charger.powerW, bestRateW ?? 0) : null;
 }
@@ -35,12 +38,7 @@ export function watchCar(context: ChargerContext): CarBehaviour {
   const { offer, idleSince, rateW, bestRateW } = input.state.charger;
   if (charger.state === 'idle') {
     // A car slows down as it fills, and comes back as fast as it was at its best.
-    const bestW = bestRateW ?? rateW ?? 0;
-    return {
-      idleSince: null,
-      rateW: bestW >= LEAST_RATE_W ? bestW : null,
-      bestRateW: null,
-    };
+    return { idleSince: null, rateW: bestRateW ?? rateW, bestRateW: null };
   }
   // A car that has refused is taken to be full, through pauses too, until it draws.
   const isAsked =

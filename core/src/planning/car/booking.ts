@@ -22,6 +22,7 @@ const MERGING_SHARE = 0.01;
 const PROGRESS_BUCKETS = 48;
 const NO_DIFFERENCE = 1e-9;
 
+/** The energy to book. */
 export interface Need {
   wh: number;
   /** A car that is charging can go on without a new start. */

@@ -11,6 +11,7 @@ const SLOW_CHARGER_W = 3680;
 /** Less than this is rounding, not energy. */
 export const TRACE_WH = 0.01;
 
+/** One departure of a schedule, with what the car still needs for it. */
 export interface ChargeTarget {
   scheduleId: string;
   mode: ScheduleMode;
