@@ -17,10 +17,10 @@ type HandedOut = sql.CommandRow & { gatewayId: string };
 @Injectable()
 export class CommandPolls implements OnModuleInit, OnModuleDestroy {
   private readonly byGateway = new Map<string, Poll>();
-  private readonly handOuts = new Batcher<string, HandedOut[]>({
+  private readonly handOuts = new Batcher<string, Map<string, Command[]>>({
     run: gatewayIds => this.handOut(gatewayIds),
-    gatherMs: 2,
-    maxBatchSize: 500,
+    gatherMs: 10,
+    maxBatchSize: 200,
     maxBatchesAtOnce: 2,
     maxWaiting: 50_000,
   });
@@ -51,11 +51,8 @@ export class CommandPolls implements OnModuleInit, OnModuleDestroy {
     this.byGateway.set(gatewayId, poll);
     try {
       do {
-        const batch = await this.handOuts.add(gatewayId);
-        const commands = batch.flatMap(({ gatewayId: id, ...row }) =>
-          id === gatewayId ? [sql.toCommand(row)] : [],
-        );
-        if (commands.length > 0) return commands;
+        const commands = (await this.handOuts.add(gatewayId)).get(gatewayId);
+        if (commands) return commands;
       } while (!this.isClosing && (await poll.isWoken()));
       return [];
     } finally {
@@ -66,12 +63,19 @@ export class CommandPolls implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  private handOut(gatewayIds: string[]): Promise<HandedOut[]> {
+  /** By gateway. One that has none is left out. */
+  private async handOut(gatewayIds: string[]): Promise<Map<string, Command[]>> {
     const now = this.clock.now();
-    return this.db.query(sql.HAND_OUT, [
+    const rows = await this.db.query<HandedOut>(sql.HAND_OUT, [
       gatewayIds,
       new Date(now),
       new Date(now + ACK_TIMEOUT_MS),
     ]);
+    const commands = new Map<string, Command[]>();
+    for (const { gatewayId, ...row } of rows) {
+      const earlier = commands.get(gatewayId) ?? [];
+      commands.set(gatewayId, [...earlier, sql.toCommand(row)]);
+    }
+    return commands;
   }
 }

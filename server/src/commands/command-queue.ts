@@ -11,6 +11,7 @@ import {
 } from '@noonwatt/core/contract';
 import { DAY, MINUTE } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
+import { Batcher } from '../batching/batcher.ts';
 import { Clock } from '../clock/clock.ts';
 import { Database } from '../database/database.ts';
 import { Jobs } from '../jobs/jobs.ts';
@@ -21,6 +22,14 @@ const KEPT_FOR_MS = 2 * DAY;
 /** Commands on their way, from queued to acknowledged or failed. */
 @Injectable()
 export class CommandQueue implements OnModuleInit {
+  private readonly acknowledgements = new Batcher({
+    run: (answers: sql.Acknowledgement[]) => this.close(answers),
+    gatherMs: 10,
+    maxBatchSize: 200,
+    maxBatchesAtOnce: 1,
+    maxWaiting: 20_000,
+  });
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -55,7 +64,7 @@ export class CommandQueue implements OnModuleInit {
     if (ids.length === 0) return new Map();
     await this.db.query(sql.FAIL_OVERDUE, [ids, new Date(this.clock.now())]);
     const rows = await this.db.query<sql.CommandRow>(sql.FIND, [ids]);
-    return new Map(rows.map(row => [row.id, sql.toCommand(row)]));
+    return byId(rows);
   }
 
   async find(siteId: string | null, id: string): Promise<Command> {
@@ -70,17 +79,21 @@ export class CommandQueue implements OnModuleInit {
     id: string,
     { ok, reason }: BodyOf<'acknowledgeCommand'>,
   ): Promise<Command> {
-    const now = new Date(this.clock.now());
-    const result = ok
-      ? ['acked', null, null]
-      : ['failed', 'refused', reason || null];
-    const [row] = await this.db.query<sql.CommandRow>(sql.ACKNOWLEDGE, [
-      id,
-      siteId,
-      now,
-      ...result,
+    const answer = { commandId: id, siteId, ok, refusal: reason || null };
+    const command = (await this.acknowledgements.add(answer)).get(id);
+    return command?.siteId === siteId ? command : this.find(siteId, id);
+  }
+
+  /** Gives the commands that were still open. */
+  private async close(
+    answers: sql.Acknowledgement[],
+  ): Promise<Map<string, Command>> {
+    const rows = await this.db.query<sql.CommandRow>(sql.ACKNOWLEDGE, [
+      answers.map(({ commandId }) => commandId),
+      JSON.stringify(answers),
+      new Date(this.clock.now()),
     ]);
-    return row ? sql.toCommand(row) : this.find(siteId, id);
+    return byId(rows);
   }
 
   private async tidy(): Promise<void> {
@@ -88,4 +101,8 @@ export class CommandQueue implements OnModuleInit {
     await this.db.query(sql.FAIL_ALL_OVERDUE, [new Date(now)]);
     await this.db.query(sql.PURGE, [new Date(now - KEPT_FOR_MS)]);
   }
+}
+
+function byId(rows: sql.CommandRow[]): Map<string, Command> {
+  return new Map(rows.map(row => [row.id, sql.toCommand(row)]));
 }

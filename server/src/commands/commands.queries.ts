@@ -52,19 +52,34 @@ export const QUEUE = prepared(
 export const HAND_OUT = prepared(
   'hand-out-commands',
   `WITH waiting AS (
-     SELECT commands.id, gateways.id AS gateway_id
-     FROM commands JOIN gateways USING (site_id)
-     WHERE gateways.id = ANY($1) AND state = 'queued' AND fails_at > $2
-     FOR UPDATE OF commands SKIP LOCKED)
+     SELECT queued.id, gateways.id AS gateway_id FROM gateways, LATERAL (
+       SELECT id FROM commands
+       WHERE site_id = gateways.site_id AND state = 'queued' AND fails_at > $2
+       FOR UPDATE SKIP LOCKED) queued
+     WHERE gateways.id = ANY($1))
    UPDATE commands SET state = 'sent', fails_at = least(expires_at, $3)
    FROM waiting WHERE commands.id = waiting.id
    RETURNING gateway_id AS "gatewayId", ${COLUMNS}`,
 );
 
+export interface Acknowledgement {
+  commandId: string;
+  siteId: string | null;
+  ok: boolean;
+  refusal: string | null;
+}
+
+/** Takes the commands' ids, the JSON of their `Acknowledgement`s, and the present. */
 export const ACKNOWLEDGE = prepared(
-  'acknowledge-command',
-  `UPDATE commands SET state = $4, failure = $5, reason = $6
-   WHERE id = $1 AND site_id = $2 AND ${IS_OPEN} AND fails_at > $3
+  'acknowledge-commands',
+  `UPDATE commands SET
+     state = CASE WHEN ok THEN 'acked' ELSE 'failed' END,
+     failure = CASE WHEN NOT ok THEN 'refused' END,
+     reason = CASE WHEN NOT ok THEN refusal END
+   FROM json_to_recordset($2)
+     AS ("commandId" uuid, "siteId" uuid, ok boolean, refusal text)
+   WHERE id = ANY($1) AND id = "commandId" AND site_id = "siteId"
+     AND ${IS_OPEN} AND fails_at > $3
    RETURNING ${COLUMNS}`,
 );
 
