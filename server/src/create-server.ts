@@ -3,7 +3,6 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { type Clock, SystemClock } from './clock/clock.ts';
 import { createHttpAdapter, SECURITY_HEADERS } from './http/http-adapter.ts';
 import { serveOpenApi } from './http/openapi.ts';
-import { Jobs } from './jobs/jobs.ts';
 import { JsonLogger } from './logging/json-logger.ts';
 import { ServerModule } from './server.module.ts';
 import type { Settings } from './settings/settings.ts';
@@ -16,15 +15,15 @@ export type Server = NestFastifyApplication;
 export interface ServerOptions {
   settings: Settings;
   clock?: Clock;
-  /** When false, periodic work waits for `Jobs.runNow` or `Jobs.startTimers`. */
-  jobsOnTimers?: boolean;
 }
 
-/** Migrates the database and starts to listen. `close()` stops it all. */
+/**
+ * Migrates the database and starts to listen. Periodic work waits for
+ * `BackgroundThread.start` or `Jobs.runNow`. `close()` stops it all.
+ */
 export async function createServer({
   settings,
   clock = new SystemClock(),
-  jobsOnTimers = true,
 }: ServerOptions): Promise<Server> {
   const server = await NestFactory.create<Server>(
     ServerModule.forRoot(settings, clock),
@@ -45,6 +44,5 @@ export async function createServer({
     await server.close();
     throw error;
   }
-  if (jobsOnTimers) server.get(Jobs).startTimers();
   return server;
 }

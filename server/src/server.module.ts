@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD } from '@nestjs/core';
+import { BackgroundThread } from './background/background-thread.ts';
 import type { Clock } from './clock/clock.ts';
 import { FEATURE_MODULES } from './feature-modules.ts';
 import { CommonModule } from './common.module.ts';
@@ -13,6 +14,7 @@ import { Settings } from './settings/settings.ts';
   imports: [...FEATURE_MODULES, MailModule],
   controllers: [HealthController],
   providers: [
+    BackgroundThread,
     { provide: APP_GUARD, useClass: AccessGuard },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],

@@ -4,7 +4,10 @@ import { serverBusy } from '../http/errors.ts';
 interface BatcherOptions<Item, Result> {
   /** Does the work for many items, whose callers all get its result. */
   run: (items: Item[]) => Promise<Result>;
-  /** How long an item waits for company. */
+  /**
+   * The least time between two batches that are not full. After a lull an item
+   * goes at once, and under load each batch serves many.
+   */
   gatherMs: number;
   maxBatchSize: number;
   maxBatchesAtOnce: number;
@@ -22,6 +25,7 @@ interface Request<Item, Result> {
 export class Batcher<Item, Result> {
   private readonly waiting: Request<Item, Result>[] = [];
   private batchesUnderWay = 0;
+  private lastStart = -Infinity;
   private isGathering = false;
 
   constructor(private readonly options: BatcherOptions<Item, Result>) {}
@@ -35,23 +39,26 @@ export class Batcher<Item, Result> {
   }
 
   private gather(): void {
-    if (this.isGathering) return;
+    const { gatherMs, maxBatchSize, maxBatchesAtOnce } = this.options;
+    if (this.isGathering || this.waiting.length === 0) return;
+    if (this.batchesUnderWay >= maxBatchesAtOnce) return;
+
     this.isGathering = true;
-    setTimeout(() => {
-      this.isGathering = false;
-      this.startBatches();
-    }, this.options.gatherMs);
+    const start = (): void => void this.startBatch();
+    const waitMs = Math.round(this.lastStart + gatherMs - performance.now());
+    if (waitMs <= 0 || this.waiting.length >= maxBatchSize) setImmediate(start);
+    else setTimeout(start, waitMs);
   }
 
-  private startBatches(): void {
-    const { maxBatchSize, maxBatchesAtOnce } = this.options;
-    while (this.waiting.length > 0 && this.batchesUnderWay < maxBatchesAtOnce) {
-      this.batchesUnderWay++;
-      void this.settle(this.waiting.splice(0, maxBatchSize)).then(() => {
-        this.batchesUnderWay--;
-        this.startBatches();
-      });
-    }
+  private async startBatch(): Promise<void> {
+    const batch = this.waiting.splice(0, this.options.maxBatchSize);
+    this.isGathering = false;
+    this.lastStart = performance.now();
+    this.batchesUnderWay++;
+    this.gather();
+    await this.settle(batch);
+    this.batchesUnderWay--;
+    this.gather();
   }
 
   /** A batch that fails is tried again in halves, so a bad item fails alone. */

@@ -1,4 +1,4 @@
-import { SECOND } from '@noonwatt/core/time';
+import { MINUTE, SECOND } from '@noonwatt/core/time';
 import type { PoolConfig } from 'pg';
 import {
   DataSource,
@@ -13,13 +13,19 @@ import { MIGRATIONS } from './migrations/index.ts';
 /** Also how long a query waits for a free connection before its 503. */
 const CONNECT_TIMEOUT_MS = 5 * SECOND;
 
+/**
+ * A connection keeps its prepared statements' plans. One that was made for a
+ * small table goes on scanning all of it, unless the connection is renewed.
+ */
+const CONNECTION_LIFETIME_MS = MINUTE;
+
 const POOL: PoolConfig = {
   // Compiling a query takes PostgreSQL longer than running any of ours.
   options: '-c jit=off -c timezone=UTC',
   keepAlive: true,
   keepAliveInitialDelayMillis: 10 * SECOND,
-  // A connection's prepared statements go with it.
-  idleTimeoutMillis: 300 * SECOND,
+  idleTimeoutMillis: CONNECTION_LIFETIME_MS,
+  maxLifetimeSeconds: CONNECTION_LIFETIME_MS / SECOND,
 };
 
 class SnakeCaseColumns extends DefaultNamingStrategy {

@@ -11,9 +11,6 @@ import type { SiteEntity } from '../sites/site.entity.ts';
 export interface FreshMessage {
   siteId: string;
   message: GatewayMessage;
-  receivedAt: Instant;
-  /** Each device's own id, by the `id` that the gateway gives it. */
-  deviceIds: Map<string, string>;
   /** The gateway is new to the site, was offline, or has restarted. */
   cameBack: boolean;
 }
@@ -46,6 +43,11 @@ export class SiteEvents implements BeforeApplicationShutdown {
 
   on<Name extends EventName>(name: Name, listener: Listener<Name>): void {
     this.listeners[name].push(listener);
+  }
+
+  /** From now on only `forward` hears the event, in place of its listeners. */
+  redirect<Name extends EventName>(name: Name, forward: Listener<Name>): void {
+    this.listeners[name].splice(0, Infinity, forward);
   }
 
   /** Resolves when every listener is done. Their errors are only logged. */

@@ -12,6 +12,7 @@ import {
   siteErrors,
 } from '@noonwatt/core/contract';
 import { Batcher } from '../batching/batcher.ts';
+import { Clock } from '../clock/clock.ts';
 import { Database } from '../database/database.ts';
 import { fingerprint } from '../secrets/secrets.ts';
 import {
@@ -20,18 +21,20 @@ import {
   FIND_GATEWAYS,
   type GatewayRow,
 } from './access.queries.ts';
+import { CALL_RATE } from './call-costs.ts';
 import type { CallingGateway, IdentifiedRequest, Identity } from './callers.ts';
 import { notFound } from './errors.ts';
-import { RequiresAccess } from './handles.ts';
+import { Costs, RequiresAccess } from './handles.ts';
+import { RateLimit } from './rate-limit.ts';
 
 type GuardedRequest = IdentifiedRequest & { params: Record<string, string> };
 
-/** Decides who may call what. To a stranger, a site does not exist. */
+/** Decides who may call what, and how often. To a stranger, a site does not exist. */
 @Injectable()
 export class AccessGuard implements CanActivate {
   /** Shares queries instead of caching, so a revoked secret stops at once. */
   private readonly gateways = new Batcher<string, Map<string, CallingGateway>>({
-    gatherMs: 1,
+    gatherMs: 2,
     maxBatchSize: 500,
     maxBatchesAtOnce: 1,
     maxWaiting: 20_000,
@@ -41,9 +44,12 @@ export class AccessGuard implements CanActivate {
     },
   });
 
+  private readonly rate = new RateLimit(CALL_RATE);
+
   constructor(
     private readonly reflector: Reflector,
     private readonly db: Database,
+    private readonly clock: Clock,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -53,6 +59,11 @@ export class AccessGuard implements CanActivate {
     if (!access) return false;
 
     request.identity = await this.identify(access, request);
+    const caller = request.identity.user ?? request.identity.gateway;
+    if (caller) {
+      const cost = this.reflector.get(Costs, context.getHandler());
+      this.rate.spend(caller.id, cost, this.clock.now());
+    }
     const ids = Object.values(request.params);
     if (!ids.every(id => idSchema.safeParse(id).success)) throw notFound();
     return true;

@@ -1,3 +1,4 @@
+import { instantOf } from '../database/columns.ts';
 import { prepared } from '../database/database.ts';
 import { SITE_COLUMNS } from '../sites/site.entity.ts';
 import type { CallingGateway, MemberSite } from './callers.ts';
@@ -22,6 +23,8 @@ export type GatewayRow = CallingGateway & { secretHash: string };
 
 export const FIND_GATEWAYS = prepared(
   'find-gateways',
-  `SELECT id, serial, site_id AS "siteId", secret_hash AS "secretHash"
+  `SELECT id, serial, site_id AS "siteId", secret_hash AS "secretHash",
+     ${instantOf('accepts_from')} AS "acceptsFrom",
+     slots_revision AS "slotsRevision"
    FROM gateways WHERE secret_hash = ANY($1)`,
 );

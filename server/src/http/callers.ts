@@ -1,5 +1,6 @@
 import { createParamDecorator } from '@nestjs/common';
 import type { Role } from '@noonwatt/core/contract';
+import type { Instant } from '@noonwatt/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { SiteEntity } from '../sites/site.entity.ts';
 
@@ -16,6 +17,10 @@ export interface CallingGateway {
   id: string;
   serial: string;
   siteId: string | null;
+  /** Its site keeps nothing that was measured before this. */
+  acceptsFrom: Instant | null;
+  /** Rises whenever one of its site's devices loses or changes its key. */
+  slotsRevision: number;
 }
 
 /** What the access guard found out. The route's access says which parts. */

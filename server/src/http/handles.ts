@@ -13,10 +13,12 @@ import {
   type RouteName,
   routes,
 } from '@noonwatt/core/contract';
+import { CALL_COSTS } from './call-costs.ts';
 import { ContractPipe } from './contract.pipe.ts';
 import { Documented } from './openapi.ts';
 
 export const RequiresAccess = Reflector.createDecorator<Access>();
+export const Costs = Reflector.createDecorator<number>();
 
 export function urlOf(route: Route): string {
   return `/v1/${route.path}`;
@@ -44,6 +46,7 @@ export function Handles(
     // A phone's HTTP cache would keep private data past a sign-out.
     Header('cache-control', 'no-store'),
     RequiresAccess(route.access),
+    Costs(CALL_COSTS[name] ?? 1),
     UsePipes(new ContractPipe(route)),
     Documented(name, route, status),
   );

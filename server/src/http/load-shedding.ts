@@ -8,8 +8,12 @@ import { urlOf } from './handles.ts';
 const BACKLOG_FROM_BYTES = 24 * KILOBYTE;
 const MAX_BACKLOG_BYTES_HELD = 12 * MEGABYTE;
 
-function backlogBytes({ headers }: FastifyRequest): number {
-  const bytes = Number(headers['content-length']);
+/** For a body that is sent in chunks, and so does not state its size. */
+const BYTES_A_MESSAGE = KILOBYTE;
+
+function backlogBytes({ headers, body }: FastifyRequest): number {
+  const count = Array.isArray(body) ? body.length : 0;
+  const bytes = Number(headers['content-length'] ?? count * BYTES_A_MESSAGE);
   return bytes >= BACKLOG_FROM_BYTES ? bytes : 0;
 }
 

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { DeviceEntity } from '../devices/device.entity.ts';
+import { DeviceSlots } from './device-slots.ts';
 import { IngestController } from './ingest.controller.ts';
 import { IngestService } from './ingest.service.ts';
 import { MessageStore } from './message-store.ts';
@@ -9,7 +10,7 @@ import { SamplePartitions } from './sample-partitions.ts';
 @Module({
   imports: [TypeOrmModule.forFeature([DeviceEntity])],
   controllers: [IngestController],
-  providers: [IngestService, MessageStore, SamplePartitions],
+  providers: [DeviceSlots, IngestService, MessageStore, SamplePartitions],
   exports: [SamplePartitions],
 })
 export class IngestModule {}

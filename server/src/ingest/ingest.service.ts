@@ -4,7 +4,7 @@ import { toIso } from '@noonwatt/core/time';
 import { Batcher } from '../batching/batcher.ts';
 import { Clock } from '../clock/clock.ts';
 import { SiteEvents } from '../events/site-events.ts';
-import type { CallingGateway } from '../http/index.ts';
+import { type CallingGateway, RateLimit } from '../http/index.ts';
 import type { Delivery } from './delivery.ts';
 import { MessageStore } from './message-store.ts';
 import { SamplePartitions } from './sample-partitions.ts';
@@ -13,12 +13,17 @@ import { CLOCK_FAULT, screenMessages } from './screen-messages.ts';
 /** A delivery of more messages than this is a backlog. */
 const MAX_LIVE_MESSAGES = 6;
 
+/** Eight weeks of reports at once, and then twenty times a gateway's pace. */
+const MESSAGE_RATE = { burst: 500_000, perSecond: 2 };
+
 @Injectable()
 export class IngestService {
+  private readonly rate = new RateLimit(MESSAGE_RATE);
+
   private readonly live = new Batcher<Delivery, void>({
     gatherMs: 3,
     maxBatchSize: 250,
-    maxBatchesAtOnce: 2,
+    maxBatchesAtOnce: 3,
     maxWaiting: 10_000,
     run: deliveries => this.commit(deliveries),
   });
@@ -41,21 +46,26 @@ export class IngestService {
 
   /** Resolves once the messages are committed. Throws if none is acceptable. */
   async receive(
-    { id, serial, siteId }: CallingGateway,
+    gateway: CallingGateway,
     body: unknown,
   ): Promise<MessageReceipt> {
     const receivedAt = this.clock.now();
-    const { accepted, refused } = screenMessages(body, serial, receivedAt);
+    const { accepted, refused } = screenMessages(
+      body,
+      gateway.serial,
+      receivedAt,
+    );
     const failure = accepted.length === 0 ? refused[0] : undefined;
+    this.rate.spend(gateway.id, accepted.length, receivedAt);
 
     // A wrong clock is noted, so that the app can say why nothing comes in.
     if (!failure || failure.code === CLOCK_FAULT) {
-      await this.deliver({ gatewayId: id, receivedAt, messages: accepted });
+      await this.deliver({ gateway, receivedAt, messages: accepted });
     }
     if (failure) throw new ApiError(400, failure.code, failure.message);
     return {
       serverTime: toIso(this.clock.now()),
-      paired: siteId !== null,
+      paired: gateway.siteId !== null,
       accepted: accepted.length,
       refused,
     };

@@ -1,17 +1,7 @@
-import type { GatewayMessage } from '@noonwatt/core/contract';
 import { toIso } from '@noonwatt/core/time';
 import type { Delivery } from './delivery.ts';
+import type { Slots } from './device-slots.ts';
 import type { TimedMessage } from './screen-messages.ts';
-
-type Parts = [solar: boolean, battery: boolean, charger: boolean];
-
-export function partsIn(message: GatewayMessage | undefined): Parts {
-  return [
-    (message?.solarW ?? 0) > 0,
-    (message?.batteryW ?? message?.soc) !== undefined,
-    message?.charger !== undefined,
-  ];
-}
 
 /** PostgreSQL's `real` refuses a number too near zero, instead of rounding it. */
 function real(value: number | undefined): number | undefined {
@@ -21,7 +11,7 @@ function real(value: number | undefined): number | undefined {
 /** A row of `samples`. Holes in `device_w` become nulls in JSON. */
 export function sampleRow(
   siteId: string,
-  slots: Map<string, number>,
+  slots: Slots,
   { at, message }: TimedMessage,
 ): object {
   const deviceW: (number | undefined)[] = [];
@@ -45,18 +35,18 @@ export function sampleRow(
 
 /** That a gateway was heard and, if a site keeps it, its newest message. */
 export function contactRow(
-  { gatewayId, receivedAt, messages: [newest] }: Delivery,
+  { gateway, receivedAt, messages: [newest] }: Delivery,
   siteId: string | undefined,
 ): object {
-  const [solar, battery, charger] = partsIn(newest?.message);
+  const message = newest?.message;
   return {
-    gateway_id: gatewayId,
+    gateway_id: gateway.id,
     site_id: siteId,
     received_at: toIso(receivedAt),
-    has_solar: solar,
-    has_battery: battery,
-    has_charger: charger,
+    solar: (message?.solarW ?? 0) > 0,
+    battery: (message?.batteryW ?? message?.soc) !== undefined,
+    charger: message?.charger !== undefined,
     ts: newest && toIso(newest.at),
-    message: siteId && newest?.message,
+    message: siteId && message,
   };
 }

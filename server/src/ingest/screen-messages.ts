@@ -8,12 +8,16 @@ import {
   type MessageReceipt,
 } from '@noonwatt/core/contract';
 import { DAY, type Instant, MINUTE } from '@noonwatt/core/time';
+import { z } from 'zod';
 import { describeFault } from '../http/index.ts';
 
 export const CLOCK_FAULT = 'clock_fault';
 
 const TOO_OLD = `ts is over ${MAX_MESSAGE_AGE_MS / DAY} days ago. Check the gateway's clock.`;
 const TOO_NEW = `ts is over ${MAX_MESSAGE_LEAD_MS / MINUTE} minutes ahead. Check the gateway's clock.`;
+
+/** Compiled, since checking its messages is most of what a backlog costs. */
+const messageSchema = z.compile(gatewayMessageSchema);
 
 export interface TimedMessage {
   at: Instant;
@@ -56,7 +60,7 @@ function judge(
   serial: string,
   now: Instant,
 ): TimedMessage | Omit<Refusal, 'index'> {
-  const { data: message, error } = gatewayMessageSchema.safeParse(item);
+  const { data: message, error } = messageSchema.safeParse(item);
   if (error) return { code: 'invalid_message', message: describeFault(error) };
   if (message.serial !== serial) {
     return {

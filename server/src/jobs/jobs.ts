@@ -23,6 +23,7 @@ export class Jobs implements OnModuleDestroy {
   private readonly logger = new Logger(Jobs.name);
   private readonly entries = new Map<string, Entry>();
   private readonly shutdown = new AbortController();
+  private forwardWake: ((name: string) => void) | undefined;
 
   /** Call it from `onModuleInit`. */
   register(job: Job): void {
@@ -45,7 +46,13 @@ export class Jobs implements OnModuleDestroy {
   /** Asks for a run ahead of the timer, without waiting for it. */
   wake(name: string): void {
     const entry = this.entry(name);
-    if (!entry.waiting) void this.runAndLog(entry);
+    if (this.forwardWake) this.forwardWake(name);
+    else if (!entry.waiting) void this.runAndLog(entry);
+  }
+
+  /** For when the jobs run on another thread. */
+  redirectWakes(forward: (name: string) => void): void {
+    this.forwardWake = forward;
   }
 
   async onModuleDestroy(): Promise<void> {

@@ -4,6 +4,7 @@ import {
   cutConnections,
   dropDatabase,
   refuseConnections,
+  requestRoute,
   startTestServer,
   type TestServer,
 } from '@noonwatt/dev/harness/index';
@@ -132,5 +133,48 @@ describe('the API', () => {
       },
     });
     expect(reply.status).toBe(204);
+  });
+});
+
+describe('a runaway is told to wait, and holds up nobody else', () => {
+  const repeat = async (times: number, call: () => Promise<Response>) => {
+    const statuses = new Set<number>();
+    for (let count = 0; count < times; count++) {
+      const reply = await call();
+      await reply.text();
+      statuses.add(reply.status);
+    }
+    return [...statuses];
+  };
+  const refusalOf = ({ status, headers }: Response) => [
+    status,
+    headers.get('retry-after'),
+  ];
+
+  it('when a user has asked for a thousand exports', async () => {
+    const { owner, siteId } = await server.pairSite();
+    const member = await server.addMember({ owner, siteId });
+    // A call costs the same when it is then refused, which is quicker.
+    const call = ({ token }) =>
+      requestRoute(server.url, 'exportComparison', { siteId }, token);
+
+    expect(await repeat(999, () => call(owner))).toEqual([400]);
+    expect(refusalOf(await call(owner))).toEqual([429, '1']);
+    expect((await call(member)).status).toBe(400);
+    server.clock.advance(1000);
+    expect((await call(owner)).status).toBe(400);
+  });
+
+  it('when a gateway has sent half a million messages', async () => {
+    const gateway = await server.addGateway();
+    const body = Array(500).fill(gateway.message());
+    const send = () =>
+      requestRoute(server.url, 'sendMessages', { body }, gateway.secret);
+
+    expect(await repeat(1000, send)).toEqual([200]);
+    expect(refusalOf(await send())).toEqual([429, '250']);
+    expect((await (await server.addGateway()).send()).accepted).toBe(1);
+    server.clock.advance(1000);
+    expect((await gateway.send()).accepted).toBe(1);
   });
 });

@@ -17,6 +17,19 @@ export class Ingest1799280000003 implements MigrationInterface {
         UNIQUE (site_id, key)
       );
 
+      -- Processes cache each site's slots by key, for as long as this stays the same.
+      ALTER TABLE gateways ADD slots_revision integer NOT NULL DEFAULT 0;
+      CREATE FUNCTION outdate_slots() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        UPDATE gateways SET slots_revision = slots_revision + 1
+        WHERE site_id = OLD.site_id;
+        RETURN NULL;
+      END $$;
+      -- Deferred, so that it reaches a gateway that the same transaction binds.
+      CREATE CONSTRAINT TRIGGER outdate_slots
+        AFTER UPDATE OF key, slot OR DELETE ON devices INITIALLY DEFERRED
+        FOR EACH ROW WHEN (OLD.key IS NOT NULL) EXECUTE FUNCTION outdate_slots();
+
       -- One partition a UTC day, so that old samples go without a DELETE.
       CREATE TABLE samples (
         site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
@@ -50,8 +63,10 @@ export class Ingest1799280000003 implements MigrationInterface {
   }
 
   async down(runner: QueryRunner): Promise<void> {
-    await runner.query(
-      'DROP TABLE latest_messages, changed_minutes, samples, devices',
-    );
+    await runner.query(`
+      DROP TABLE latest_messages, changed_minutes, samples, devices;
+      DROP FUNCTION outdate_slots;
+      ALTER TABLE gateways DROP slots_revision;
+    `);
   }
 }

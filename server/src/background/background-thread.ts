@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { extname } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { type SiteEventPayloads, SiteEvents } from '../events/site-events.ts';
+import { Jobs } from '../jobs/jobs.ts';
+import { Settings } from '../settings/settings.ts';
+
+/** Beside this file, in the source and in the build. */
+const ENTRY = new URL(`main${extname(import.meta.url)}`, import.meta.url);
+
+/** The events whose listeners no request waits for. */
+const BACKGROUND_EVENTS = ['messages', 'backlog'] as const;
+type BackgroundEvent = (typeof BACKGROUND_EVENTS)[number];
+
+export type ThreadMessage =
+  | {
+      kind: 'emit';
+      event: BackgroundEvent;
+      payload: SiteEventPayloads[BackgroundEvent];
+    }
+  | { kind: 'wake'; job: string }
+  | { kind: 'stop' };
+
+/**
+ * Moves the jobs and the control loop to a thread of their own, so that no reply
+ * waits for a roll-up or a plan. That thread loads the same modules and, like
+ * another process, shares only the database. If it dies, so does the process.
+ */
+@Injectable()
+export class BackgroundThread implements OnApplicationShutdown {
+  private worker: Worker | undefined;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly jobs: Jobs,
+    private readonly events: SiteEvents,
+  ) {}
+
+  /** Until then listeners run on this thread, and a job only when asked to. */
+  start(): void {
+    this.worker = new Worker(ENTRY, { workerData: this.settings });
+    this.jobs.redirectWakes(job => this.post({ kind: 'wake', job }));
+    for (const event of BACKGROUND_EVENTS) {
+      this.events.redirect(event, payload =>
+        this.post({ kind: 'emit', event, payload }),
+      );
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    if (!this.worker) return;
+    this.post({ kind: 'stop' });
+    await once(this.worker, 'exit');
+  }
+
+  private post(message: ThreadMessage): void {
+    this.worker?.postMessage(message);
+  }
+}
