@@ -10,7 +10,7 @@ import { expect, it, onTestFinished } from 'vitest';
 const SITES = 10;
 
 it(
-  'loses and doubles nothing through a kill, cut connections, a mail outage and backlogs',
+  'loses and doubles nothing through kills, cut connections, a mail outage and backlogs',
   { timeout: 300_000 },
   async () => {
     const setup = await startTestServer({
@@ -37,7 +37,6 @@ it(
       sites: await enrolFleet(setup, SITES),
       servers: await Promise.all([startServer(), startServer()]),
       startServer,
-      kills: [0],
       reportEveryMs: 50,
     }).run();
 
@@ -48,6 +47,7 @@ it(
       otherRefusals: 0,
       repeatedCommands: 0,
       notifications: SITES,
+      sitesNotified: SITES,
       mails: SITES,
     });
   },
