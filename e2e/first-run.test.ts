@@ -61,7 +61,7 @@ test('a magic link signs in, and leads to the Site list', async ({ stage }) => {
 
   await expect(
     phone.page.getByRole('button', {
-      name: /Attic.*Online.*1\.2 kW.*to the grid/,
+      name: /Attic.*1\.2 kW.*to the grid.*Online/,
     }),
   ).toBeVisible();
   await expect(phone.page).toBeAccessible();

@@ -72,7 +72,7 @@ test('an owner corrects a wild reading from History, and undoes that', async ({
   await phone.page
     .getByLabel('Reading', { exact: true })
     .selectOption('importWh');
-  await phone.page.getByLabel('Right total').fill('0,5');
+  await phone.page.getByLabel('Correct total').fill('0,5');
   await expect(phone.page).toBeAccessible();
   await phone.tap('Save correction');
   await expect(total(23.5)).toBeVisible();
@@ -110,8 +110,8 @@ test('an owner replaces the gateway, and the boiler carries on', async ({
   await stage.pass();
   await expect(phone.page).toBeAccessible();
   await phone.tap('Match Boiler');
-  await phone.tap('Carry on');
-  await expect(phone.text('Every device carries on')).toBeVisible();
+  await phone.tap('Yes, match');
+  await expect(phone.text('Every device is matched')).toBeVisible();
   await phone.tap('Done');
   await expect(phone.text(spare.serial)).toBeVisible();
   expect(await owner.api.listDevices({ siteId })).toMatchObject([

@@ -6,31 +6,19 @@ import { Icon } from './Icon';
 import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
 
-interface Words {
-  label: string;
-  tone?: TextTone;
-}
-
-export function LinkWords({ label, tone = 'primary' }: Words): ReactNode {
+/** Takes the room of a line of text, with a touch target of full size. */
+export function TextLink({
+  label,
+  tone = 'primary',
+  onPress,
+  isPending,
+}: Offer & { tone?: TextTone }): ReactNode {
   return (
-    <>
+    <Touchable onPress={onPress} disabled={isPending} style={styles.link}>
       <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
       <Icon name="chevron-right" size="sm" tone={tone} />
-    </>
-  );
-}
-
-/** Takes the room of a line of text, with a touch target of full size. */
-export function TextLink({
-  onPress,
-  isPending,
-  ...words
-}: Offer & Words): ReactNode {
-  return (
-    <Touchable onPress={onPress} disabled={isPending} style={styles.link}>
-      <LinkWords {...words} />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 export { Button, type Offer } from './Button';
 export { Card } from './cards/Card';
+export { CardHeader } from './cards/CardHeader';
 export { FigureRow } from './cards/FigureRow';
 export { Hero } from './cards/Hero';
 export { ListRow } from './cards/ListRow';

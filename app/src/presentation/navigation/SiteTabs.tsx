@@ -4,12 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName, Loaded } from '../components';
-import { TYPE, TYPEFACE } from '../constants/theme';
+import { Button, Column, Icon, type IconName, Loaded } from '../components';
+import { SPACE, TYPE, TYPEFACE } from '../constants/theme';
 import { useRemote, useTheme } from '../hooks';
 import { SiteContext } from '../providers/SiteContext';
 import { useSession } from '../store/session.store';
-import { siteStore } from '../store/sites.store';
+import { closeSite, siteStore } from '../store/sites.store';
+import { supportContactsStore } from '../store/support.store';
 import { SITE_SCREENS } from './all-screens';
 import type { ScreenName } from './params';
 import { ScreenStack } from './ScreenStack';
@@ -57,6 +58,8 @@ const TAB_BAR_HEIGHT = 58;
 
 const Tabs = createBottomTabNavigator();
 
+const routeNameOf = ({ title }: Tab): string => `${title}Tab`;
+
 function optionsOf({
   title,
   icon,
@@ -73,15 +76,32 @@ function optionsOf({
 
 export function SiteTabs(): ReactNode {
   // These tabs belong to one site for life: another site gets new ones.
-  const [siteId] = useState(useSession.getState().siteId);
+  const [{ siteId, openingScreen = 'Dashboard' }] = useState(
+    useSession.getState,
+  );
   const site = useRemote(siteStore, siteId === null ? null : { siteId });
+  // Saved ahead: support's numbers are needed most when the network is down.
+  useRemote(supportContactsStore, {});
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
-  if (!site.data) return <Loaded remote={site} />;
+  if (!site.data) {
+    return (
+      <Column grow style={{ paddingBottom: bottom + SPACE.md }}>
+        <Loaded remote={site} />
+        <Button variant="plain" label="All sites" onPress={closeSite} />
+      </Column>
+    );
+  }
+
+  const ownTab = TABS.find(({ first }) => first === openingScreen);
+  const overDashboard = ownTab
+    ? undefined
+    : { screen: openingScreen, initial: false };
   return (
     <SiteContext value={site.data}>
       <Tabs.Navigator
+        initialRouteName={ownTab && routeNameOf(ownTab)}
         screenOptions={{
           headerShown: false,
           tabBarHideOnKeyboard: true,
@@ -93,7 +113,10 @@ export function SiteTabs(): ReactNode {
         {TABS.map(tab => (
           <Tabs.Screen
             key={tab.title}
-            name={`${tab.title}Tab`}
+            name={routeNameOf(tab)}
+            initialParams={
+              tab.first === 'Dashboard' ? overDashboard : undefined
+            }
             options={optionsOf(tab)}
           >
             {() => <ScreenStack screens={SITE_SCREENS} first={tab.first} />}

@@ -4,6 +4,7 @@ import {
   sessionSchema,
 } from '@noonwatt/core/contract';
 import { create } from 'zustand';
+import type { ScreenName } from '../navigation/params';
 import { parseStored } from './parse-stored';
 import { setPreferences, usePreferences } from './preferences.store';
 import { dropEntries } from './remote/replies';
@@ -18,6 +19,8 @@ interface SessionState {
   session: Session | null;
   /** The site whose tabs are open. */
   siteId: string | null;
+  /** The screen that they open at, if not the Dashboard. */
+  openingScreen?: ScreenName;
   /** The user came in by "Forgot password?" and has not chosen a new one yet. */
   wantsNewPassword: boolean;
 }
@@ -25,6 +28,7 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   session: null,
   siteId: null,
+  openingScreen: undefined,
   wantsNewPassword: false,
 }));
 
@@ -39,7 +43,7 @@ export async function restoreSession(): Promise<void> {
   const session = (await parseStored(stored, sessionSchema)) ?? null;
   identify(session);
   const siteId = session && usePreferences.getState().siteId;
-  useSession.setState({ session, siteId, wantsNewPassword: false });
+  useSession.setState({ ...useSession.getInitialState(), session, siteId });
 }
 
 export function keepSession(session: Session, wantsNewPassword = false): void {

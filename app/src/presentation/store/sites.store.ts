@@ -1,5 +1,6 @@
 import type { RequestOf, Site } from '@noonwatt/core/contract';
 import { MINUTE } from '@noonwatt/core/time';
+import type { ScreenName } from '../navigation/params';
 import { api } from './api';
 import { LIVE_POLL_MS } from './live.store';
 import { setPreferences } from './preferences.store';
@@ -13,9 +14,9 @@ export const siteListStore = new RemoteStore('listSites', {
 
 export const siteStore = new RemoteStore('getSite', { pollMs: MINUTE });
 
-export function openSite(site: Site): void {
+export function openSite(site: Site, openingScreen?: ScreenName): void {
   siteStore.set({ siteId: site.id }, site);
-  useSession.setState({ siteId: site.id });
+  useSession.setState({ siteId: site.id, openingScreen });
   setPreferences({ siteId: site.id });
 }
 
@@ -36,6 +37,9 @@ export function openNewSite(site: Site): void {
   openSite(site);
 }
 
-export async function openSiteById(siteId: string): Promise<void> {
-  openSite(await api.getSite({ siteId }));
+export async function openSiteAt(
+  siteId: string,
+  screen: ScreenName,
+): Promise<void> {
+  openSite(await api.getSite({ siteId }), screen);
 }

@@ -67,7 +67,7 @@ export const importsScenes: Scenes = {
       await shoot('gateway-match');
       for (const name of ['Boiler', 'Towel rail']) {
         await phone.tap(`Match ${name}`);
-        await phone.tap('Carry on');
+        await phone.tap('Yes, match');
       }
     },
   },

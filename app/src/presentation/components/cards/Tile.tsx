@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GUTTER, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from './Card';
@@ -23,6 +23,8 @@ interface Props extends PropsWithChildren {
 
 /** Set in smaller type, which leaves a narrow tile room for the figure. */
 const UNIT = /([ /][kM]?Wh?)$/;
+/** It grows with the text size, until a tile has a row to itself. */
+const LEAST_WIDTH = 120;
 
 /** One figure on a card. Tiles go in a `TileGrid`. */
 export function Tile({
@@ -36,13 +38,14 @@ export function Tile({
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const minWidth = LEAST_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   const [figure, unit] = value.split(UNIT);
   return (
     <Card
       role={onPress ? 'button' : 'group'}
       aria-label={[label, value, detail].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { minWidth }]}
     >
       <Row wrap gap="xs">
         <IconBadge

@@ -5,40 +5,48 @@ import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { CORNER, SPACE } from '../../constants/theme';
-import { Row } from '../Layout';
+import { Button, type Offer } from '../Button';
 import { Notice, type NoticeProps } from './Notice';
-import { LinkWords } from '../TextLink';
 
 const GLANCE_MS = 3 * SECOND;
 const READ_AND_ACT_MS = 8 * SECOND;
 
 const useShownNotice = create<NoticeProps | null>(() => null);
 
-/** The notifier makes the whole banner one button, so its action is only words. */
 function ResultBanner(): ReactNode {
-  const { action, ...notice } = useShownNotice() ?? {};
+  const notice = useShownNotice();
   const marginTop = useSafeAreaInsets().top + SPACE.sm;
   return (
-    <View style={[styles.banner, { marginTop }]}>
-      <Notice {...notice}>
-        {action && (
-          <Row gap="none">
-            <LinkWords label={action.label} tone={notice.tone} />
-          </Row>
-        )}
-      </Notice>
+    <View style={[styles.floating, { marginTop }]}>
+      <Notice {...notice} action={undefined} />
+    </View>
+  );
+}
+
+/** Floats under the banner, because the notifier takes any tap on that to dismiss it. */
+function BannerAction({ label, onPress }: Offer): ReactNode {
+  return (
+    <View style={[styles.floating, styles.action]}>
+      <Button
+        label={label}
+        onPress={() => {
+          Notifier.hideNotification();
+          onPress();
+        }}
+      />
     </View>
   );
 }
 
 /** Mounted once. An idle notifier is only out of sight, and would be read out. */
 export function BannerLayer(): ReactNode {
-  const isIdle = useShownNotice(notice => notice === null);
+  const notice = useShownNotice();
   return (
     <View
-      style={[StyleSheet.absoluteFill, styles.layer, isIdle && styles.idle]}
+      style={[StyleSheet.absoluteFill, styles.layer, !notice && styles.idle]}
     >
-      <NotifierRoot />
+      <NotifierRoot containerStyle={styles.inFlow} />
+      {notice?.action && <BannerAction {...notice.action} />}
     </View>
   );
 }
@@ -53,7 +61,6 @@ export function showBanner(notice: NoticeProps & { title: string }): void {
   Notifier.showNotification({
     Component: ResultBanner,
     duration: action || tone === 'bad' ? READ_AND_ACT_MS : GLANCE_MS,
-    onPress: action?.onPress,
     onHidden: () =>
       useShownNotice.setState(now => (now === shown ? null : now), true),
   });
@@ -62,9 +69,11 @@ export function showBanner(notice: NoticeProps & { title: string }): void {
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
   idle: { display: 'none' },
-  banner: {
+  inFlow: { position: 'relative' },
+  floating: {
     marginHorizontal: SPACE.md,
     borderRadius: CORNER.md,
     boxShadow: '0 6px 20px #02061740',
   },
+  action: { alignSelf: 'flex-end', marginTop: SPACE.sm },
 });

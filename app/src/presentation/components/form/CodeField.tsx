@@ -57,7 +57,9 @@ export function CodeField({
                 place === cursor && styles.active,
               ]}
             >
-              <Text variant="title">{value[place]}</Text>
+              <Text variant="title" maxFontSizeMultiplier={1.2}>
+                {value[place]}
+              </Text>
             </View>
           ))}
         </Row>

@@ -1,5 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Column } from '../Layout';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { ScreenScrollerContext } from '../screen/ScreenScroller';
 import { Text } from '../Text';
 
 interface Props extends PropsWithChildren {
@@ -10,8 +18,17 @@ interface Props extends PropsWithChildren {
 
 /** A control with its label above it, and its hint or mistake below. */
 export function FieldFrame({ label, hint, error, children }: Props): ReactNode {
+  const invalidFields = useContext(ScreenScrollerContext)?.invalidFields;
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const frame = ref.current;
+    if (!error || !frame) return undefined;
+    invalidFields?.add(frame);
+    return () => void invalidFields?.delete(frame);
+  }, [error, invalidFields]);
+
   return (
-    <Column gap="xs">
+    <View ref={ref} collapsable={false} style={styles.frame}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -24,6 +41,8 @@ export function FieldFrame({ label, hint, error, children }: Props): ReactNode {
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: SPACE.xs } });

@@ -1,9 +1,10 @@
 import { getIn } from 'final-form';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { Button, type ButtonProps } from '../Button';
 import { Column } from '../Layout';
 import { Notice } from '../feedback/Notice';
+import { ScreenScrollerContext } from '../screen/ScreenScroller';
 
 function firstMessageIn(errors: unknown): string | undefined {
   if (typeof errors === 'string') return errors;
@@ -12,7 +13,7 @@ function firstMessageIn(errors: unknown): string | undefined {
     .find(Boolean);
 }
 
-/** Sends the form, and says above itself why that did not work. */
+/** Sends the form. If that fails, it says why and scrolls to the first marked field. */
 export function SubmitButton(
   props: Omit<ButtonProps, 'onPress' | 'isPending'>,
 ): ReactNode {
@@ -35,10 +36,22 @@ export function SubmitButton(
     ? 'Check the marked fields.'
     : firstMessageIn(mistakes);
 
+  const scroller = useContext(ScreenScrollerContext);
+  const [attempts, setAttempts] = useState(0);
+  // An effect, so that the fields have drawn their errors by then.
+  useEffect(() => {
+    if (attempts > 0) void scroller?.showFirstInvalidField();
+  }, [attempts, scroller]);
+
+  async function submit(): Promise<void> {
+    await form.submit();
+    setAttempts(count => count + 1);
+  }
+
   return (
     <Column gap="gutter">
       {submitFailed && problem ? <Notice tone="bad" message={problem} /> : null}
-      <Button {...props} onPress={form.submit} isPending={submitting} />
+      <Button {...props} onPress={submit} isPending={submitting} />
     </Column>
   );
 }

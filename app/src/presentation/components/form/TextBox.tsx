@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -10,10 +10,12 @@ interface Props extends TextInputProps {
   hint?: string;
   error?: string;
   isActive: boolean;
+  ref?: Ref<TextInput>;
   /** Inside the box, at its end. */
   trailing?: ReactNode;
 }
 
+/** A labelled input, not yet bound to a form. */
 export function TextBox({
   label,
   hint,
@@ -23,7 +25,7 @@ export function TextBox({
   ...input
 }: Props): ReactNode {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { tones, isDark } = useTheme();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View
@@ -35,7 +37,7 @@ export function TextBox({
       >
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={tones.neutral.solid}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={[styles.input, input.multiline && styles.tall]}
           {...input}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useForm } from 'react-final-form';
-import type { TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { TextBox } from './TextBox';
 import { type FieldProps, useFormField } from './useFormField';
 
@@ -8,6 +8,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   /** The keyboard's return key sends the form. */
   submitsForm?: boolean;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({

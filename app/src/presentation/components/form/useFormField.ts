@@ -10,7 +10,7 @@ export interface FieldProps {
 
 interface FormField<Value> {
   value: Value | undefined;
-  /** Shown once the field has been left, or the form sent. */
+  /** Shown once the field has been edited and left, or the form sent. */
   error: string | undefined;
   isActive: boolean;
   onChange: (value: Value | undefined) => void;
@@ -31,9 +31,10 @@ export function useFormField<Value>(name: string): FormField<Value> {
   const { input, meta } = useField<Value | undefined>(name, AS_IT_IS);
   const refusal = meta.dirtySinceLastSubmit ? undefined : meta.submitError;
   const error: unknown = meta.error ?? refusal;
+  const isDue = meta.touched && (meta.modified || meta.submitFailed);
   return {
     value: input.value,
-    error: meta.touched && typeof error === 'string' ? error : undefined,
+    error: isDue && typeof error === 'string' ? error : undefined,
     isActive: meta.active ?? false,
     onChange: input.onChange,
     onFocus: () => input.onFocus(),

@@ -1,5 +1,10 @@
 import type { Instant } from '@noonwatt/core/time';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+  useState,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -12,6 +17,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { refreshVisible } from '../../hooks/useRemote';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { OfflineStrip } from './OfflineStrip';
+import { ScreenScroller, ScreenScrollerContext } from './ScreenScroller';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface Props extends PropsWithChildren, TopBarProps {
@@ -21,7 +27,7 @@ interface Props extends PropsWithChildren, TopBarProps {
   canRefresh?: boolean;
   /** Stays in view under the content, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** The header, the offline banner and a scrolling column of cards. */
@@ -37,30 +43,39 @@ export function Screen({
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const refresh = useAction(refreshVisible);
+  const [scroller] = useState(() => new ScreenScroller(scrollRef));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TopBar {...topBar} />
       <OfflineStrip updatedAt={updatedAt} />
       <View style={[styles.page, { paddingBottom }]}>
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          refreshControl={
-            canRefresh ? (
-              <RefreshControl
-                refreshing={refresh.isPending}
-                onRefresh={() => void refresh.run()}
-                tintColor={colors.muted}
-                colors={[colors.primary]}
-              />
-            ) : undefined
-          }
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <ScreenScrollerContext value={scroller}>
+          <ScrollView
+            ref={scroller.scrollView}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.filling}
+            refreshControl={
+              canRefresh ? (
+                <RefreshControl
+                  refreshing={refresh.isPending}
+                  onRefresh={() => void refresh.run()}
+                  tintColor={colors.muted}
+                  colors={[colors.primary]}
+                />
+              ) : undefined
+            }
+          >
+            <View
+              ref={scroller.content}
+              collapsable={false}
+              style={[styles.filling, styles.content]}
+            >
+              {children}
+            </View>
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </ScreenScrollerContext>
       </View>
     </KeyboardAvoidingView>
   );
@@ -68,8 +83,8 @@ export function Screen({
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  filling: { flexGrow: 1 },
   content: {
-    flexGrow: 1,
     gap: SPACE.md,
     padding: SPACE.md,
     paddingBottom: SPACE.xl,

@@ -6,6 +6,7 @@ import { MIN_TOUCH, TYPE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRemote } from '../../hooks/useRemote';
 import { useSite } from '../../hooks/useSite';
+import { useConnection } from '../../store/connection.store';
 import { closeSite, openSite, siteListStore } from '../../store/sites.store';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -33,7 +34,9 @@ function SiteChoices({
             value: id,
             label: name,
             icon: SITE_TYPES[type].icon,
-            detail: `${SITE_TYPES[type].label} · ${online ? 'Online' : 'Offline'}`,
+            detail: sites.error
+              ? SITE_TYPES[type].label
+              : `${SITE_TYPES[type].label} · ${online ? 'Online' : 'Offline'}`,
           }))}
           onChange={id => list.filter(site => site.id === id).forEach(onChoose)}
         />
@@ -50,6 +53,8 @@ export function SiteSwitcher({
 }): ReactNode {
   const { site, isOwner } = useSite();
   const navigation = useAppNavigation();
+  // Offline, the Site list may not load, and would leave no way back to this site.
+  const isReachable = useConnection(state => state.isReachable);
   const [isOpen, setOpen] = useState(false);
   const closeThen = (next: () => void): void => {
     setOpen(false);
@@ -83,6 +88,7 @@ export function SiteSwitcher({
             grow
             variant="secondary"
             label="All sites"
+            disabled={!isReachable}
             onPress={() => closeThen(closeSite)}
           />
           {isOwner && (

@@ -33,7 +33,11 @@ export function PasswordScreen(): ReactNode {
       >
         <Card>
           {hasPassword && (
-            <PasswordField name="currentPassword" label="Current password" />
+            <PasswordField
+              name="currentPassword"
+              label="Current password"
+              hint="Forgotten? Sign out, and ask for a new one there."
+            />
           )}
           <PasswordField label="New password" isNew submitsForm />
         </Card>

@@ -1,6 +1,6 @@
 import type { Correction } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { Card, FigureRow, ListRow, Text } from '../../components';
+import { Card, CardHeader, FigureRow, Text } from '../../components';
 import { useAction, useSite } from '../../hooks';
 import { undoCorrection } from '../../store/corrections.store';
 import { energyOrUnknown, stretchName, targetName } from './correction-words';
@@ -27,9 +27,9 @@ export function CorrectionCard({
 
   return (
     <Card role="group" aria-label={`${name}, ${when}`}>
-      <ListRow
+      <CardHeader
         icon={wh === null ? 'eye-off-outline' : 'pencil-outline'}
-        title={`${name} ${wh === null ? 'marked as unknown' : 'corrected'}`}
+        title={`${name} ${wh === null ? 'marked as unknown' : 'reading corrected'}`}
         detail={when}
       />
       <FigureRow

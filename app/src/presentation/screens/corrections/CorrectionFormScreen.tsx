@@ -58,7 +58,7 @@ function ChangeFields({
           <ChoiceField name="target" label="Reading" options={options} />
           <NumberField
             name="wh"
-            label="Right total"
+            label="Correct total"
             unit="kWh"
             scale={1000}
             hint="It is spread evenly over this time."

@@ -1,7 +1,7 @@
 import { formatDuration } from '@noonwatt/core/format';
 import type { Interval } from '@noonwatt/core/time';
 import { type ReactNode, useState } from 'react';
-import { Card, IconButton, ListRow, TimeField } from '../../components';
+import { Card, CardHeader, IconButton, TimeField } from '../../components';
 import { DateField, useToday } from '../../components/calendar';
 import { useSite } from '../../hooks';
 import { stretchName } from './correction-words';
@@ -20,10 +20,10 @@ export function StretchFields({ stretch, isGiven }: Props): ReactNode {
   if (!isEditing) {
     return (
       <Card>
-        <ListRow
+        <CardHeader
           title={stretchName(stretch, site.timezone, format)}
           detail={formatDuration(stretch.end - stretch.start)}
-          control={
+          trailing={
             <IconButton
               icon="pencil-outline"
               tone="primary"

@@ -28,6 +28,8 @@ function LiveView({ live }: { live: Live }): ReactNode {
       )}
       <LiveHero live={live} isStale={isStale} />
       <LiveTiles live={live} isStale={isStale} />
+      <PriceCard />
+      <SetupCard />
     </>
   );
 }
@@ -44,12 +46,10 @@ export function DashboardScreen(): ReactNode {
 
   return (
     <Screen title="Dashboard" updatedAt={live.updatedAt}>
+      <Invitations />
       <ControlsNotice />
       <Loaded remote={live}>{data => <LiveView live={data} />}</Loaded>
-      <PriceCard />
-      <SetupCard />
       <Shortcuts />
-      <Invitations />
     </Screen>
   );
 }

@@ -12,8 +12,10 @@ export function LiveHero({
   live: Live;
   isStale: boolean;
 }): ReactNode {
-  const { format } = useSite();
+  const { site, format } = useSite();
   const now = useNow();
+  const { title, detail } = describeFlows(flowsOf(live), format);
+  const hasOnlyMeter = !site.hasSolar && !site.hasBattery && !site.hasCharger;
   const words =
     live.ts === null
       ? {
@@ -23,7 +25,8 @@ export function LiveHero({
         }
       : {
           eyebrow: isStale ? `As of ${format.dayTime(live.ts, now)}` : 'Live',
-          ...describeFlows(flowsOf(live), format),
+          title,
+          detail: hasOnlyMeter ? undefined : detail,
         };
   return (
     <Hero

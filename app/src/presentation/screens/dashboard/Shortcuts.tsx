@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, IconBadge, Row, Text } from '../../components';
-import { SPACE } from '../../constants/theme';
+import { GUTTER, SPACE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks';
 
 const SHORTCUTS = [
@@ -13,25 +13,24 @@ const SHORTCUTS = [
 export function Shortcuts(): ReactNode {
   const { navigate } = useAppNavigation();
   return (
-    <Row wrap gap="gutter" align="stretch">
+    <Row wrap gap="none" style={styles.row}>
       {SHORTCUTS.map(({ screen, icon, tone }) => (
-        <Card
-          key={screen}
-          onPress={() => navigate(screen)}
-          style={styles.shortcut}
-        >
-          <IconBadge icon={icon} tone={tone} />
-          <Text variant="label">{screen}</Text>
-        </Card>
+        <View key={screen} style={styles.third}>
+          <Card onPress={() => navigate(screen)} style={styles.shortcut}>
+            <IconBadge icon={icon} tone={tone} />
+            <Text variant="label">{screen}</Text>
+          </Card>
+        </View>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { margin: -GUTTER / 2 },
+  // Equal thirds, unless large text needs more.
+  third: { flexGrow: 1, minWidth: '33.3%', padding: GUTTER / 2 },
   shortcut: {
-    flexGrow: 1,
-    minWidth: 80,
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.xs,

@@ -56,25 +56,26 @@ function mainExchange(flows: LiveFlows, format: Formats): string | undefined {
   return importW > 0 ? `importing ${format.power(importW)}` : undefined;
 }
 
-/** What is happening now: "Running on solar, exporting 1.2 kW". */
+/**
+ * What is happening now: "Running on solar, exporting 1.2 kW". The detail keeps to
+ * one line, so that the tiles under it stay put from one reading to the next.
+ */
 export function describeFlows(
   flows: LiveFlows,
   format: Formats,
-): { title: string; detail: string } {
+): { title: string; detail?: string } {
   const sources = sourcesOf(flows);
   const running =
     sources.length > 0
       ? `Running on ${listOf(sources.map(({ name }) => name))}`
       : 'Using next to nothing';
-  const [largest, second] = sources;
-  const details = [
+  const [largest] = sources;
+  const share =
     largest &&
-      second &&
-      `${format.percent(100 * largest.share)} comes from ${largest.name}.`,
-    flows.carW > 0 && `The car takes ${format.power(flows.carW)}.`,
-  ];
+    `${format.percent(100 * largest.share)} comes from ${largest.name}.`;
   return {
     title: [running, mainExchange(flows, format)].filter(Boolean).join(', '),
-    detail: details.filter(Boolean).join('\n'),
+    detail:
+      flows.carW > 0 ? `The car takes ${format.power(flows.carW)}.` : share,
   };
 }

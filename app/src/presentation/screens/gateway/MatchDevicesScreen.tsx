@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import {
   Button,
   Card,
+  CardHeader,
   Empty,
   FieldFrame,
-  ListRow,
   Loaded,
   Notice,
   Screen,
@@ -33,18 +33,19 @@ function MatchCard({ device, reported }: MatchProps): ReactNode {
       carryOnDevice({ siteId, deviceId, body: { successorId } }),
     {
       confirm: {
-        title: `Carry on ${name}?`,
-        message: `“${successor?.key}” takes its name, history and rules. Their readings cannot be parted again.`,
-        confirmLabel: 'Carry on',
+        title: `Is “${successor?.key}” your ${name}?`,
+        message:
+          'It takes over the name, history and rules. This cannot be undone.',
+        confirmLabel: 'Yes, match',
         isDestructive: false,
       },
-      success: `${name} carries on`,
+      success: `${name} is matched`,
     },
   );
 
   return (
     <Card role="group" aria-label={name}>
-      <ListRow
+      <CardHeader
         icon={DEVICE_LOOKS[device.kind].icon}
         title={name}
         detail={
@@ -95,7 +96,7 @@ export function MatchDevicesScreen(): ReactNode {
             <Empty
               icon="check"
               tone="good"
-              title="Every device carries on"
+              title="Every device is matched"
               message="Each one keeps its name, history and rules."
             />
           ) : (

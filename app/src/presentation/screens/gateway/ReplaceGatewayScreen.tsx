@@ -14,10 +14,7 @@ import {
 import { useAppNavigation, useRemote, useSite } from '../../hooks';
 import { confirm } from '../../store';
 import { replaceGateway, silentDevicesStore } from '../../store/gateway.store';
-import {
-  PAIRING_CODE_REFUSALS,
-  PairingCodeField,
-} from '../sites/PairingCodeField';
+import { PAIRING_CODE_REFUSALS, PairingCodeField } from './PairingCodeField';
 
 function mayRetire(serial: string): Promise<boolean> {
   return confirm({

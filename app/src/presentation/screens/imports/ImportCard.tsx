@@ -1,6 +1,6 @@
 import type { Import } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { Card, FigureRow, ListRow } from '../../components';
+import { Card, CardHeader, FigureRow } from '../../components';
 import { useAction, useSite, useTheme } from '../../hooks';
 import { undoImport } from '../../store/imports.store';
 import { UndoRow } from '../corrections/UndoRow';
@@ -23,7 +23,7 @@ export function ImportCard({ item }: { item: Import }): ReactNode {
 
   return (
     <Card role="group" aria-label={`Import of ${days}`}>
-      <ListRow
+      <CardHeader
         icon="file-table-outline"
         title={days}
         detail={[item.layout, item.fileName].filter(Boolean).join(' · ')}

@@ -10,6 +10,12 @@ const STEP_NAMES: Record<number, string> = {
   60: 'hour',
   1440: 'day',
 };
+const SHORTEST_MONTH_MINUTES = 28 * 1440;
+
+function stepName(minutes: number): string {
+  if (minutes >= SHORTEST_MONTH_MINUTES) return 'month';
+  return STEP_NAMES[minutes] ?? 'row';
+}
 
 export function daysOf(
   { start, end }: Pick<FileSummary, 'start' | 'end'>,
@@ -26,7 +32,7 @@ export function rowsOf(
   { rows, stepMinutes }: ImportPreview,
   format: Formats,
 ): string {
-  const step = STEP_NAMES[stepMinutes] ?? 'row';
+  const step = stepName(stepMinutes);
   return `${format.number(rows)} ${step}${rows === 1 ? '' : 's'}`;
 }
 
@@ -64,5 +70,5 @@ export function overlapNotices(
 
 export function spreadNote({ stepMinutes }: ImportPreview): string | undefined {
   if (stepMinutes <= QUARTER_HOUR_MINUTES) return undefined;
-  return `Each ${STEP_NAMES[stepMinutes] ?? 'row'} keeps its exact total. Finer views show it spread evenly.`;
+  return `Each ${stepName(stepMinutes)} keeps its exact total. Finer views show it spread evenly.`;
 }

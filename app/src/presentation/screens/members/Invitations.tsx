@@ -1,6 +1,6 @@
 import type { Invitation } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, IconBadge, Row, Text } from '../../components';
+import { Button, Card, CardHeader, Row } from '../../components';
 import { useAction, useRemote } from '../../hooks';
 import {
   acceptInvitation,
@@ -19,17 +19,12 @@ function InvitationCard({ id, siteName, invitedBy }: Invitation): ReactNode {
   });
   return (
     <Card>
-      <Row gap="gutter">
-        <IconBadge icon="email-open-outline" tone="good" />
-        <Column gap="none" grow>
-          <Text variant="strong">You are invited to {siteName}</Text>
-          {invitedBy ? (
-            <Text variant="detail" tone="muted">
-              By {invitedBy}
-            </Text>
-          ) : null}
-        </Column>
-      </Row>
+      <CardHeader
+        icon="email-open-outline"
+        tone="good"
+        title={`You are invited to ${siteName}`}
+        detail={invitedBy ? `By ${invitedBy}` : undefined}
+      />
       <Row>
         <Button
           grow

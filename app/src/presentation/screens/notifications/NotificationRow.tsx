@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { GUTTER, type Tone } from '../../constants/theme';
 import { useAction, useAppNavigation, useNow, useSite } from '../../hooks';
-import { openSiteById } from '../../store/sites.store';
+import { openSiteAt } from '../../store/sites.store';
 
 interface Look {
   icon: IconName;
@@ -55,14 +55,14 @@ interface Props {
   isNew: boolean;
 }
 
-/** Opens the screen that it is about, or first its site if that is another. */
+/** Opens the screen that it is about, in the site that it is about. */
 export function NotificationRow({ notification, isNew }: Props): ReactNode {
   const { siteId, format } = useSite();
   const { navigate } = useAppNavigation();
   const now = useNow();
-  const switchSite = useAction(() => openSiteById(notification.siteId));
   const { kind, title, body, siteName, createdAt } = notification;
   const { icon, tone, opens } = LOOKS[kind];
+  const switchSite = useAction(() => openSiteAt(notification.siteId, opens));
   return (
     <Touchable
       onPress={
@@ -72,18 +72,19 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
     >
       <IconBadge icon={icon} tone={tone} size="sm" shape="square" />
       <Column gap="xs" grow>
-        <Row align="flex-start">
-          <Column grow>
-            <Text variant="strong">{title}</Text>
-          </Column>
-          {isNew && <Pill label="New" tone="primary" />}
-        </Row>
+        <Text variant="strong">{title}</Text>
         <Text variant="detail" numberOfLines={4}>
           {body}
         </Text>
-        <Text variant="caption" tone="muted">
-          {siteName} · {format.ago(createdAt, now)}
-        </Text>
+        <Row>
+          <Column grow>
+            {' '}
+            <Text variant="caption" tone="muted">
+              {siteName} · {format.ago(createdAt, now)}
+            </Text>
+          </Column>
+          {isNew && <Pill label="New" tone="primary" />}
+        </Row>
       </Column>
     </Touchable>
   );

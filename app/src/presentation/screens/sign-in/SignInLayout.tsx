@@ -3,12 +3,17 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StatusBar,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Column, IconButton, Logo, Text } from '../../components';
 import { CORNER, SPACE } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks';
+import { HomePicture } from './HomePicture';
+
+/** A shorter phone needs the room for the form. */
+const LEAST_HEIGHT_FOR_PICTURE = 780;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -29,6 +34,7 @@ export function SignInLayout({
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar barStyle="light-content" />
@@ -43,9 +49,10 @@ export function SignInLayout({
           <Text variant="display" tone="inverse">
             Noonwatt
           </Text>
-          <Text tone="inverseMuted" align="center">
+          <Text tone="inverseMuted" align="center" style={styles.tagline}>
             Make the most of your own energy
           </Text>
+          {height / fontScale >= LEAST_HEIGHT_FOR_PICTURE && <HomePicture />}
           {onBack && (
             <View style={styles.back}>
               <IconButton
@@ -78,9 +85,10 @@ const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   brand: {
     padding: SPACE.xl,
-    paddingBottom: SPACE.xxl + SPACE.xl,
+    paddingBottom: SPACE.xxl,
     backgroundColor: colors.hero,
   },
+  tagline: { marginBottom: SPACE.lg },
   back: { position: 'absolute', top: SPACE.sm, left: SPACE.xs },
   overlap: { marginTop: -SPACE.xxl, marginHorizontal: SPACE.md },
   card: { gap: SPACE.md, padding: SPACE.lg, borderRadius: CORNER.xl },

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import {
   Button,
   Column,
-  EmailField,
   Form,
-  PasswordField,
   Row,
   SubmitButton,
   Text,
   TextLink,
 } from '../../components';
 import { signIn } from '../../store/sign-in.store';
+import { CredentialFields } from './CredentialFields';
 import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
@@ -41,8 +40,7 @@ export function SignInScreen({
             </Row>
           }
         >
-          <EmailField />
-          <PasswordField submitsForm />
+          <CredentialFields />
           <Row justify="flex-end">
             <TextLink
               label="Forgot password?"

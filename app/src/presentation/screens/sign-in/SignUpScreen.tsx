@@ -1,12 +1,8 @@
 import { signUpSchema } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import {
-  EmailField,
-  Form,
-  PasswordField,
-  SubmitButton,
-} from '../../components';
+import { Form, SubmitButton } from '../../components';
 import { requestCode } from '../../store/sign-in.store';
+import { CredentialFields } from './CredentialFields';
 import { SignInLayout } from './SignInLayout';
 import type { SignInScreenProps } from './screens';
 
@@ -29,8 +25,7 @@ export function SignUpScreen({
           navigation.navigate('Code', { email });
         }}
       >
-        <EmailField />
-        <PasswordField isNew submitsForm />
+        <CredentialFields isNew />
         <SubmitButton label="Create account" />
       </Form>
     </SignInLayout>

@@ -1,6 +1,4 @@
-import { ApiError } from '@noonwatt/core/contract';
-import { type ComponentRef, type ReactNode, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 import {
   Card,
   Form,
@@ -11,35 +9,24 @@ import {
 } from '../../components';
 import { useRemote } from '../../hooks';
 import {
-  type PairingForm,
   pairingFormSchema,
   pairSite,
   postcodeCountriesStore,
-} from '../../store/pairing.store';
+} from '../../store/site-form.store';
 import { Invitations } from '../members/Invitations';
 import { HelpAndAccount } from './HelpAndAccount';
-import { LocationFields } from './LocationFields';
-import { PAIRING_CODE_REFUSALS, PairingCodeField } from './PairingCodeField';
-import { USUAL_PANELS, withPanels } from './panels';
-import { NameFields, PanelFields } from './SiteFields';
+import { LOCATION_REFUSALS, LocationFields } from './form/LocationFields';
+import {
+  PAIRING_CODE_REFUSALS,
+  PairingCodeField,
+} from '../gateway/PairingCodeField';
+import { USUAL_PANELS, withPanels } from './form/panels';
+import { NameFields, PanelFields } from './form/SiteFields';
 
 const HEADER = { title: 'Pair installation', actions: <HelpAndAccount /> };
 
 export function PairScreen(): ReactNode {
   const countries = useRemote(postcodeCountriesStore, {});
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-
-  async function pair(form: PairingForm): Promise<void> {
-    try {
-      await pairSite(form);
-    } catch (error) {
-      const isAboutCode =
-        error instanceof ApiError && error.code in PAIRING_CODE_REFUSALS;
-      if (isAboutCode) scrollRef.current?.scrollTo({ y: 0 });
-      throw error;
-    }
-  }
-
   if (!countries.data) {
     return (
       <Screen {...HEADER}>
@@ -47,7 +34,6 @@ export function PairScreen(): ReactNode {
       </Screen>
     );
   }
-  const [first, ...others] = countries.data;
   return (
     <Form
       schema={pairingFormSchema}
@@ -55,18 +41,13 @@ export function PairScreen(): ReactNode {
         ...USUAL_PANELS,
         type: 'home',
         hasNoPanels: false,
-        locateBy: first ? 'postcode' : 'coordinates',
-        country: others.length === 0 ? first?.code : undefined,
+        locateBy: countries.data.length > 0 ? 'postcode' : 'coordinates',
       }}
       prepare={withPanels}
-      onSubmit={pair}
-      refusalFields={{ ...PAIRING_CODE_REFUSALS, postcode_unknown: 'postcode' }}
+      onSubmit={pairSite}
+      refusalFields={{ ...PAIRING_CODE_REFUSALS, ...LOCATION_REFUSALS }}
     >
-      <Screen
-        {...HEADER}
-        scrollRef={scrollRef}
-        footer={<SubmitButton label="Pair" />}
-      >
+      <Screen {...HEADER} footer={<SubmitButton label="Pair" />}>
         <Invitations />
         <Hero
           title="Connect your gateway"

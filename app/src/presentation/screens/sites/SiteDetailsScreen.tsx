@@ -1,33 +1,32 @@
-import { siteDetailsSchema } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
+import { Form, Screen, showBanner, SubmitButton } from '../../components';
+import { useAppNavigation, useRemote, useSite } from '../../hooks';
 import {
-  Form,
-  Screen,
-  showBanner,
-  SubmitButton,
-  TextField,
-} from '../../components';
-import { useAppNavigation, useSite } from '../../hooks';
-import { updateSite } from '../../store';
-import { LocationFields } from './LocationFields';
-import { withPanels } from './panels';
-import { NameFields, PanelFields } from './SiteFields';
-
-const detailsSchema = siteDetailsSchema.omit({ currency: true });
+  postcodeCountriesStore,
+  saveSiteDetails,
+  siteFormSchema,
+} from '../../store/site-form.store';
+import { LOCATION_REFUSALS, LocationFields } from './form/LocationFields';
+import { withPanels } from './form/panels';
+import { NameFields, PanelFields } from './form/SiteFields';
+import { TimeZoneField } from './form/TimeZoneField';
 
 export function SiteDetailsScreen(): ReactNode {
-  const { site, siteId } = useSite();
+  const { site } = useSite();
   const navigation = useAppNavigation();
+  const countries = useRemote(postcodeCountriesStore, {}).data;
   return (
     <Form
-      schema={detailsSchema}
-      initialValues={{ ...site, hasNoPanels: site.pvKwp === 0 }}
+      schema={siteFormSchema}
+      initialValues={{
+        ...site,
+        locateBy: 'coordinates',
+        hasNoPanels: site.pvKwp === 0,
+      }}
       prepare={withPanels}
-      onSubmit={async ({ timezone, ...details }) => {
-        // A zone that is left out follows from the location.
-        const body =
-          timezone === site.timezone ? details : { ...details, timezone };
-        await updateSite({ siteId, body });
+      refusalFields={LOCATION_REFUSALS}
+      onSubmit={async form => {
+        await saveSiteDetails(site, form);
         showBanner({ tone: 'good', title: 'Site details saved' });
         navigation.goBack();
       }}
@@ -38,14 +37,8 @@ export function SiteDetailsScreen(): ReactNode {
         footer={<SubmitButton label="Save" />}
       >
         <NameFields />
-        <LocationFields>
-          <TextField
-            name="timezone"
-            label="Time zone"
-            hint="Follows the location, unless you change it here."
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+        <LocationFields countries={countries}>
+          <TimeZoneField saved={site.timezone} />
         </LocationFields>
         <PanelFields />
       </Screen>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Button, Loaded, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks';
 import { Invitations } from '../members/Invitations';
-import { AllSitesMonth, SiteMonthTotals } from '../savings/SiteMonth';
-import { useSitesByMonth } from '../savings/useSitesByMonth';
+import { MonthTotals } from './list/MonthTotals';
+import { useSitesByMonth } from './list/useSitesByMonth';
 import { HelpAndAccount } from './HelpAndAccount';
 import { PairScreen } from './PairScreen';
-import { SiteCard } from './SiteCard';
+import { SiteCard } from './list/SiteCard';
 
 export function SiteListScreen(): ReactNode {
   const { navigate } = useAppNavigation();
@@ -18,11 +18,12 @@ export function SiteListScreen(): ReactNode {
         {list => (
           <>
             <Invitations />
-            {list.length > 1 && <AllSitesMonth sites={list} {...month} />}
             {list.map(site => (
-              <SiteCard key={site.id} site={site}>
-                {list.length > 1 && <SiteMonthTotals site={site} />}
-              </SiteCard>
+              <SiteCard
+                key={site.id}
+                site={site}
+                staleSince={sites.error ? sites.updatedAt : undefined}
+              />
             ))}
             <Button
               variant="secondary"
@@ -30,6 +31,7 @@ export function SiteListScreen(): ReactNode {
               label="Add site"
               onPress={() => navigate('Pair')}
             />
+            <MonthTotals sites={list} {...month} />
           </>
         )}
       </Loaded>

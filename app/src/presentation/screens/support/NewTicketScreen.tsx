@@ -55,7 +55,7 @@ export function NewTicketScreen(): ReactNode {
           <Notice
             tone="neutral"
             icon="paperclip"
-            message={`Sent along: ${site.name}, Noonwatt ${appVersion} and ${model}.`}
+            message={`Support also sees the site (${site.name}), the app's version (${appVersion}) and your phone's model (${model}).`}
           />
         </Screen>
       )}

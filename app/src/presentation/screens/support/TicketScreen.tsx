@@ -2,15 +2,15 @@ import type { Ticket } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import {
   Card,
+  CardHeader,
   Column,
-  IconBadge,
   Loaded,
   Notice,
   Row,
   Screen,
   Text,
 } from '../../components';
-import { useRemote, useSite } from '../../hooks';
+import { useAppNavigation, useRemote, useSite } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import { ticketsStore } from '../../store/support.store';
 import { TicketState } from './TicketState';
@@ -28,15 +28,11 @@ function Message({
   const { format } = useSite();
   return (
     <Card>
-      <Row gap="gutter">
-        <IconBadge size="sm" {...AUTHORS[author]} />
-        <Column gap="none" grow>
-          <Text variant="strong">{author}</Text>
-          <Text variant="detail" tone="muted">
-            {format.dateTime(createdAt)}
-          </Text>
-        </Column>
-      </Row>
+      <CardHeader
+        {...AUTHORS[author]}
+        title={author}
+        detail={format.dateTime(createdAt)}
+      />
       <Text selectable>{body}</Text>
     </Card>
   );
@@ -49,22 +45,33 @@ function Conversation({
   createdAt,
   answers,
 }: Ticket): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <>
-      <Row align="flex-start">
-        <Column grow>
-          <Text variant="title">{subject}</Text>
-        </Column>
-        <TicketState state={state} />
-      </Row>
+      <Column>
+        <Row>
+          <TicketState state={state} />
+        </Row>
+        <Text variant="title">{subject}</Text>
+      </Column>
       <Message author="You" body={body} createdAt={createdAt} />
       {answers.map((answer, index) => (
         <Message key={index} author="Support" {...answer} />
       ))}
-      {state === 'open' && (
+      {state === 'open' ? (
         <Notice
           icon="bell-outline"
           message="We will let you know when there is an answer."
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          icon="help-circle-outline"
+          message="Still need help?"
+          action={{
+            label: 'Open a new ticket',
+            onPress: () => navigation.replace('NewTicket'),
+          }}
         />
       )}
     </>

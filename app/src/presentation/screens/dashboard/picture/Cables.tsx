@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { HERO_FLOWS } from '../../../constants/theme';
 import type { LiveFlows } from '../live-flows';
 import { Cable } from './Cable';
-import { SUN_HEIGHT } from './drawings';
-import { type Places, SCENE } from './scene';
+import { SUN_HEIGHT } from '../../../components/site-picture/drawings';
+import { type Places, SCENE } from '../../../components/site-picture/scene';
 
 const above = (height: number): number => SCENE.ground - height;
 

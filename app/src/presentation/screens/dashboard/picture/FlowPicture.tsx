@@ -7,8 +7,14 @@ import { HERO_FLOWS, SPACE, TYPE } from '../../../constants/theme';
 import { useSite } from '../../../hooks';
 import { flowsOf } from '../live-flows';
 import { Cables } from './Cables';
-import { Battery, Building, Car, Pylon, Sun } from './drawings';
-import { placeParts, SCENE } from './scene';
+import {
+  Battery,
+  Building,
+  Car,
+  Pylon,
+  Sun,
+} from '../../../components/site-picture/drawings';
+import { placeParts, SCENE } from '../../../components/site-picture/scene';
 
 const CAPTION_WIDTH = 96;
 

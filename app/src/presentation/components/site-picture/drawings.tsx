@@ -1,7 +1,7 @@
 import type { SiteType } from '@noonwatt/core/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { HERO_FLOWS } from '../../../constants/theme';
+import { HERO_FLOWS } from '../../constants/theme';
 import { SCENE } from './scene';
 
 // The hero is dark in both themes, so the drawings have one palette.

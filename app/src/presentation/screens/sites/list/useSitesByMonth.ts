@@ -1,9 +1,9 @@
 import type { SiteListItem } from '@noonwatt/core/contract';
 import { localDateAt, type Period, periodAround } from '@noonwatt/core/time';
 import { useState } from 'react';
-import { type Remote, useRemote } from '../../hooks';
-import { serverNow } from '../../store';
-import { siteListStore } from '../../store/sites.store';
+import { type Remote, useRemote } from '../../../hooks';
+import { serverNow } from '../../../store';
+import { siteListStore } from '../../../store/sites.store';
 
 interface SitesByMonth {
   sites: Remote<SiteListItem[]>;

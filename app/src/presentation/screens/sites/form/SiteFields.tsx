@@ -9,15 +9,20 @@ import {
   TextField,
   ToggleField,
   useFormField,
-} from '../../components';
-import { SITE_TYPES } from '../../constants/site-types';
+} from '../../../components';
+import { SITE_TYPES } from '../../../constants/site-types';
 import { compassPointOf } from './panels';
 
 export function NameFields(): ReactNode {
   return (
     <Section title="Site">
       <Card>
-        <TextField name="name" label="Site name" autoCapitalize="words" />
+        <TextField
+          name="name"
+          label="Site name"
+          placeholder="For example, Our house"
+          autoCapitalize="words"
+        />
         <ChoiceField
           name="type"
           label="Site type"

@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@noonwatt/core/contract';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useForm } from 'react-final-form';
+import { useField, useForm } from 'react-final-form';
 import {
   Button,
   Card,
@@ -13,14 +13,19 @@ import {
   Text,
   TextField,
   useFormField,
-} from '../../components';
-import { useAction } from '../../hooks';
-import { services } from '../../store';
+} from '../../../components';
+import { useAction } from '../../../hooks';
+import { services } from '../../../store';
+
+type Countries = ReplyOf<'listPostcodeCountries'>;
 
 interface Props extends PropsWithChildren {
   /** Those whose postcodes the server knows. */
-  countries?: ReplyOf<'listPostcodeCountries'>;
+  countries?: Countries;
 }
+
+/** For the form's `refusalFields`. */
+export const LOCATION_REFUSALS = { postcode_unknown: 'postcode' };
 
 const WAYS = [
   { value: 'postcode', label: 'Postcode' },
@@ -60,6 +65,31 @@ function LocateButton(): ReactNode {
   );
 }
 
+function PostcodeFields({ countries }: { countries: Countries }): ReactNode {
+  // Where there is only one country, it is chosen already.
+  useField('country', {
+    initialValue: countries.length === 1 ? countries[0]?.code : undefined,
+  });
+  return (
+    <>
+      <ChoiceField
+        name="country"
+        label="Country"
+        options={countries.map(({ code, name }) => ({
+          value: code,
+          label: name,
+        }))}
+      />
+      <TextField
+        name="postcode"
+        label="Postcode"
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+      />
+    </>
+  );
+}
+
 export function LocationFields({ countries = [], children }: Props): ReactNode {
   const locateBy = useFormField<string>('locateBy').value;
   return (
@@ -77,22 +107,7 @@ export function LocationFields({ countries = [], children }: Props): ReactNode {
           />
         )}
         {locateBy === 'postcode' ? (
-          <>
-            <ChoiceField
-              name="country"
-              label="Country"
-              options={countries.map(({ code, name }) => ({
-                value: code,
-                label: name,
-              }))}
-            />
-            <TextField
-              name="postcode"
-              label="Postcode"
-              autoComplete="postal-code"
-              autoCapitalize="characters"
-            />
-          </>
+          <PostcodeFields countries={countries} />
         ) : (
           <Row gap="gutter" align="flex-start">
             <Column grow>
