@@ -6,13 +6,8 @@ import {
   type PendingCommand,
   slotOf,
 } from '../commands/index.ts';
-import {
-  commandErrors,
-  type CommandRequest,
-  type GatewayMessage,
-} from '../contract/index.ts';
+import { commandErrors } from '../contract/index.ts';
 import { decide, type Decision, instructionsOf } from '../control/index.ts';
-import type { Instant } from '../time/index.ts';
 import { type ControlState, situationOf } from './control-state.ts';
 import { withoutEnded, withRequest } from './holds.ts';
 import type { ControlPlan } from './stored-plan.ts';

@@ -21,6 +21,7 @@ const MERGING_SHARE = 0.01;
 /** Of paths that have about as much left to charge, only the best goes on. */
 const PROGRESS_BUCKETS = 48;
 const NO_DIFFERENCE = 1e-9;
+const NOTHING_MORE = [0];
 
 /** The energy to book. */
 export interface Need {
@@ -74,19 +75,17 @@ function extend(path: Path, stage: Stage, offeredWh: number): Path {
 }
 
 /** `remainderWh` is what whole steps leave of the need. It may go anywhere. */
-function choicesAt(
-  { step, cheapestWh }: Stage,
-  remainderWh: number,
-): Set<number> {
+function choicesAt({ step, cheapestWh }: Stage, remainderWh: number): number[] {
   const fullWh = step.maxW * step.hours;
   const bestPriceWh = cheapestPowerW(step) * step.hours;
-  return new Set([
+  const amounts = new Set([
     fullWh,
     bestPriceWh,
     cheapestWh,
     Math.min(remainderWh, fullWh),
     0,
   ]);
+  return [...amounts];
 }
 
 /** Away from zero, so that a path level with the merit order has its own place. */
@@ -125,8 +124,8 @@ function bestPath(
     };
     const choices = choicesAt(stage, remainderWh);
     for (const path of paths) {
-      if (path.leftWh === 0) consider(extend(path, stage, 0));
-      else for (const wh of choices) consider(extend(path, stage, wh));
+      const amounts = path.leftWh > 0 ? choices : NOTHING_MORE;
+      for (const wh of amounts) consider(extend(path, stage, wh));
     }
     if (best.size === 0) return undefined;
     paths = [...best.values()];
