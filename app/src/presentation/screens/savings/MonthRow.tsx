@@ -5,19 +5,22 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Text, Touchable } from '../../components';
 import { GUTTER, SPACE } from '../../constants/theme';
 import { useSite } from '../../hooks';
+import { type LeadFigure, summariseMonth } from './savings-words';
 import { SavingsRows } from './SavingsRows';
 
 interface Props {
   figures: YearSavings['months'][number];
+  lead: LeadFigure;
   hasTariff: boolean;
 }
 
 /** A month's savings, which opens to all its figures. */
-export function MonthRow({ figures, hasTariff }: Props): ReactNode {
+export function MonthRow({ figures, lead, hasTariff }: Props): ReactNode {
   const { format } = useSite();
   const [isOpen, setOpen] = useState(false);
   const name = formatDate(`${figures.month}-01`, 'month');
-  const isPartlyUnpriced = figures.savings !== null && figures.unpricedWh > 0;
+  const summary = summariseMonth(figures, lead, format);
+  const isPartlyUnpriced = summary !== null && figures.unpricedWh > 0;
   return (
     <>
       <Touchable
@@ -28,13 +31,15 @@ export function MonthRow({ figures, hasTariff }: Props): ReactNode {
         <Column gap="none" grow>
           <Text variant="strong">{name}</Text>
           <Text variant="detail" tone="muted">
-            {format.energy(figures.consumptionWh)} used
+            {figures.consumptionWh === null
+              ? 'Use not measured'
+              : `${format.energy(figures.consumptionWh)} used`}
             {isPartlyUnpriced && ' · partly unpriced'}
           </Text>
         </Column>
-        {figures.savings !== null && (
-          <Text variant="strong" tone={figures.savings > 0 ? 'good' : 'text'}>
-            {format.money(figures.savings)} saved
+        {summary && (
+          <Text variant="strong" tone={summary.tone}>
+            {summary.text}
           </Text>
         )}
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="sm" />

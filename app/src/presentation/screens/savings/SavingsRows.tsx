@@ -1,23 +1,8 @@
 import type { SavingsFigures } from '@noonwatt/core/contract';
-import { type Formats, listOf } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
 import { FigureRow, Notice } from '../../components';
 import { useSite } from '../../hooks';
-
-function unpricedInWords(
-  figures: SavingsFigures,
-  format: Formats,
-): string | null {
-  const amounts = [
-    { wh: figures.unpricedConsumptionWh, of: 'consumption' },
-    { wh: figures.unpricedWh, of: 'import and export' },
-  ]
-    .filter(({ wh }) => wh > 0)
-    .map(({ wh, of }) => `${format.energy(wh)} of ${of}`);
-  return amounts.length === 0
-    ? null
-    : `Costs and savings leave out ${listOf(amounts)}, for which there is no tariff or market price.`;
-}
+import { describeUnpriced } from './savings-words';
 
 interface Props {
   figures: SavingsFigures;
@@ -28,7 +13,7 @@ interface Props {
 export function SavingsRows({ figures, hasTariff }: Props): ReactNode {
   const { site, format } = useSite();
   // With no tariff at all, the prompt to add one says enough.
-  const unpriced = hasTariff && unpricedInWords(figures, format);
+  const unpriced = hasTariff && describeUnpriced(figures, format);
   const isPriced = (figures.importCost ?? figures.exportRevenue) !== null;
   const doesExport = site.hasSolar || Boolean(figures.exportWh);
   return (

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Loaded, Screen, Stepper } from '../../components';
 import { useToday } from '../../components/calendar';
-import { useRemote, useSite } from '../../hooks';
-import { useRecordedDays } from '../../hooks/useRecordedDays';
+import { useRecordedDays, useRemote, useSite } from '../../hooks';
 import { savingsStore } from '../../store/savings.store';
 import { YearOfSavings } from './YearOfSavings';
 

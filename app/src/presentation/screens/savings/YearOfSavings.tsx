@@ -1,32 +1,16 @@
 import type { SavingsFigures, YearSavings } from '@noonwatt/core/contract';
-import type { Formats } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
 import { Card, Empty, Hero, RowGroup, Section } from '../../components';
 import { useSite } from '../../hooks';
 import { AddTariffPrompt } from '../tariffs/AddTariffPrompt';
 import { MonthRow } from './MonthRow';
+import { answerOf, LEAD_NAMES, leadFigureOf } from './savings-words';
 import { SavingsChart } from './SavingsChart';
 import { SavingsRows } from './SavingsRows';
-
-const BASELINE =
-  'Measured against buying all the power you used from the grid, at the same prices, with no solar and no battery.';
-
-const HALF_A_CENT = 0.005;
 
 function isMeasured(figures: SavingsFigures): boolean {
   const { consumptionWh, importWh, exportWh, solarWh } = figures;
   return (consumptionWh ?? importWh ?? exportWh ?? solarWh) !== null;
-}
-
-function answerOf(
-  savings: number | null,
-  when: string,
-  format: Formats,
-): string {
-  if (savings === null) return `Savings ${when} are not known`;
-  return savings <= -HALF_A_CENT
-    ? `You paid ${format.money(-savings)} extra ${when}`
-    : `You saved ${format.money(savings)} ${when}`;
 }
 
 interface Props {
@@ -35,11 +19,12 @@ interface Props {
 }
 
 export function YearOfSavings({ savings, isRunning }: Props): ReactNode {
-  const { format } = useSite();
+  const { site, format } = useSite();
   const { year, total, hasTariff } = savings;
   const months = savings.months.filter(
     month => isMeasured(month) || month.standingCharges > 0,
   );
+  const lead = leadFigureOf(site, total, format);
   const when = isRunning ? 'so far this year' : `in ${year}`;
 
   return (
@@ -49,13 +34,14 @@ export function YearOfSavings({ savings, isRunning }: Props): ReactNode {
         <>
           {hasTariff && (
             <Hero
-              eyebrow="Savings"
-              icon="piggy-bank-outline"
-              title={answerOf(total.savings, when, format)}
-              detail={BASELINE}
+              eyebrow={LEAD_NAMES[lead]}
+              icon={lead === 'savings' ? 'piggy-bank-outline' : 'cash'}
+              {...answerOf(total, lead, when, format)}
             />
           )}
-          {total.savings !== null && <SavingsChart savings={savings} />}
+          {total[lead] !== null && (
+            <SavingsChart savings={savings} lead={lead} />
+          )}
           <Section title={`${year} in total`}>
             <Card role="group" aria-label={`${year} in total`}>
               <SavingsRows figures={total} hasTariff={hasTariff} />
@@ -67,6 +53,7 @@ export function YearOfSavings({ savings, isRunning }: Props): ReactNode {
                 <MonthRow
                   key={month.month}
                   figures={month}
+                  lead={lead}
                   hasTariff={hasTariff}
                 />
               ))}

@@ -1,4 +1,4 @@
-import { TariffFormScreen } from './TariffFormScreen';
+import { TariffFormScreen } from './form/TariffFormScreen';
 import { TariffsScreen } from './TariffsScreen';
 
 export type TariffParams = {

@@ -55,6 +55,7 @@ interface Term {
   label: string;
   detail?: string;
   value: string;
+  note?: string;
 }
 
 export function termsInWords(tariff: TariffTerms, format: Formats): Term[] {
@@ -67,28 +68,44 @@ export function termsInWords(tariff: TariffTerms, format: Formats): Term[] {
 function pricesInWords(tariff: TariffTerms, format: Formats): Term[] {
   const perKwh = (price: number): string => `${exactPrice(price, format)}/kWh`;
   if (tariff.kind === 'dynamic') {
-    const formula = (factor: number, surcharge: number): string =>
-      [
-        `Market × ${format.number(factor, MOST_DECIMALS)}`,
-        surcharge < 0 ? '−' : '+',
-        exactPrice(Math.abs(surcharge), format),
-      ].join(' ');
+    const formula = (
+      label: string,
+      factor: number,
+      surcharge: number,
+    ): Term => ({
+      label,
+      value: `Market × ${format.number(factor, MOST_DECIMALS)}`,
+      ...(surcharge !== 0 && {
+        note: `${surcharge < 0 ? '−' : '+'} ${perKwh(Math.abs(surcharge))}`,
+      }),
+    });
     const { importFactor, importSurcharge, exportFactor, exportSurcharge } =
       tariff;
     return [
       { label: 'Price zone', value: tariff.zone },
-      { label: 'Import', value: formula(importFactor, importSurcharge) },
-      { label: 'Export', value: formula(exportFactor, exportSurcharge) },
+      formula('Import', importFactor, importSurcharge),
+      formula('Export', exportFactor, exportSurcharge),
     ];
   }
   const bands = tariff.kind === 'time_of_use' ? tariff.bands : [];
+  const termsOf = (
+    label: string,
+    field: 'importPrice' | 'exportPrice',
+  ): Term[] => [
+    { label, value: perKwh(tariff[field]) },
+    ...bands.flatMap(({ days, startTime, endTime, [field]: price }) => {
+      if (price == null) return [];
+      const hours =
+        startTime === endTime ? 'all day' : `${startTime}–${endTime}`;
+      return {
+        label: `${label} ${hours}`,
+        detail: formatWeekdays(days),
+        value: perKwh(price),
+      };
+    }),
+  ];
   return [
-    { label: 'Import', value: perKwh(tariff.importPrice) },
-    ...bands.map(band => ({
-      label: `Import ${band.startTime === band.endTime ? 'all day' : `${band.startTime}–${band.endTime}`}`,
-      detail: formatWeekdays(band.days),
-      value: perKwh(band.importPrice),
-    })),
-    { label: 'Export', value: perKwh(tariff.exportPrice) },
+    ...termsOf('Import', 'importPrice'),
+    ...termsOf('Export', 'exportPrice'),
   ];
 }

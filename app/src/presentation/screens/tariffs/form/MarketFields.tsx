@@ -1,8 +1,8 @@
 import type { ZoneToday } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
-import { Card, ChoiceField, Notice, NumberField } from '../../components';
-import { useSite } from '../../hooks';
-import { PriceField } from './PriceField';
+import { Card, ChoiceField, Notice, NumberField } from '../../../components';
+import { useSite } from '../../../hooks';
+import { PriceField } from '../PriceField';
 
 interface Props {
   zones: ZoneToday[];

@@ -7,8 +7,8 @@ import {
   TimeField,
   useFormField,
   WeekdaysField,
-} from '../../components';
-import { PriceField } from './PriceField';
+} from '../../../components';
+import { PriceField } from '../PriceField';
 import { NEW_BAND } from './tariff-form-values';
 
 export function BandFields(): ReactNode {

@@ -8,24 +8,24 @@ import {
 } from '@noonwatt/core/tariffs';
 import { QUARTER_HOUR } from '@noonwatt/core/time';
 import { type ReactNode, useMemo } from 'react';
-import { Card, FigureRow, Section, Text } from '../../components';
-import { useToday } from '../../components/calendar';
+import { Card, FigureRow, Section, Text } from '../../../components';
+import { useToday } from '../../../components/calendar';
 import {
   Chart,
   type ChartData,
   clockTicks,
   useChartAxes,
-} from '../../components/chart';
-import { useSite, useTheme } from '../../hooks';
+} from '../../../components/chart';
+import { useSite, useTheme } from '../../../hooks';
 
 function spreadInWords(
   { lowest, mean, highest }: PriceSpread,
   format: Formats,
-): { value: string; detail?: string } {
+): { value: string; note?: string; detail?: string } {
   const value = format.pricePerKwh(mean);
   if (lowest === highest) return { value };
   const range = `${format.price(lowest)} to ${format.price(highest)}`;
-  return { value, detail: `On average; ${range}` };
+  return { value, note: 'on average', detail: range };
 }
 
 function DayOfPrices({ prices }: { prices: PriceSeries }): ReactNode {

@@ -6,15 +6,15 @@ import {
   Loaded,
   NumberField,
   ToggleField,
-} from '../../components';
-import { DateField } from '../../components/calendar';
-import { useRemote, useSite } from '../../hooks';
-import { priceZonesStore } from '../../store/tariffs.store';
+} from '../../../components';
+import { DateField } from '../../../components/calendar';
+import { useRemote, useSite } from '../../../hooks';
+import { priceZonesStore } from '../../../store/tariffs.store';
 import { BandFields } from './BandFields';
 import { MarketFields } from './MarketFields';
-import { PriceField } from './PriceField';
+import { PriceField } from '../PriceField';
 import { type TariffFormValues, termsFrom } from './tariff-form-values';
-import { TARIFF_KINDS } from './tariff-words';
+import { TARIFF_KINDS } from '../tariff-words';
 import { TariffPreview } from './TariffPreview';
 
 const KIND_CHOICES = Object.entries(TARIFF_KINDS).map(([value, { label }]) => ({

@@ -12,12 +12,12 @@ import {
   Screen,
   showBanner,
   SubmitButton,
-} from '../../components';
-import { useToday } from '../../components/calendar';
-import { useAppNavigation, useRemote, useSite } from '../../hooks';
-import type { ScreenProps } from '../../navigation/params';
-import { saveTariff, tariffsStore } from '../../store/tariffs.store';
-import { CurrencyPicker } from './CurrencyPicker';
+} from '../../../components';
+import { useToday } from '../../../components/calendar';
+import { useAppNavigation, useRemote, useSite } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/params';
+import { saveTariff, tariffsStore } from '../../../store/tariffs.store';
+import { CurrencyPicker } from '../CurrencyPicker';
 import {
   termsFrom,
   valuesForAdding,
@@ -86,7 +86,7 @@ export function TariffFormScreen({
     <TariffForm title={title} tariffs={tariffs.data} tariffId={tariffId} />
   ) : (
     <Screen title={title}>
-      <Loaded remote={tariffs}>{() => null}</Loaded>
+      <Loaded remote={tariffs} />
     </Screen>
   );
 }
