@@ -23,11 +23,17 @@ import { explainBlock } from './block-words';
 import { outlookDetail, outlookHeadline, savingOf } from './outlook-words';
 import { timelineEnd, useTimelineChart } from './useTimelineChart';
 
-function Answer({ outlook }: { outlook: ChargeOutlook }): ReactNode {
+function Answer({
+  outlook,
+  blocks,
+}: {
+  outlook: ChargeOutlook;
+  blocks: PlanBlock[];
+}): ReactNode {
   const { format } = useSite();
   const now = useNow();
   const title = outlookHeadline(outlook, format, now);
-  const message = outlookDetail(outlook, format, now);
+  const message = outlookDetail(outlook, blocks, format, now);
   if (!outlook.onTime)
     return <Notice tone="warning" title={title} message={message} />;
   return (
@@ -67,12 +73,12 @@ function Costs({ outlook }: { outlook: ChargeOutlook }): ReactNode {
   const saving = savingOf(outlook, format);
   const costs = {
     'With this plan': outlook.cost,
-    'Charging now': outlook.costIfNow,
+    'Charging at once': outlook.costIfNow,
   };
   return (
     <Column style={styles.costs}>
       <Row gap="md" justify="space-between" wrap>
-        <Row gap="lg">
+        <Row gap="lg" wrap>
           {Object.entries(costs).map(([label, cost]) => (
             <Column key={label} gap="none">
               <Text variant="detail" tone="muted">
@@ -102,7 +108,7 @@ export function PlanCard({ plan }: { plan: ChargePlan }): ReactNode {
   );
   return (
     <Card role="group" aria-label="Charging plan">
-      {outlook && <Answer outlook={outlook} />}
+      {outlook && <Answer outlook={outlook} blocks={blocks} />}
       {chart.series.length > 0 && (
         <Chart
           data={chart}

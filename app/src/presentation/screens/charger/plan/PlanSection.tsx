@@ -2,8 +2,9 @@ import type { Charger } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Section } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
-import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
+import { NoPricesNotice } from '../../tariffs/NoPricesNotice';
 import { PlanCard } from './PlanCard';
+import { hasPrices } from './timeline-prices';
 
 /** A plan that is not being followed says what it waits for. */
 function titleOf({ plan, hold, optimisationMode, state }: Charger): string {
@@ -20,7 +21,6 @@ export function PlanSection({ charger }: { charger: Charger }): ReactNode {
   const isFlatOut = priority === 'fastest' || hold === 'start';
   if (isFlatOut && plan.blocks.length === 0) return null;
 
-  const hasPrices = plan.timeline.importPrice.some(price => price !== null);
   const adjust = { label: 'Adjust', onPress: () => navigate('Optimisation') };
   return (
     <Section
@@ -28,7 +28,9 @@ export function PlanSection({ charger }: { charger: Charger }): ReactNode {
       action={plan.blocks.length > 0 ? adjust : undefined}
     >
       <PlanCard plan={plan} />
-      {!hasPrices && <AddTariffPrompt toSee="what charging costs" />}
+      {!hasPrices(plan.timeline) && (
+        <NoPricesNotice toSee="what charging costs" />
+      )}
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import type { PlanBlock, PlanTimeline } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import { QUARTER_HOUR } from '@noonwatt/core/time';
 import { sum, zip } from 'd3-array';
+import { pricesVary } from './timeline-prices';
 
 /** Between these, in percent, a block is part sun and part bought. */
 const MIXED = { from: 5, to: 90 };
@@ -39,6 +40,6 @@ export function explainBlock(
   if (isByCost && sun >= MIXED.from && sun < MIXED.to) {
     return `${format.percent(sun)} sun, the rest bought`;
   }
-  const isUnpriced = reason === 'cheapest' && timeline.importPrice[0] === null;
-  return (!isUnpriced && REASONS[reason]) || 'In time for the schedule';
+  const isAnyTimeAsCheap = reason === 'cheapest' && !pricesVary(timeline);
+  return (!isAnyTimeAsCheap && REASONS[reason]) || 'In time for the schedule';
 }

@@ -1,13 +1,11 @@
-import type { ChargeOutlook } from '@noonwatt/core/contract';
+import {
+  type ChargeOutlook,
+  PLAN_HOURS,
+  type PlanBlock,
+} from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import { DAY, type Instant, MINUTE } from '@noonwatt/core/time';
-
-/** Less than this rounds to nothing. */
-const HALF_A_CENT = 0.005;
-
-export function isWorthTelling(amount: number | null): amount is number {
-  return amount !== null && Math.abs(amount) >= HALF_A_CENT;
-}
+import { shownSign } from '../../tariffs/price-words';
 
 /** Within the coming day, the time alone says when. */
 export function upcoming(when: string, format: Formats, now: Instant): string {
@@ -32,30 +30,45 @@ export function outlookHeadline(
   }
   if (cost === null) return `Ready by ${due}`;
 
-  return cost <= -HALF_A_CENT
+  return shownSign(cost, format) < 0
     ? `Ready by ${due}, earning about ${format.money(-cost)}`
     : `Ready by ${due} for about ${format.money(cost)}`;
 }
 
+function explainLateness(
+  { dueAt, doneAt }: ChargeOutlook,
+  blocks: PlanBlock[],
+  format: Formats,
+  now: Instant,
+): string {
+  const isPaused = blocks.some(
+    ({ action, start }) =>
+      action === 'pause' && Date.parse(start) < Date.parse(dueAt),
+  );
+  const cause = isPaused
+    ? 'With your pause, there is too little time.'
+    : 'There is too little time.';
+  return doneAt
+    ? `${cause} Charging as fast as it can, it is done at ${upcoming(doneAt, format, now)}.`
+    : `${cause} At the power that the car can get, it takes over ${PLAN_HOURS} hours.`;
+}
+
 export function outlookDetail(
   outlook: ChargeOutlook,
+  blocks: PlanBlock[],
   format: Formats,
   now: Instant,
 ): string {
   const { doneAt, onTime, remainingWh, targetWh, solarWh } = outlook;
-  if (!doneAt) return 'The grid limit leaves the car too little power.';
-  const done = upcoming(doneAt, format, now);
-  if (!onTime)
-    return `There is too little time. At full power it is done at ${done}.`;
+  if (!onTime || !doneAt) return explainLateness(outlook, blocks, format, now);
   const energy =
     remainingWh < targetWh
       ? `${format.energy(remainingWh)} of ${format.energy(targetWh)} to go`
       : format.energy(targetWh);
+  const sunPercent = Math.round((100 * solarWh) / remainingWh);
   const sun =
-    solarWh > 0
-      ? `, ${format.percent((100 * solarWh) / remainingWh)} from the sun`
-      : '';
-  return `${energy}${sun}. Done around ${done}.`;
+    sunPercent > 0 ? `, ${format.percent(sunPercent)} from the sun` : '';
+  return `${energy}${sun}. Done around ${upcoming(doneAt, format, now)}.`;
 }
 
 export function savingOf(
@@ -68,11 +81,27 @@ export function savingOf(
   return cents > 0 ? `Saves ${format.money(cents / 100)}` : undefined;
 }
 
+/** What a Stop would do to the target, to tell before it is sent. */
+export function stopConsequence(
+  { remainingWh, dueAt, latestStartAt }: ChargeOutlook,
+  format: Formats,
+  now: Instant,
+): string {
+  const needs = `The car still needs ${format.energy(remainingWh)}`;
+  const due = format.dayTime(dueAt, now);
+  if (Date.parse(dueAt) <= now) return `${needs}, which was due at ${due}.`;
+  return Date.parse(latestStartAt) > now
+    ? `${needs} by ${due}. It stays stopped, and will not be ready unless you go back to automatic by ${format.dayTime(latestStartAt, now)}.`
+    : `${needs} by ${due}. There is no time to spare, so it will not be ready.`;
+}
+
 export function stopWarning(
   outlook: ChargeOutlook,
   format: Formats,
   now: Instant,
 ): string {
+  if (Date.parse(outlook.dueAt) <= now)
+    return 'Go back to automatic to finish it.';
   const due = upcoming(outlook.dueAt, format, now);
   return Date.parse(outlook.latestStartAt) > now
     ? `Go back to automatic by ${upcoming(outlook.latestStartAt, format, now)} to be ready by ${due}.`

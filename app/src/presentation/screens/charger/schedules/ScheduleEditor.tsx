@@ -25,8 +25,15 @@ import {
   ToggleField,
   WeekdaysField,
 } from '../../../components';
-import { useAction, useAppNavigation, useNow, useSite } from '../../../hooks';
-import { deleteSchedule } from '../../../store/charger.store';
+import {
+  useAction,
+  useAppNavigation,
+  useNow,
+  useRemote,
+  useSite,
+} from '../../../hooks';
+import { useLastData } from '../../../hooks/useLastData';
+import { deleteSchedule, previewStore } from '../../../store/charger.store';
 import { outlookHeadline } from '../plan/outlook-words';
 import { PlanCard } from '../plan/PlanCard';
 import {
@@ -35,7 +42,6 @@ import {
   MODE_CHOICES,
   scheduleTitle,
 } from './schedule-words';
-import { usePreview } from './usePreview';
 
 function explainNoPlan(
   { nextDueAt }: SchedulePreview,
@@ -86,11 +92,13 @@ interface Props {
 
 /** A schedule's fields, above the plan that they would give. */
 export function ScheduleEditor({ values, saved, priority }: Props): ReactNode {
-  const { site, format } = useSite();
+  const { siteId, site, format } = useSite();
   const now = useNow();
   const draft = scheduleDraftSchema.safeParse(values).data;
-  const preview = usePreview(draft);
-  const outlook = preview.data?.outlook;
+  const preview = useLastData(
+    useRemote(previewStore, draft ? { siteId, body: draft } : null),
+  );
+  const outlook = draft && preview.data?.outlook;
   return (
     <Screen
       title={saved ? 'Edit schedule' : 'New schedule'}

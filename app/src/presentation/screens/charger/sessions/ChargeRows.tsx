@@ -1,6 +1,6 @@
 import type { ChargeMonth } from '@noonwatt/core/charging';
 import type { ChargeSession, ChargeTotals } from '@noonwatt/core/contract';
-import { formatDate } from '@noonwatt/core/format';
+import { capitalise, formatDate } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
 import { Column, ListRow, RowGroup, Text } from '../../../components';
 import { useAppNavigation, useSite } from '../../../hooks';
@@ -32,8 +32,8 @@ export function SessionRows({
       {sessions.map(session => (
         <ListRow
           key={session.pluggedInAt}
-          title={`${format.date(session.pluggedInAt, 'weekdayDate')}, ${describeTimes(session, format)}`}
-          detail={describeEnergy(session, format)}
+          title={format.date(session.pluggedInAt, 'weekdayDate')}
+          detail={`${capitalise(describeTimes(session, format))}\n${describeEnergy(session, format)}`}
           trailing={<Cost totals={session} />}
         />
       ))}

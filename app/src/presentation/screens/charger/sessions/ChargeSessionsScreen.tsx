@@ -4,7 +4,7 @@ import { periodAround, stepPeriod } from '@noonwatt/core/time';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Loaded, Screen, Section, Stepper } from '../../../components';
 import { useToday } from '../../../components/calendar';
-import { useSite } from '../../../hooks';
+import { useRecordedDays, useSite } from '../../../hooks';
 import { MonthRows, SessionRows } from './ChargeRows';
 import { MonthsChart } from './MonthsChart';
 import { SessionsReport } from './SessionsReport';
@@ -15,6 +15,7 @@ const LATEST_SHOWN = 3;
 export function ChargeSessionsScreen(): ReactNode {
   const { timezone } = useSite().site;
   const today = useToday();
+  const { first = today } = useRecordedDays();
   const [year, setYear] = useState(() => periodAround('year', today));
   const { sessions, share } = useSessions(year);
   const months = useMemo(
@@ -26,6 +27,7 @@ export function ChargeSessionsScreen(): ReactNode {
       <Stepper
         noun="year"
         text={formatPeriod(year)}
+        canGoBack={first < year.from}
         canGoForward={year.to <= today}
         onStep={step => setYear(stepPeriod(year, step))}
       />

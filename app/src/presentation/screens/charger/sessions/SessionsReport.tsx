@@ -4,9 +4,9 @@ import { countOf } from '@noonwatt/core/format';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Button, Empty, Hero, Notice, Text } from '../../../components';
 import { type Action, useSite } from '../../../hooks';
-import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
+import { NoPricesNotice } from '../../tariffs/NoPricesNotice';
 import { HeroFigures } from '../HeroFigures';
-import { totalsFigures } from './session-words';
+import { totalsFigures, totalsHeadline } from './session-words';
 
 interface Props extends PropsWithChildren {
   sessions: ChargeSession[];
@@ -30,22 +30,17 @@ export function SessionsReport({
     );
   }
   const totals = totalOfCharges(sessions);
-  const { energyWh, cost, unpricedWh } = totals;
-  const energy = format.energy(energyWh);
+  const { cost, unpricedWh } = totals;
   return (
     <>
       <Hero
         icon="ev-station"
         eyebrow={countOf(sessions.length, 'session')}
-        title={
-          cost === null
-            ? `${energy} charged`
-            : `${energy} for ${format.money(cost)}`
-        }
+        title={totalsHeadline(totals, format)}
       >
         <HeroFigures figures={totalsFigures(totals, format)} />
       </Hero>
-      {cost === null && <AddTariffPrompt toSee="what charging costs" />}
+      {cost === null && <NoPricesNotice toSee="what charging costs" />}
       {cost !== null && unpricedWh > 0 && (
         <Notice
           tone="warning"

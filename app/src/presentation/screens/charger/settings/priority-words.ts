@@ -1,10 +1,11 @@
 import type { Charger, ChargerPriority, Site } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { Choice } from '../../../components';
+import { hasPrices } from '../plan/timeline-prices';
 
 const W_PER_KW = 1000;
 
-interface Setting {
+interface Situation {
   charger: Charger;
   site: Pick<Site, 'hasSolar' | 'pvKwp'>;
   /** Any that is switched on. */
@@ -18,36 +19,41 @@ export const PRIORITY_NAMES: Record<ChargerPriority, string> = {
   fastest: 'Fastest',
 };
 
-function explainSolarOnly({ charger, site, format }: Setting): string {
+function explainSolarOnly({ charger, site, format }: Situation): string {
   return site.hasSolar
     ? `Follows the solar surplus from ${format.power(charger.minPowerW)}. Buys only for a schedule.`
     : 'With no solar here, charges only for a schedule.';
 }
 
-function explainSolarCheap({ charger, site }: Setting): string {
+function explainSolarCheap({ charger, site }: Situation): string {
   if (charger.hasCheapTime) {
     return site.hasSolar
       ? 'Follows the surplus, and takes full power in cheap time.'
       : 'With no solar here, takes full power in cheap time.';
   }
+  const whyNot = hasPrices(charger.plan.timeline)
+    ? 'Your prices have no cheap time.'
+    : 'With no prices, there is no cheap time yet.';
   return site.hasSolar
-    ? 'Follows the surplus. Your prices have no cheap time.'
+    ? `Follows the surplus. ${whyNot}`
     : 'With no solar or cheap time here, charges only for a schedule.';
 }
 
 /** Each with a line that is true for this site. */
-export function priorityChoices(setting: Setting): Choice<ChargerPriority>[] {
-  const aside = setting.hasSchedules ? ' Sets schedules aside.' : '';
+export function priorityChoices(
+  situation: Situation,
+): Choice<ChargerPriority>[] {
+  const aside = situation.hasSchedules ? ' Sets schedules aside.' : '';
   const choices: Omit<Choice<ChargerPriority>, 'label'>[] = [
     {
       value: 'solar_only',
       icon: 'white-balance-sunny',
-      detail: explainSolarOnly(setting),
+      detail: explainSolarOnly(situation),
     },
     {
       value: 'solar_cheap',
       icon: 'piggy-bank-outline',
-      detail: explainSolarCheap(setting),
+      detail: explainSolarCheap(situation),
     },
     {
       value: 'fastest',
@@ -67,7 +73,7 @@ export function whyNeverCharging({
   site,
   hasSchedules,
   format,
-}: Setting): string | null {
+}: Situation): string | null {
   const { priority, minPowerW, gridLimitW, hasCheapTime } = charger;
   const least = format.power(minPowerW);
   if (gridLimitW !== null && gridLimitW < minPowerW && !site.hasSolar) {

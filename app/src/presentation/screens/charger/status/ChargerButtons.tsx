@@ -1,11 +1,9 @@
-import type { ChargeOutlook, Charger } from '@noonwatt/core/contract';
-import type { Formats } from '@noonwatt/core/format';
-import type { Instant } from '@noonwatt/core/time';
+import type { Charger } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Button, Column, Row, Text } from '../../../components';
-import { useControls, useSite } from '../../../hooks';
-import type { Commander } from '../../../hooks/useCommand';
+import { type Commander, useControls, useSite } from '../../../hooks';
 import { confirm, serverNow } from '../../../store';
+import { stopConsequence } from '../plan/outlook-words';
 
 const RESULTS = {
   start: { done: 'Charger started', failed: 'Could not start the charger' },
@@ -15,24 +13,6 @@ const RESULTS = {
     failed: 'Could not go back to automatic',
   },
 };
-
-function confirmStop(
-  outlook: ChargeOutlook,
-  format: Formats,
-  now: Instant,
-): Promise<boolean> {
-  const { remainingWh, dueAt, latestStartAt } = outlook;
-  const consequence =
-    Date.parse(latestStartAt) > now
-      ? `It stays stopped, and will not be ready unless you go back to automatic by ${format.dayTime(latestStartAt, now)}.`
-      : 'There is no time to spare, so it will not be ready.';
-  return confirm({
-    title: 'Stop, and put the target at risk?',
-    message: `The car still needs ${format.energy(remainingWh)} by ${format.dayTime(dueAt, now)}. ${consequence}`,
-    confirmLabel: 'Stop anyway',
-    cancelLabel: 'Keep to the plan',
-  });
-}
 
 interface Props {
   charger: Charger;
@@ -53,8 +33,15 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
 
   async function stop(): Promise<void> {
     const atRisk = optimisationMode === 'auto' && plan.outlook;
-    if (atRisk && !(await confirmStop(atRisk, format, serverNow()))) return;
-    await send('stop');
+    const isWanted =
+      !atRisk ||
+      (await confirm({
+        title: 'Stop, and put the target at risk?',
+        message: stopConsequence(atRisk, format, serverNow()),
+        confirmLabel: 'Stop anyway',
+        cancelLabel: isCharging ? 'Keep charging' : 'Keep to the plan',
+      }));
+    if (isWanted) await send('stop');
   }
 
   return (

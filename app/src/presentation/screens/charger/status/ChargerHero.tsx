@@ -1,36 +1,14 @@
 import type { Charger } from '@noonwatt/core/contract';
-import type { Formats } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
 import { Column, Hero, Notice, Row } from '../../../components';
 import { CHARGER_STATES } from '../../../constants/charger-states';
-import { useControls, useNow, useSite } from '../../../hooks';
-import { useCommand } from '../../../hooks/useCommand';
+import { useCommand, useControls, useNow, useSite } from '../../../hooks';
 import { chargerStore } from '../../../store/charger.store';
 import { HeroFigures } from '../HeroFigures';
-import { solarShareOf } from '../sessions/session-words';
+import { chargerFigures } from './charger-figures';
 import { ChargeRing } from './ChargeRing';
 import { ChargerButtons } from './ChargerButtons';
 import { explainCharger, explainSilence } from './reason-words';
-
-function figuresOf(
-  { powerW, session, plan: { outlook } }: Charger,
-  format: Formats,
-): Record<string, string> {
-  if (!session && outlook) {
-    return {
-      'Next target': format.energy(outlook.targetWh),
-      'Ready by': format.time(outlook.dueAt),
-    };
-  }
-  return {
-    Power: format.power(powerW),
-    Session: format.energy(session?.energyWh),
-    ...(session?.solarWh
-      ? { 'From solar': solarShareOf(session, format) }
-      : {}),
-    ...(session?.cost != null && { Cost: format.money(session.cost) }),
-  };
-}
 
 export function ChargerHero({ charger }: { charger: Charger }): ReactNode {
   const { site, format } = useSite();
@@ -58,7 +36,7 @@ export function ChargerHero({ charger }: { charger: Charger }): ReactNode {
         <Row gap="md">
           <ChargeRing charger={charger} />
           <Column grow>
-            <HeroFigures figures={figuresOf(charger, format)} />
+            <HeroFigures figures={chargerFigures(charger, format, now)} />
           </Column>
         </Row>
         <ChargerButtons charger={charger} commander={commander} />

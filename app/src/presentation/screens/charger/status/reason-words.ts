@@ -2,13 +2,14 @@ import type { Charger, ChargerReason } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { Instant } from '@noonwatt/core/time';
 import { upcoming } from '../plan/outlook-words';
+import { pricesVary } from '../plan/timeline-prices';
 
 interface Explanation {
   title: string;
   detail?: string;
 }
 
-interface Setting {
+interface Situation {
   charger: Charger;
   hasSolar: boolean;
   format: Formats;
@@ -20,7 +21,7 @@ const UNTIL_RELEASED = 'Until you unplug or go back to automatic.';
 /** What the priority waits for, when nothing else has a claim on the car. */
 function explainWaiting(
   { surplusW, neededW }: { surplusW: number; neededW: number },
-  { charger, hasSolar, format, now }: Setting,
+  { charger, hasSolar, format, now }: Situation,
 ): Explanation {
   const cheap = charger.plan.blocks.find(
     ({ reason }) => reason === 'cheap_time',
@@ -44,10 +45,13 @@ function explainWaiting(
     : { title: 'Nothing is set to charge the car' };
 }
 
-function explainReason(reason: ChargerReason, setting: Setting): Explanation {
-  const { charger, format, now } = setting;
+function explainReason(
+  reason: ChargerReason,
+  situation: Situation,
+): Explanation {
+  const { charger, format, now } = situation;
   const at = (when: string): string => upcoming(when, format, now);
-  const isPriced = charger.plan.outlook?.cost !== null;
+  const goesByPrice = pricesVary(charger.plan.timeline);
   switch (reason.kind) {
     case 'fault':
       return { title: 'The charger reports a fault' };
@@ -76,7 +80,7 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
     case 'cheap_time':
       return { title: `Power is cheap until ${at(reason.until)}` };
     case 'planned':
-      return isPriced
+      return goesByPrice
         ? {
             title: `Taking the cheapest power before ${at(reason.dueAt)}`,
           }
@@ -90,7 +94,7 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
     case 'planning':
       return { title: `Finding the best times before ${at(reason.dueAt)}` };
     case 'waiting_for_price':
-      return isPriced
+      return goesByPrice
         ? { title: `Waiting for cheaper power at ${at(reason.startAt)}` }
         : { title: `The schedule starts the car at ${at(reason.startAt)}` };
     case 'waiting_for_sun':
@@ -110,18 +114,18 @@ function explainReason(reason: ChargerReason, setting: Setting): Explanation {
         detail: `The car stops if it stays under ${format.power(reason.neededW)} for 3 minutes.`,
       };
     case 'too_little_surplus':
-      return explainWaiting(reason, setting);
+      return explainWaiting(reason, situation);
     case 'target_met':
       return { title: `Ready: the ${format.energy(reason.targetWh)} is in` };
   }
 }
 
 /** Why the car is charging or not, in one sentence that is true just now. */
-export function explainCharger(setting: Setting): Explanation {
+export function explainCharger(situation: Situation): Explanation {
   const { reason, state, shouldCharge, isLimited, gridLimitW } =
-    setting.charger;
+    situation.charger;
   if (!reason) return { title: 'The gateway has lost sight of the charger' };
-  const explanation = explainReason(reason, setting);
+  const explanation = explainReason(reason, situation);
   const isCharging = state === 'charging';
   if (shouldCharge !== isCharging && reason.kind !== 'car_not_drawing') {
     return {
@@ -130,7 +134,7 @@ export function explainCharger(setting: Setting): Explanation {
     };
   }
   if (!isLimited) return explanation;
-  const limit = setting.format.power(gridLimitW);
+  const limit = situation.format.power(gridLimitW);
   return {
     ...explanation,
     detail: `Slowed to stay under the ${limit} grid limit.`,
