@@ -3,18 +3,20 @@ import type { Period } from '@noonwatt/core/time';
 import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Screen } from '../../components';
-import { SPACE } from '../../constants/theme';
-import { useAction, useRemote, useSite } from '../../hooks';
-import { useRecordedDays } from '../../hooks/useRecordedDays';
+import { useToday } from '../../components/calendar';
+import { useAction, useRecordedDays, useRemote, useSite } from '../../hooks';
+import { useLastData } from '../../hooks/useLastData';
 import type { ScreenProps } from '../../navigation/params';
 import { comparisonStore, shareComparison } from '../../store/comparison.store';
 import { Findings } from './Findings';
 import { LastComparisonOffer } from './LastComparisonOffer';
+import { NothingToCompare } from './NothingToCompare';
 import { PeriodsBar } from './periods/PeriodsBar';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
   const { period, base } = route.params;
   const { siteId } = useSite();
+  const today = useToday();
   const recorded = useRecordedDays();
   const [chosen, setChosen] = useState<Both<Period> | undefined>(
     base && { period, base },
@@ -29,7 +31,12 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
     comparisonStore,
     isDecided ? { siteId, query: queryOf(periods) } : null,
   );
+  const shown = useLastData(comparison);
   const share = useAction(() => shareComparison(siteId, periods));
+
+  const hasOnlyToday =
+    recorded.remote.data && (recorded.first ?? today) >= today;
+  if (hasOnlyToday) return <NothingToCompare />;
 
   return (
     <Screen
@@ -50,13 +57,14 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
       {!comparison.data && comparison.error !== undefined && (
         <LastComparisonOffer onOpen={setChosen} />
       )}
-      <Loaded remote={comparison}>
+      <Loaded remote={shown}>
         {data => (
           <Findings
             comparison={data}
+            isSuperseded={!comparison.data}
             subjectKey={subjectKey}
             onSubjectChange={setSubjectKey}
-            scrollTo={y => scroller.current?.scrollTo({ y: y - SPACE.md })}
+            scrollTo={y => scroller.current?.scrollTo({ y })}
           />
         )}
       </Loaded>

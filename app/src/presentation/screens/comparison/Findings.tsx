@@ -5,6 +5,7 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation, useTheme } from '../../hooks';
 import { AnswerHero } from './AnswerHero';
+import { DimmedWhile } from './DimmedWhile';
 import { OverlayCard } from './overlay/OverlayCard';
 import { BillSection } from './sections/BillSection';
 import { PartsSection } from './sections/PartsSection';
@@ -15,6 +16,8 @@ import { subjectOf } from './subjects';
 
 interface Props {
   comparison: Comparison;
+  /** Other periods were chosen, and their comparison is on its way. */
+  isSuperseded: boolean;
   subjectKey: string | undefined;
   onSubjectChange: (key: string) => void;
   scrollTo: (y: number) => void;
@@ -23,13 +26,15 @@ interface Props {
 /** The answer, then the picture, then the detail. */
 export function Findings({
   comparison,
+  isSuperseded,
   subjectKey,
   onSubjectChange,
   scrollTo,
 }: Props): ReactNode {
   const navigation = useAppNavigation();
   const theme = useTheme();
-  const overlayTop = useRef(0);
+  const top = useRef(0);
+  const answerHeight = useRef(0);
   const subject = useMemo(
     () => subjectOf(comparison, subjectKey, theme),
     [comparison, subjectKey, theme],
@@ -40,22 +45,28 @@ export function Findings({
 
   function overlay(key: string): void {
     onSubjectChange(key);
-    scrollTo(overlayTop.current);
+    scrollTo(top.current + answerHeight.current);
   }
 
   return (
-    <>
-      <AnswerHero comparison={comparison} />
+    <DimmedWhile
+      isLoading={isSuperseded}
+      gap="md"
+      onLayout={event => (top.current = event.nativeEvent.layout.y)}
+    >
       <View
-        onLayout={event => (overlayTop.current = event.nativeEvent.layout.y)}
+        onLayout={event =>
+          (answerHeight.current = event.nativeEvent.layout.height)
+        }
       >
-        <OverlayCard
-          comparison={comparison}
-          subject={subject}
-          onSubjectChange={onSubjectChange}
-          onOpen={open}
-        />
+        <AnswerHero comparison={comparison} />
       </View>
+      <OverlayCard
+        comparison={comparison}
+        subject={subject}
+        onSubjectChange={onSubjectChange}
+        onOpen={open}
+      />
       <TotalsSection comparison={comparison} onOverlay={overlay} />
       {comparison.basis && (
         <>
@@ -69,6 +80,6 @@ export function Findings({
           <BillSection comparison={comparison} />
         </>
       )}
-    </>
+    </DimmedWhile>
   );
 }

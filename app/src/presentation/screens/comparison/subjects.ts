@@ -15,9 +15,7 @@ import {
   type OverlaySeries,
 } from '@noonwatt/core/contract';
 import type { FlowName, Theme } from '../../constants/theme';
-
-/** Which way is good news. More export or battery use is neither. */
-export type Better = 'less' | 'more' | 'neither';
+import type { Better } from './change-words';
 
 export const BETTER: Record<Measure, Better> = {
   consumption: 'less',
@@ -48,16 +46,6 @@ export interface Subject {
   series: OverlaySeries;
   /** Null for a load whose meter missed too much to tell. */
   change: ShownChange | null;
-}
-
-/** `text` is the change as it is shown: one that rounds to nothing has no sign. */
-export function toneOfChange(
-  text: string,
-  better: Better,
-): 'good' | 'bad' | 'text' {
-  const [sign] = /^[+−]/.exec(text) ?? [];
-  if (!sign || better === 'neither') return 'text';
-  return (sign === '+') === (better === 'more') ? 'good' : 'bad';
 }
 
 export function colorOfMeasure(measure: Measure, theme: Theme): string {

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { useRemote, useSite, useTheme } from '../../../hooks';
 import { comparisonStore } from '../../../store/comparison.store';
+import { DimmedWhile } from '../DimmedWhile';
 import { measuresOf, type Subject, subjectOf } from '../subjects';
 import { OverlayChart } from './OverlayChart';
 import { SubjectTotals } from './SubjectTotals';
@@ -49,23 +50,22 @@ function FinerChart({
     siteId,
     query: queryOf(comparison, step),
   });
-  const finerSubject = useMemo(
-    () => finer.data && subjectOf(finer.data, subject.key, theme),
-    [finer.data, subject.key, theme],
+  const shown = finer.data ?? comparison;
+  const shownSubject = useMemo(
+    () => subjectOf(shown, subject.key, theme),
+    [shown, subject.key, theme],
   );
+  if (!finer.data && finer.error !== undefined)
+    return <Loaded remote={finer} />;
   return (
-    <Loaded remote={finer}>
-      {data =>
-        finerSubject && (
-          <OverlayChart
-            comparison={data}
-            subject={finerSubject}
-            isRunningTotal={false}
-            onOpen={onOpen}
-          />
-        )
-      }
-    </Loaded>
+    <DimmedWhile isLoading={!finer.data} gap="gutter">
+      <OverlayChart
+        comparison={shown}
+        subject={shownSubject}
+        isRunningTotal={false}
+        onOpen={onOpen}
+      />
+    </DimmedWhile>
   );
 }
 

@@ -3,9 +3,9 @@ import type { Comparison } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Column, Row, Text } from '../../../components';
 import { useSite } from '../../../hooks';
+import { describeChange, formatterOf, toneOfChange } from '../change-words';
 import { SideMark } from '../SideMark';
-import { type Subject, toneOfChange } from '../subjects';
-import { changeInWords, formatterOf } from './overlay-series';
+import type { Subject } from '../subjects';
 
 interface Props {
   comparison: Comparison;
@@ -34,7 +34,7 @@ export function SubjectTotals({ comparison, subject }: Props): ReactNode {
 
   const names = shortNames(comparison);
   const figure = formatterOf(subject, format);
-  const difference = changeInWords(change, subject, format);
+  const difference = describeChange(change, subject, format);
   return (
     <Column>
       <Row wrap justify="space-between" gap="xs">

@@ -4,7 +4,6 @@ import {
   forBoth,
   percentChange,
   runningTotals,
-  type ShownChange,
   SIDES,
 } from '@noonwatt/core/comparison';
 import type { Formats } from '@noonwatt/core/format';
@@ -13,6 +12,7 @@ import type {
   ChartSeries,
   ChartValues,
 } from '../../../components/chart';
+import { describeChange } from '../change-words';
 import type { Subject } from '../subjects';
 
 /** More pairs of bars than a fortnight's are too thin to read. */
@@ -25,7 +25,7 @@ const STYLES = {
 } as const;
 type Style = keyof typeof STYLES;
 
-export interface Look {
+interface Look {
   names: Both<string>;
   colors: Both<string>;
 }
@@ -47,25 +47,6 @@ export function bothAs(
   }));
 }
 
-export function formatterOf(
-  { isMoney }: Pick<Subject, 'isMoney'>,
-  format: Formats,
-): Formats['energy'] {
-  return isMoney ? format.money : format.energy;
-}
-
-/** `+2.4 kWh (+25%)` */
-export function changeInWords(
-  { difference, percent }: Pick<ShownChange, 'difference' | 'percent'>,
-  subject: Subject,
-  format: Formats,
-): string {
-  const size = format.signed(difference, formatterOf(subject, format));
-  return percent === null
-    ? size
-    : `${size} (${format.signed(percent, format.percent)})`;
-}
-
 function changeAt(
   counted: Both<ChartValues>,
   index: number,
@@ -76,7 +57,7 @@ function changeAt(
   if (period == null || base == null) return undefined;
   const difference = differenceOf({ period, base });
   const percent = percentChange({ period, base });
-  return changeInWords({ difference, percent }, subject, format);
+  return describeChange({ difference, percent }, subject, format);
 }
 
 type Marks = Pick<ChartData, 'series' | 'noteAt'>;

@@ -29,7 +29,7 @@ import {
 } from '../../../components';
 import { CalendarSheet, useToday } from '../../../components/calendar';
 import { MIN_TOUCH, SPACE } from '../../../constants/theme';
-import type { RecordedDays } from '../../../hooks/useRecordedDays';
+import type { RecordedDays } from '../../../hooks';
 import { SideMark } from '../SideMark';
 import { calendarLevelOf, PeriodSheet } from './PeriodSheet';
 

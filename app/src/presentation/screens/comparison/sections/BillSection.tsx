@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { Notice, RowGroup, Section } from '../../../components';
 import { useSite } from '../../../hooks';
 import { AddTariffPrompt } from '../../tariffs/AddTariffPrompt';
+import { describeShift } from '../change-words';
 import { ChangeRow, SumRow } from './ChangeRow';
 
 const FOOTNOTE =
@@ -20,22 +21,18 @@ const FOOTNOTE =
 
 /** The figures behind each step, from the base's to the period's. */
 function evidenceOf(bill: Bill, format: Formats): Record<BillStepName, string> {
-  const shift = (
-    values: Both<number | null>,
-    figure: Formats['price'],
-  ): string => `${figure(values.base)} → ${figure(values.period)}`;
-  const prices = `Average price ${shift(bill.averagePrice, format.price)}`;
-  const exported = shift(bill.exportWh, format.energy);
+  const prices = `Average price ${describeShift(bill.averagePrice, format.price)}`;
+  const exported = describeShift(bill.exportWh, format.energy);
   return {
-    amount: shift(bill.importWh, format.energy),
+    amount: describeShift(bill.importWh, format.energy),
     prices:
       bill.steps.timing === null
         ? `${prices}, and any change in timing`
         : prices,
-    timing: 'Buying in the cheaper hours',
+    timing: 'How much of it you bought in the cheaper hours',
     exportRevenue: SIDES.some(side => bill.exportPrice[side] === null)
       ? exported
-      : `${exported}\nPrice ${shift(bill.exportPrice, format.price)}`,
+      : `${exported}\nPrice ${describeShift(bill.exportPrice, format.price)}`,
     standingCharges: 'Due each day, whatever you use',
   };
 }

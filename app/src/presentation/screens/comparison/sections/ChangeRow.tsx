@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '../../../components';
 import { CORNER, GUTTER, SPACE } from '../../../constants/theme';
 import { themedStyles, useTheme } from '../../../hooks';
-import { type Better, toneOfChange } from '../subjects';
+import { type Better, toneOfChange } from '../change-words';
 
 const BAR_HEIGHT = 8;
 

@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../../components';
 import { useSite, useTheme } from '../../../hooks';
-import { toneOfChange } from '../subjects';
+import { describeShift, toneOfChange } from '../change-words';
 
 const SOURCES = [
   { source: 'solar', label: 'Sun', flow: 'solar', better: 'more' },
@@ -73,7 +73,7 @@ export function SourcesSection({
               key={source.label}
               label={source.label}
               color={flows[source.flow]}
-              detail={`${format.energy(source.base)} → ${format.energy(source.period)}`}
+              detail={describeShift(source, format.energy)}
               value={change}
               tone={toneOfChange(change, source.better)}
             />

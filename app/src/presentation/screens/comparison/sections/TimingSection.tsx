@@ -2,6 +2,7 @@ import {
   type Both,
   differenceOf,
   forBoth,
+  SIDES,
   timingSentence,
 } from '@noonwatt/core/comparison';
 import type { Basis, Comparison, Timing } from '@noonwatt/core/contract';
@@ -9,15 +10,16 @@ import { type Period, periodAround } from '@noonwatt/core/time';
 import type { ReactNode } from 'react';
 import { Card, FigureRow, RowGroup, Section, Text } from '../../../components';
 import { useSite } from '../../../hooks';
+import { describeShift, toneOfChange } from '../change-words';
 import { datesInWords } from '../overlay/overlay-frame';
-import { BETTER, toneOfChange } from '../subjects';
+import { BETTER } from '../subjects';
 import { AverageDayChart } from './AverageDayChart';
 import { ChangeRow } from './ChangeRow';
 
 interface PowerRowProps {
   label: string;
   powerW: Both<number | null>;
-  when?: Both<string | undefined>;
+  when?: string;
 }
 
 function PowerRow({ label, powerW, when }: PowerRowProps): ReactNode {
@@ -25,16 +27,10 @@ function PowerRow({ label, powerW, when }: PowerRowProps): ReactNode {
   const difference = differenceOf(powerW);
   if (difference === null) return null;
   const change = format.signed(difference, format.power);
-  const { period, base } = forBoth(side => {
-    const at = when?.[side];
-    return (
-      format.power(powerW[side]) + (at ? ` on ${format.dateTime(at)}` : '')
-    );
-  });
   return (
     <FigureRow
       label={label}
-      detail={when ? `${base} →\n${period}` : `${base} → ${period}`}
+      detail={describeShift(powerW, format.power) + (when ? `\n${when}` : '')}
       value={change}
       tone={toneOfChange(change, 'less')}
     />
@@ -59,8 +55,8 @@ function DaysThatDiffer({
       {days.map(({ dates, period, base, wh }) => (
         <ChangeRow
           key={dates.period}
-          title={datesInWords(dates)}
-          detail={`${format.energy(base)} → ${format.energy(period)}`}
+          title={datesInWords(dates, '\n')}
+          detail={describeShift({ period, base }, format.energy)}
           change={format.signed(wh, format.energy)}
           better={BETTER[basis.flow]}
           span={{ from: 0, to: wh, range }}
@@ -77,6 +73,9 @@ export function TimingSection({ comparison, basis, onOpen }: Props): ReactNode {
   const { format } = useSite();
   const { alwaysOnW, peak, days } = comparison.timing;
   const sentence = timingSentence(comparison, format);
+  const peakTimes = SIDES.flatMap(side => peak[side] ?? []).map(
+    ({ ts }) => `${format.date(ts, 'dayMonth')} ${format.time(ts)}`,
+  );
   return (
     <Section title="When">
       <Card>
@@ -96,7 +95,7 @@ export function TimingSection({ comparison, basis, onOpen }: Props): ReactNode {
         <PowerRow
           label="Highest quarter-hour of import"
           powerW={forBoth(side => peak[side]?.powerW ?? null)}
-          when={forBoth(side => peak[side]?.ts)}
+          when={peakTimes.join(' → ')}
         />
       </Card>
       {days.length > 0 && (

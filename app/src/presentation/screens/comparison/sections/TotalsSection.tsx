@@ -1,4 +1,9 @@
-import { basisNote, type Both, shortNames } from '@noonwatt/core/comparison';
+import {
+  basisNote,
+  type Both,
+  shortNames,
+  SIDES,
+} from '@noonwatt/core/comparison';
 import type { Comparison } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +21,8 @@ import { SideMark } from '../SideMark';
 import { colorOfMeasure } from '../subjects';
 import { type TotalsLine, type TotalsRow, totalsRows } from './totals-rows';
 
+const COLUMN_WIDTH = '31%';
+
 /** With a tone it is a row's main line; without, small print. */
 function Line({
   line,
@@ -26,7 +33,7 @@ function Line({
 }): ReactNode {
   const variant = tone ? 'body' : 'detail';
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="xs" align="flex-start" wrap>
       <Text variant={variant} tone="muted" style={styles.cell}>
         {line.base}
       </Text>
@@ -74,7 +81,7 @@ function Figures({ row }: { row: TotalsRow }): ReactNode {
         {row.measure && (
           <SideMark side="period" color={colorOfMeasure(row.measure, theme)} />
         )}
-        <Text variant="strong" style={styles.cell}>
+        <Text variant="strong" style={styles.name}>
           {row.name}
         </Text>
         <Text variant="strong" tone={row.tone}>
@@ -106,7 +113,26 @@ export function TotalsSection({ comparison, onOverlay }: Props): ReactNode {
     <Section title="Totals">
       <RowGroup label={basisNote(comparison, format) ?? undefined}>
         <View aria-hidden style={styles.row}>
-          <Line line={{ ...names, change: 'Change' }} />
+          <Row gap="xs" align="flex-start">
+            {SIDES.map(side => (
+              <Text
+                key={side}
+                variant="detail"
+                tone="muted"
+                style={styles.head}
+              >
+                {names[side]}
+              </Text>
+            ))}
+            <Text
+              variant="detail"
+              tone="muted"
+              align="right"
+              style={styles.change}
+            >
+              Change
+            </Text>
+          </Row>
         </View>
         {totalsRows(comparison, format).map(row => {
           const { name, measure } = row;
@@ -135,6 +161,9 @@ export function TotalsSection({ comparison, onOverlay }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: GUTTER, gap: 2 },
-  cell: { flex: 1, fontVariant: ['tabular-nums'] },
-  change: { flex: 1.1, fontVariant: ['tabular-nums'] },
+  name: { flex: 1 },
+  head: { width: COLUMN_WIDTH },
+  // A figure never breaks: a long one pushes the change onto the next line.
+  cell: { minWidth: COLUMN_WIDTH, fontVariant: ['tabular-nums'] },
+  change: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 });

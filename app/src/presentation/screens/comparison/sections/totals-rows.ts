@@ -10,8 +10,8 @@ import {
 import type { Comparison, Measure } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { TextTone } from '../../../components';
-import { formatterOf } from '../overlay/overlay-series';
-import { BETTER, measuresOf, toneOfChange } from '../subjects';
+import { formatterOf, toneOfChange } from '../change-words';
+import { BETTER, measuresOf } from '../subjects';
 
 export interface TotalsLine extends Both<string> {
   change: string;
