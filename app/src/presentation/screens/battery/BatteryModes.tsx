@@ -1,14 +1,13 @@
 import {
   type Battery,
   type BatteryMode,
-  FULL_SOC,
   isSized,
 } from '@noonwatt/core/contract';
 import { type ReactNode, useState } from 'react';
 import { type Choice, ChoiceRows, Notice, Section } from '../../components';
-import { useSite } from '../../hooks';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand, useSite } from '../../hooks';
 import { batteryStore } from '../../store/battery.store';
+import { whyNoGridCharge } from './battery-words';
 import { LevelSheet } from './LevelSheet';
 
 const USUAL_TARGET_SOC = 80;
@@ -21,6 +20,7 @@ export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
     batteryStore.refresh(),
   );
   const soc = battery.soc ?? 0;
+  const obstacle = whyNoGridCharge(battery.soc);
   const isPlanned = site.optimisationMode === 'auto' && isSized(battery);
   const level =
     battery.targetSoc === null
@@ -40,17 +40,14 @@ export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
       value: 'hold',
       icon: 'pause',
       label: 'Hold',
-      detail: 'Stores solar, and gives nothing',
+      detail: 'Stores solar, and does not discharge',
     },
     {
       value: 'grid_charge',
       icon: 'transmission-tower-export',
       label: 'Charge from the grid',
-      detail:
-        soc >= FULL_SOC
-          ? 'The battery is already full'
-          : `Up to ${level}, then back to automatic`,
-      disabled: soc >= FULL_SOC,
+      detail: obstacle ?? `Up to ${level}, then back to automatic`,
+      disabled: obstacle !== null,
     },
   ];
 

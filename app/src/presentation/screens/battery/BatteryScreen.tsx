@@ -29,16 +29,20 @@ function BatteryHero({ battery }: { battery: Battery }): ReactNode {
   return (
     <Hero
       icon="home-battery-outline"
-      eyebrow={describeBatteryFlow(powerW ?? 0, format)}
-      title={`${format.percent(soc)} charged`}
+      eyebrow={describeBatteryFlow(powerW, format)}
+      title={
+        soc === null ? 'Level not reported' : `${format.percent(soc)} charged`
+      }
       detail={reason ? explainBattery(reason, format, now) : undefined}
       isStale={!useControls().isUsable}
     >
-      <ProgressBar
-        label="Battery level"
-        fraction={(soc ?? 0) / 100}
-        color={HERO_FLOWS.battery}
-      />
+      {soc !== null && (
+        <ProgressBar
+          label="Battery level"
+          fraction={soc / 100}
+          color={HERO_FLOWS.battery}
+        />
+      )}
     </Hero>
   );
 }
@@ -68,7 +72,7 @@ export function BatteryScreen(): ReactNode {
       <ControlsNotice />
       <Loaded remote={remote}>
         {battery =>
-          battery.soc === null ? (
+          battery.soc === null && battery.powerW === null ? (
             <Empty
               icon="battery-off-outline"
               title="No battery found"

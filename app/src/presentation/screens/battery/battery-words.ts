@@ -1,13 +1,23 @@
-import type { BatteryReason } from '@noonwatt/core/contract';
+import { type BatteryReason, FULL_SOC } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import type { Instant } from '@noonwatt/core/time';
 
 /** Below this, an inverter is only keeping itself awake. */
 const RESTING_BELOW_W = 30;
 
-export function describeBatteryFlow(powerW: number, format: Formats): string {
+export function describeBatteryFlow(
+  powerW: number | null,
+  format: Formats,
+): string {
+  if (powerW === null) return 'Power not reported';
   if (Math.abs(powerW) < RESTING_BELOW_W) return 'Resting';
   return `${powerW > 0 ? 'Discharging' : 'Charging'} at ${format.power(Math.abs(powerW))}`;
+}
+
+/** Null when it can be charged to a level. */
+export function whyNoGridCharge(soc: number | null): string | null {
+  if (soc === null) return 'Needs a battery that reports its level';
+  return soc >= FULL_SOC ? 'The battery is already full' : null;
 }
 
 export function explainBattery(
@@ -21,7 +31,7 @@ export function explainBattery(
     case 'at_reserve':
       return `It is keeping your reserve of ${format.percent(reason.reserveSoc)}.`;
     case 'user_hold':
-      return 'On hold: it stores spare solar and gives nothing.';
+      return 'On hold: it stores spare solar, and does not discharge.';
     case 'user_charge':
       return `Charging from the grid to ${format.percent(reason.targetSoc)}, then back to automatic.`;
     case 'cheap_charge':

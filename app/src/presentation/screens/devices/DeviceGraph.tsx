@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useToday } from '../../components/calendar';
 import { Chart, type ChartData, useChartAxes } from '../../components/chart';
-import { useRemote, useSite, useTheme } from '../../hooks';
+import { useRecordedDays, useRemote, useSite, useTheme } from '../../hooks';
 import {
   readingsStore,
   RUNNING_PERIOD_POLL_MS,
@@ -86,6 +86,7 @@ function Bars({ readings, fetchedAt, periodName }: BarsProps): ReactNode {
 export function DeviceGraph({ deviceId }: { deviceId: string }): ReactNode {
   const { siteId } = useSite();
   const today = useToday();
+  const { first = today } = useRecordedDays();
   const [{ unit, date }, setView] = useState<{
     unit: CalendarUnit;
     date: LocalDate;
@@ -112,6 +113,7 @@ export function DeviceGraph({ deviceId }: { deviceId: string }): ReactNode {
         <Stepper
           noun={unit}
           text={formatPeriod(period)}
+          canGoBack={first < from}
           canGoForward={!isRunning}
           onStep={step =>
             setView({ unit, date: stepPeriod(period, step).from })

@@ -1,8 +1,9 @@
-import type { Device, Rule } from '@noonwatt/core/contract';
+import type { Device, Rule, RuleTrigger } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
+  type IconName,
   ListRow,
   Notice,
   RowGroup,
@@ -12,12 +13,13 @@ import {
 import { GUTTER } from '../../constants/theme';
 import { useAction, useAppNavigation, useSite } from '../../hooks';
 import { updateRule } from '../../store/devices.store';
-import {
-  describeRuleLimits,
-  nameRule,
-  quoteRule,
-  TRIGGER_ICONS,
-} from './device-words';
+import { describeRuleLimits, nameRule, quoteRule } from './device-words';
+
+const TRIGGER_ICONS: Record<RuleTrigger, IconName> = {
+  surplus: 'white-balance-sunny',
+  price: 'tag-outline',
+  time: 'clock-outline',
+};
 
 interface Props {
   device: Device;

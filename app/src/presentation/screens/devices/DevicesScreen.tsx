@@ -2,14 +2,15 @@ import type { Device } from '@noonwatt/core/contract';
 import { DEVICE_KINDS } from '@noonwatt/core/energy';
 import type { ReactNode } from 'react';
 import {
-  Button,
   ControlsNotice,
   Empty,
   Hero,
   ListRow,
   Loaded,
+  type Offer,
   RowGroup,
   Screen,
+  Section,
   Toggle,
 } from '../../components';
 import { useAppNavigation, useControls, useRemote, useSite } from '../../hooks';
@@ -47,7 +48,13 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
   );
 }
 
-function DeviceList({ devices }: { devices: Device[] }): ReactNode {
+function DeviceList({
+  devices,
+  add,
+}: {
+  devices: Device[];
+  add: Offer;
+}): ReactNode {
   const { format } = useSite();
   const kinds = DEVICE_KINDS.filter(kind =>
     devices.some(device => device.kind === kind),
@@ -59,15 +66,17 @@ function DeviceList({ devices }: { devices: Device[] }): ReactNode {
         {...summariseDevices(devices, format)}
         isStale={!useControls().isUsable}
       />
-      {kinds.map(kind => (
-        <RowGroup key={kind} label={`${DEVICE_LOOKS[kind].label}s`}>
-          {devices
-            .filter(device => device.kind === kind)
-            .map(device => (
-              <DeviceRow key={device.id} device={device} />
-            ))}
-        </RowGroup>
-      ))}
+      <Section title="Your devices" action={add}>
+        {kinds.map(kind => (
+          <RowGroup key={kind} label={`${DEVICE_LOOKS[kind].label}s`}>
+            {devices
+              .filter(device => device.kind === kind)
+              .map(device => (
+                <DeviceRow key={device.id} device={device} />
+              ))}
+          </RowGroup>
+        ))}
+      </Section>
     </>
   );
 }
@@ -90,10 +99,7 @@ export function DevicesScreen(): ReactNode {
               action={add}
             />
           ) : (
-            <>
-              <DeviceList devices={devices} />
-              <Button {...add} icon="plus" variant="secondary" />
-            </>
+            <DeviceList devices={devices} add={add} />
           )
         }
       </Loaded>

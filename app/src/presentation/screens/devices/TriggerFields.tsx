@@ -41,6 +41,12 @@ function PriceFields(): ReactNode {
         }
       />
       {price?.tariffKind === null && <AddTariffPrompt toSee="this rule run" />}
+      {price?.tariffKind === 'fixed' && (
+        <Notice
+          tone="warning"
+          message="Your price never changes, so this rule would run always or never."
+        />
+      )}
     </>
   );
 }

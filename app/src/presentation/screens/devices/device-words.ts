@@ -4,7 +4,6 @@ import type {
   DeviceReason,
   Rule,
   RuleTerms,
-  RuleTrigger,
 } from '@noonwatt/core/contract';
 import type { DeviceKind } from '@noonwatt/core/energy';
 import {
@@ -24,12 +23,6 @@ export const DEVICE_LOOKS: Record<
   heat_pump: { label: 'Heat pump', icon: 'heat-pump-outline' },
   socket: { label: 'Smart socket', icon: 'power-socket-eu' },
   appliance_meter: { label: 'Metered appliance', icon: 'gauge' },
-};
-
-export const TRIGGER_ICONS: Record<RuleTrigger, IconName> = {
-  surplus: 'white-balance-sunny',
-  price: 'tag-outline',
-  time: 'clock-outline',
 };
 
 /** `state` is what the device then is, and `done` follows its name. */

@@ -1,5 +1,5 @@
 import type { Device, DeviceAction } from '@noonwatt/core/contract';
-import { type Commander, useCommand } from '../../hooks/useCommand';
+import { type Commander, useCommand } from '../../hooks';
 import { devicesStore } from '../../store/devices.store';
 import { ACTION_WORDS, presentActionOf } from './device-words';
 

@@ -10,7 +10,7 @@ import { Card, Loaded, Text } from '../../components';
 import { Chart } from '../../components/chart';
 import { useNow, useRemote, useSite } from '../../hooks';
 import { forecastStore } from '../../store/plan.store';
-import { AddTariffPrompt } from '../tariffs/AddTariffPrompt';
+import { NoPricesNotice } from '../tariffs/NoPricesNotice';
 import { useForecastChart } from './useForecastChart';
 
 function DayForecast({ hours }: { hours: ForecastHour[] }): ReactNode {
@@ -28,7 +28,7 @@ function DayForecast({ hours }: { hours: ForecastHour[] }): ReactNode {
         )}
       </Card>
       {hours.every(({ importPrice }) => importPrice === null) && (
-        <AddTariffPrompt toSee="a plan that uses cheap hours" />
+        <NoPricesNotice toSee="a plan that uses cheap hours" />
       )}
     </>
   );

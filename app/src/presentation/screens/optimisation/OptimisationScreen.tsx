@@ -20,10 +20,11 @@ import {
   useRemote,
   useSite,
 } from '../../hooks';
+import { chargerStore } from '../../store/charger.store';
 import { devicesStore, rulesStore } from '../../store/devices.store';
 import { planStore, setOptimisationMode } from '../../store/plan.store';
-import { explainBlock, nameBlock, type Wording } from './block-words';
 import { ForecastCard } from './ForecastCard';
+import { planHeadline } from './plan-headline';
 import { PlannedBlocks } from './PlannedBlocks';
 
 type Day = 'today' | 'tomorrow';
@@ -32,33 +33,6 @@ const DAYS: Choice<Day>[] = [
   { value: 'tomorrow', label: 'Tomorrow' },
 ];
 
-function headlineOf(
-  { optimisationMode, blocks }: SitePlan,
-  wording: Wording,
-): { eyebrow: string; title: string; detail?: string } {
-  const { format, now } = wording;
-  if (optimisationMode === 'manual') {
-    return {
-      eyebrow: 'Manual',
-      title: 'The plan is shown, not run',
-      detail:
-        "Charging schedules wait too. Rules, overrides and the charger's priority still apply.",
-    };
-  }
-  const ahead = blocks.filter(({ end }) => Date.parse(end) > now);
-  const next = ahead.find(({ target }) => target !== 'device') ?? ahead[0];
-  if (!next) return { eyebrow: 'Automatic', title: 'Nothing is planned' };
-  const isRunning = Date.parse(next.start) <= now;
-  const when = isRunning
-    ? `until ${format.dayTime(next.end, now)}`
-    : `from ${format.dayTime(next.start, now)}`;
-  return {
-    eyebrow: isRunning ? 'Right now' : 'Up next',
-    title: `${nameBlock(next, wording)} ${when}`,
-    detail: `${explainBlock(next, wording)}.`,
-  };
-}
-
 function PlanView({ plan }: { plan: SitePlan }): ReactNode {
   const { siteId, site, format } = useSite();
   const now = useNow();
@@ -66,24 +40,28 @@ function PlanView({ plan }: { plan: SitePlan }): ReactNode {
   const [day, setDay] = useState<Day>('today');
   const devices = useRemote(devicesStore, { siteId }).data ?? [];
   const rules = useRemote(rulesStore, { siteId }).data ?? [];
+  const charger = useRemote(
+    chargerStore,
+    site.hasCharger ? { siteId } : null,
+  ).data;
   const setMode = useAction((isOn: boolean) =>
     setOptimisationMode(siteId, isOn ? 'auto' : 'manual'),
   );
 
-  const wording = { format, now, devices, rules };
+  const wording = { format, now, devices, rules, charger };
   const tomorrow = addDays(today, 1);
   const midnight = startOfDay(tomorrow, site.timezone);
-  const blocks = plan.blocks.filter(
-    ({ start, end }) =>
-      Date.parse(end) > now &&
-      (Date.parse(start) < midnight ? 'today' : 'tomorrow') === day,
+  const blocks = plan.blocks.filter(({ start, end }) =>
+    day === 'today'
+      ? Date.parse(end) > now && Date.parse(start) < midnight
+      : Date.parse(end) > midnight,
   );
 
   return (
     <>
       <Hero
         icon="auto-fix"
-        {...headlineOf(plan, wording)}
+        {...planHeadline(plan, wording)}
         isStale={!useControls().isUsable}
       />
       <RowGroup>

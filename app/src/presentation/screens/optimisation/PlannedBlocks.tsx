@@ -32,7 +32,7 @@ export function PlannedBlocks({ blocks, wording }: Props): ReactNode {
       {days.length === 0 && (
         <Card>
           <Text tone="muted">
-            Nothing starts on this day. Charging schedules, the battery and
+            Nothing is planned for this day. Charging schedules, the battery and
             device rules all show here.
           </Text>
         </Card>

@@ -1,5 +1,6 @@
 import {
   ACTIONS_BY_KIND,
+  type Charger,
   type Device,
   type OverrideDraft,
   type PlanBlock,
@@ -16,6 +17,7 @@ export interface Wording {
   now: Instant;
   devices: Device[];
   rules: Rule[];
+  charger: Pick<Charger, 'state' | 'hold'> | undefined;
 }
 
 export const BLOCK_ACTIONS: Record<
@@ -104,26 +106,39 @@ function explainRule(rule: Rule | undefined, format: Formats): string {
   return 'Your rule for this time';
 }
 
-export function explainBlock(
-  { reason, ruleId }: PlanBlock,
-  { rules, format }: Wording,
-): string {
+/** The car is planned for even while it cannot charge. This says what it takes. */
+export function conditionOf(
+  { action }: PlanBlock,
+  { charger }: Wording,
+): string | null {
+  if (action !== 'charge') return null;
+  if (charger?.state === 'idle') return 'It runs once the car is plugged in';
+  if (charger?.state === 'fault')
+    return "It runs once the charger's fault clears";
+  return charger?.hold === 'stop'
+    ? 'It runs once the charger is back to automatic'
+    : null;
+}
+
+export function explainBlock(block: PlanBlock, wording: Wording): string {
+  const { reason, ruleId } = block;
+  const { rules, format } = wording;
   const explanations: Record<PlanBlock['reason'], string> = {
     override: 'Your override',
-    cheapest: 'The cheapest time before the car is due',
+    cheapest: 'In time for its schedule, at the least cost',
     last_chance: 'No time to wait before the car is due',
     surplus: 'Spare solar is expected',
     cheap_time: 'Power is cheap',
     own_use: 'Saves buying from the grid',
     dearer_later: 'Power is dearer later',
     car_charging: 'So that it does not empty into the car',
-    user_command: 'Started by hand',
+    user_command: 'Set by hand',
     rule: explainRule(
       rules.find(({ id }) => id === ruleId),
       format,
     ),
   };
-  return explanations[reason];
+  return conditionOf(block, wording) ?? explanations[reason];
 }
 
 /** When and how much on one line, and why on the next. */
