@@ -128,3 +128,25 @@ test("a year's comparison leads down to one device on one day", async ({
   await phone.tap('Back');
   await expect(phone.text('February 2026 against February 2025')).toBeVisible();
 });
+
+test('on a slow network, a step keeps the findings in place and the view as chosen', async ({
+  stage,
+}) => {
+  const phone = await compareYesterday(stage);
+  await phone.tap('Running total');
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await phone.page.route('**/comparison?*', async route => {
+    await released;
+    await route.continue();
+  });
+
+  await labelled(phone, 'Both a day earlier').click();
+  await expect(phone.page.locator('[aria-busy=true]')).toContainText(
+    'more than on Sat 13 Jun',
+  );
+
+  release();
+  await expect(phone.text('about the same as on Fri 12 Jun')).toBeVisible();
+  await expect(labelled(phone, /as running totals/)).toBeVisible();
+});

@@ -115,6 +115,7 @@ describe('the plan', () => {
     const block = {
       action: 'charge',
       reason: 'cheapest',
+      energyWh: 2000,
       start: inHours(0),
       end: inHours(0.5),
     };

@@ -86,10 +86,12 @@ export const chargerScenes: Scenes = {
       await shoot('charger-manual');
       await phone.tap('Switch to automatic');
       await api.deleteSchedule({ siteId, scheduleId });
+      await stage.pass(MINUTE);
       await phone.tap('Fastest');
-      await scrollTo(phone, /^Next 24 hours$/);
+      await scrollTo(phone, /^Schedules$/);
       await shoot('charger-fastest');
       await phone.tap('Use them again');
+      await stage.pass(MINUTE);
     },
   },
   'charger-none': {

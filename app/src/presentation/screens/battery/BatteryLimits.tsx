@@ -3,11 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { ListRow, RowGroup, Section } from '../../components';
 import { useAction, useAppNavigation, useSite } from '../../hooks';
 import { updateBattery } from '../../store/battery.store';
+import { useConnection } from '../../store/connection.store';
 import { LevelSheet } from './LevelSheet';
 
 export function BatteryLimits({ battery }: { battery: Battery }): ReactNode {
   const { siteId, isOwner, format } = useSite();
   const { navigate } = useAppNavigation();
+  const isReachable = useConnection(state => state.isReachable);
   const [isAskingReserve, setAskingReserve] = useState(false);
 
   const saveReserve = useAction(
@@ -26,7 +28,7 @@ export function BatteryLimits({ battery }: { battery: Battery }): ReactNode {
           title="Reserve"
           detail="It never discharges below this"
           value={format.percent(battery.reserveSoc)}
-          onPress={() => setAskingReserve(true)}
+          onPress={isReachable ? () => setAskingReserve(true) : undefined}
         />
         <ListRow
           icon="ruler"
@@ -36,7 +38,9 @@ export function BatteryLimits({ battery }: { battery: Battery }): ReactNode {
               ? `${format.energy(battery.capacityKwh * 1000)}, up to ${format.power(battery.maxPowerW)}`
               : 'Not entered yet'
           }
-          onPress={isOwner ? () => navigate('BatterySize') : undefined}
+          onPress={
+            isOwner && isReachable ? () => navigate('BatterySize') : undefined
+          }
         />
       </RowGroup>
       <LevelSheet

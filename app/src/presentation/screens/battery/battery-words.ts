@@ -39,7 +39,7 @@ export function explainBattery(
     case 'saving_for_later':
       return `Saving its charge for the dearer hours after ${format.dayTime(reason.until, now)}.`;
     case 'car_charging':
-      return 'Holding its charge, so that it does not empty into the car.';
+      return 'Set to hold its charge, so that it does not empty into the car.';
     case 'grid_limit':
       return 'Keeping the site within its grid limit.';
     case 'override':

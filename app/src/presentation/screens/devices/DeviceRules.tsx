@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { GUTTER } from '../../constants/theme';
 import { useAction, useAppNavigation, useSite } from '../../hooks';
+import { useConnection } from '../../store/connection.store';
 import { updateRule } from '../../store/devices.store';
 import { describeRuleLimits, nameRule, quoteRule } from './device-words';
 
@@ -30,6 +31,7 @@ interface Props {
 function RuleRow({ device, rules, rule }: Props & { rule: Rule }): ReactNode {
   const { siteId, format } = useSite();
   const { navigate } = useAppNavigation();
+  const isReachable = useConnection(state => state.isReachable);
   const enable = useAction((enabled: boolean) =>
     updateRule({ siteId, ruleId: rule.id, body: { enabled } }),
   );
@@ -46,7 +48,7 @@ function RuleRow({ device, rules, rule }: Props & { rule: Rule }): ReactNode {
           <Toggle
             label={`Use the rule ${name}`}
             isOn={rule.enabled}
-            disabled={enable.isPending}
+            disabled={!isReachable || enable.isPending}
             onChange={enable.run}
           />
         }

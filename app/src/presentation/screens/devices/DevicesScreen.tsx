@@ -31,7 +31,7 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
       detail={
         device.todayWh === null
           ? state
-          : `${state} · ${format.energy(device.todayWh)} today`
+          : `${state}\n${format.energy(device.todayWh)} today`
       }
       onPress={() => navigate('Device', { deviceId: device.id })}
       control={

@@ -2,6 +2,7 @@ import type { OverrideDraft, PlanBlock } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../components';
 import { useAction, useSite } from '../../hooks';
+import { useConnection } from '../../store/connection.store';
 import { overrideBlock, undoOverride } from '../../store/plan.store';
 import {
   BLOCK_ACTIONS,
@@ -26,6 +27,7 @@ export function BlockSheet({
   onClose,
 }: Props): ReactNode {
   const { siteId } = useSite();
+  const isReachable = useConnection(state => state.isReachable);
   const override = useAction(
     (draft: OverrideDraft) => overrideBlock(siteId, draft).finally(onClose),
     {
@@ -50,13 +52,16 @@ export function BlockSheet({
         Choose what happens in this time, whatever the sun and the price do. The
         rest is planned round it.
       </Text>
+      {!isReachable && (
+        <Text tone="warning">No connection: the plan cannot be changed.</Text>
+      )}
       {drafts.map(draft => (
         <Button
           key={draft.action}
           variant="secondary"
           icon={BLOCK_ACTIONS[draft.action].icon}
           label={BLOCK_ACTIONS[draft.action].order}
-          disabled={override.isPending || undo.isPending}
+          disabled={!isReachable || override.isPending || undo.isPending}
           onPress={() => override.run(draft)}
         />
       ))}
@@ -64,6 +69,7 @@ export function BlockSheet({
         <Button
           icon="undo"
           label="Undo override"
+          disabled={!isReachable}
           isPending={undo.isPending}
           onPress={undo.run}
         />

@@ -21,6 +21,7 @@ import {
   useSite,
 } from '../../hooks';
 import { chargerStore } from '../../store/charger.store';
+import { useConnection } from '../../store/connection.store';
 import { devicesStore, rulesStore } from '../../store/devices.store';
 import { planStore, setOptimisationMode } from '../../store/plan.store';
 import { ForecastCard } from './ForecastCard';
@@ -44,6 +45,7 @@ function PlanView({ plan }: { plan: SitePlan }): ReactNode {
     chargerStore,
     site.hasCharger ? { siteId } : null,
   ).data;
+  const isReachable = useConnection(state => state.isReachable);
   const setMode = useAction((isOn: boolean) =>
     setOptimisationMode(siteId, isOn ? 'auto' : 'manual'),
   );
@@ -67,9 +69,9 @@ function PlanView({ plan }: { plan: SitePlan }): ReactNode {
       <RowGroup>
         <ToggleRow
           title="Automatic"
-          detail="Runs the plan for the car and the battery"
+          detail="Runs the plan by itself"
           isOn={plan.optimisationMode === 'auto'}
-          disabled={setMode.isPending}
+          disabled={!isReachable || setMode.isPending}
           onChange={setMode.run}
         />
       </RowGroup>

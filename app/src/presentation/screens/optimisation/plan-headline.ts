@@ -18,7 +18,7 @@ function explainNoAction(
     : {
         title: 'Nothing is planned',
         detail:
-          'A charging schedule, a battery or a rule for a device gives it something to plan.',
+          "Add a charging schedule or a rule for a device, or enter a battery's size.",
       };
 }
 

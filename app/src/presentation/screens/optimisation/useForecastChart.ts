@@ -59,8 +59,15 @@ export function useForecastChart(
     const series = seriesOf(hours, flows);
     const solar = `${format.energy(sum(hours, ({ solarWh }) => solarWh))} of solar and `;
     const use = `${format.energy(sum(hours, ({ consumptionWh }) => consumptionWh))} of use`;
+    const firstKnown = hours.find(
+      ({ consumptionWh }) => consumptionWh !== null,
+    );
+    const since =
+      firstKnown && firstKnown !== hours[0]
+        ? ` from ${format.time(firstKnown.hourStart)}`
+        : '';
     return {
-      summary: `About ${site.hasSolar ? solar : ''}${use}${site.hasCharger ? ', without the car' : ''}.`,
+      summary: `About ${site.hasSolar ? solar : ''}${use}${since}${site.hasCharger ? ', without the car' : ''}.`,
       data: {
         length: hours.length,
         series,

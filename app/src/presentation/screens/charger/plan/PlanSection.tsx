@@ -19,7 +19,10 @@ export function PlanSection({ charger }: { charger: Charger }): ReactNode {
   const { navigate } = useAppNavigation();
   const { plan, priority, hold } = charger;
   const isFlatOut = priority === 'fastest' || hold === 'start';
-  if (isFlatOut && plan.blocks.length === 0) return null;
+  const noPrices = !hasPrices(plan.timeline) && (
+    <NoPricesNotice toSee="what charging costs" />
+  );
+  if (isFlatOut && plan.blocks.length === 0) return noPrices;
 
   const adjust = { label: 'Adjust', onPress: () => navigate('Optimisation') };
   return (
@@ -28,9 +31,7 @@ export function PlanSection({ charger }: { charger: Charger }): ReactNode {
       action={plan.blocks.length > 0 ? adjust : undefined}
     >
       <PlanCard plan={plan} />
-      {!hasPrices(plan.timeline) && (
-        <NoPricesNotice toSee="what charging costs" />
-      )}
+      {noPrices}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { PlanBlock, PlanTimeline } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
-import { QUARTER_HOUR } from '@noonwatt/core/time';
-import { sum, zip } from 'd3-array';
+import { overlapOf, QUARTER_HOUR } from '@noonwatt/core/time';
+import { sum } from 'd3-array';
 import { pricesVary } from './timeline-prices';
 
 /** Between these, in percent, a block is part sun and part bought. */
@@ -17,14 +17,14 @@ const REASONS: Partial<Record<PlanBlock['reason'], string>> = {
 };
 
 function sunPercentOf(block: PlanBlock, timeline: PlanTimeline): number {
-  const positionOf = (when: string): number =>
-    (Date.parse(when) - Date.parse(timeline.start)) / QUARTER_HOUR;
-  const quarters = zip(timeline.chargerWh, timeline.surplusWh).slice(
-    Math.max(0, Math.floor(positionOf(block.start))),
-    Math.ceil(positionOf(block.end)),
-  );
-  const sunWh = sum(quarters, energies => Math.min(...energies));
-  return (100 * sunWh) / sum(quarters, ([carWh]) => carWh);
+  const span = { start: Date.parse(block.start), end: Date.parse(block.end) };
+  const sunWh = sum(timeline.surplusWh, (surplusWh, index) => {
+    const start = Date.parse(timeline.start) + index * QUARTER_HOUR;
+    const share =
+      overlapOf(span, { start, end: start + QUARTER_HOUR }) / QUARTER_HOUR;
+    return Math.min(share * surplusWh, timeline.chargerWh[index] ?? 0);
+  });
+  return block.energyWh ? (100 * sunWh) / block.energyWh : 0;
 }
 
 /** Why the car charges then, and on what. */

@@ -5,14 +5,9 @@ import { StyleSheet } from 'react-native';
 import { ListRow, Row, Text, TextLink, Toggle } from '../../../components';
 import { useToday } from '../../../components/calendar';
 import { GUTTER } from '../../../constants/theme';
-import {
-  useAction,
-  useAppNavigation,
-  useControls,
-  useNow,
-  useSite,
-} from '../../../hooks';
+import { useAction, useAppNavigation, useNow, useSite } from '../../../hooks';
 import { updateSchedule } from '../../../store/charger.store';
+import { useConnection } from '../../../store/connection.store';
 import { announceSaved } from './announce-saved';
 import { MODES, scheduleDetail, scheduleTitle } from './schedule-words';
 
@@ -58,7 +53,7 @@ export function ScheduleRow({ schedule, priority }: Props): ReactNode {
   const { siteId, format } = useSite();
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const isPhoneOffline = useControls().reason === 'No connection';
+  const isReachable = useConnection(state => state.isReachable);
   const { id: scheduleId, mode, days, nextDueAt } = schedule;
   const toggle = useAction(async (enabled: boolean) => {
     await updateSchedule({ siteId, scheduleId, body: { enabled } });
@@ -79,11 +74,11 @@ export function ScheduleRow({ schedule, priority }: Props): ReactNode {
             label={`Use schedule ${title}`}
             isOn={schedule.enabled}
             onChange={toggle.run}
-            disabled={isPhoneOffline || toggle.isPending}
+            disabled={!isReachable || toggle.isPending}
           />
         }
       />
-      {isInUse && !isPhoneOffline && days.length > 0 && nextDueAt && (
+      {isInUse && isReachable && days.length > 0 && nextDueAt && (
         <NextDay schedule={schedule} dueAt={nextDueAt} />
       )}
     </>

@@ -82,7 +82,7 @@ export function ChargerNotices({
         <Notice
           icon="tune-variant"
           title="How much can your charger give?"
-          message={`The plan counts on ${format.power(charger.maxPowerW)} until it has seen the car charge.`}
+          message={`Until you say, plans go by ${format.power(charger.maxPowerW)}, or by what the car is seen to take.`}
           action={{
             label: 'Set its power',
             onPress: () => navigate('ChargerSettings'),

@@ -45,6 +45,12 @@ function explainWaiting(
     : { title: 'Nothing is set to charge the car' };
 }
 
+function explainHurry(due: string, { charger }: Situation): Explanation {
+  return charger.plan.outlook?.onTime === false
+    ? { title: `Getting in all it can by ${due}` }
+    : { title: `Charging now, to be sure of ${due}` };
+}
+
 function explainReason(
   reason: ChargerReason,
   situation: Situation,
@@ -87,7 +93,7 @@ function explainReason(
         : { title: `Getting ready for ${at(reason.dueAt)}` };
     case 'last_chance':
       return Date.parse(reason.dueAt) > now
-        ? { title: `No time to wait before ${at(reason.dueAt)}` }
+        ? explainHurry(at(reason.dueAt), situation)
         : { title: `Catching up on the target for ${at(reason.dueAt)}` };
     case 'manual_mode':
       return { title: 'Optimisation is manual, so the schedule does not run' };

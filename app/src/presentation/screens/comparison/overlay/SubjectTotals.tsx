@@ -1,6 +1,7 @@
 import { shortNames, SIDES } from '@noonwatt/core/comparison';
 import type { Comparison } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { useSite } from '../../../hooks';
 import { describeChange, formatterOf, toneOfChange } from '../change-words';
@@ -43,9 +44,9 @@ export function SubjectTotals({ comparison, subject }: Props): ReactNode {
           {difference}
         </Text>
       </Row>
-      <Row align="flex-end">
+      <Row align="flex-end" wrap>
         {SIDES.map(side => (
-          <Column key={side} accessible gap="none" grow>
+          <Column key={side} accessible gap="none" style={styles.side}>
             <Row gap="xs">
               <SideMark side={side} color={subject.color} />
               <Column grow>
@@ -63,3 +64,5 @@ export function SubjectTotals({ comparison, subject }: Props): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ side: { flexGrow: 1, minWidth: '45%' } });

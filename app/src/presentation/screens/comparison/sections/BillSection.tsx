@@ -2,7 +2,6 @@ import {
   basisNote,
   type BillStepName,
   billWalkOf,
-  type Both,
   ownShareOf,
   shortNames,
   SIDES,

@@ -64,20 +64,22 @@ export function ChangeRow({
   const label = `${title}, ${change}, ${detail}`;
   const content = (
     <>
-      <Row align="flex-start">
-        <Column gap="none" grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        </Column>
-        <Row gap="none">
-          <Text variant="strong" tone={tone}>
-            {change}
-          </Text>
-          {onPress && <Icon name="chevron-right" size="sm" />}
+      <Column gap="none">
+        <Row align="flex-start">
+          <Column grow>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          <Row gap="none">
+            <Text variant="strong" tone={tone}>
+              {change}
+            </Text>
+            {onPress && <Icon name="chevron-right" size="sm" />}
+          </Row>
         </Row>
-      </Row>
+        <Text variant="detail" tone="muted">
+          {detail}
+        </Text>
+      </Column>
       <SpanBar
         {...span}
         color={tones[tone === 'text' ? 'neutral' : tone].solid}

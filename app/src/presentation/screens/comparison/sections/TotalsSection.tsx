@@ -15,7 +15,7 @@ import {
   type TextTone,
   Touchable,
 } from '../../../components';
-import { GUTTER } from '../../../constants/theme';
+import { GUTTER, SPACE } from '../../../constants/theme';
 import { useSite, useTheme } from '../../../hooks';
 import { SideMark } from '../SideMark';
 import { colorOfMeasure } from '../subjects';
@@ -164,6 +164,10 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   head: { width: COLUMN_WIDTH },
   // A figure never breaks: a long one pushes the change onto the next line.
-  cell: { minWidth: COLUMN_WIDTH, fontVariant: ['tabular-nums'] },
+  cell: {
+    minWidth: COLUMN_WIDTH,
+    paddingRight: SPACE.xs,
+    fontVariant: ['tabular-nums'],
+  },
   change: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 });
