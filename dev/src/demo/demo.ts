@@ -6,10 +6,10 @@ import type {
   GatewayLogin,
   SimulatedSite,
 } from '../simulator/simulated-site.ts';
-import type { DemoRole, SitePart } from './cast.ts';
+import type { DemoRole, SampleSite } from './sample-data.ts';
 
 /** A site that the demo finds again at each start. */
-export interface KeptSite {
+export interface RegisteredSite {
   siteId: string;
   owner: TestUser;
   gatewayLogin: GatewayLogin;
@@ -19,9 +19,9 @@ export interface KeptSite {
   lastSeenAt: Instant | null;
 }
 
-export type DemoSite = KeptSite & SitePart & SimulatedSite;
+export type DemoSite = RegisteredSite & SampleSite & SimulatedSite;
 
-export interface ReplayedSite extends KeptSite {
+export interface ReplayedSite extends RegisteredSite {
   fileName: string;
   house: Replay;
   /** The file's rows, already moved, that have passed since `lastSeenAt`. */

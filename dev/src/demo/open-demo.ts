@@ -11,7 +11,7 @@ import { FULL_SUN_W_A_KWP } from '../simulator/panels.ts';
 import { Replay } from '../simulator/replay.ts';
 import { connectGateway } from '../simulator/simulated-site.ts';
 import { FLAT } from '../simulator/sites.ts';
-import { LOGINS, SITES } from './cast.ts';
+import { LOGINS, SITES } from './sample-data.ts';
 import type { Demo, DemoSite, ReplayedSite } from './demo.ts';
 import type { Login } from './panel-state.ts';
 import { SEEDS } from './seeds/index.ts';
@@ -22,7 +22,7 @@ export interface Recording {
   readings: FileReadings;
 }
 
-type Setting = Pick<Demo, 'server' | 'users'> & { register: SiteRegister };
+type DemoContext = Pick<Demo, 'server' | 'users'> & { register: SiteRegister };
 
 /** Brings the server's database to the demo's state at the server's time. */
 export async function openDemo(
@@ -31,9 +31,9 @@ export async function openDemo(
 ): Promise<Demo> {
   const users = await signInUsers(server);
   const register = await SiteRegister.open(server);
-  const setting = { server, users, register };
-  const sites = await openSites(setting);
-  const replayed = recording && (await openReplay(setting, recording));
+  const context = { server, users, register };
+  const sites = await openSites(context);
+  const replayed = recording && (await openReplay(context, recording));
   await server.settled();
 
   const newSites = sites.filter(site => site.isNew);
@@ -61,7 +61,11 @@ async function signInUsers(server: TestServer): Promise<Demo['users']> {
   };
 }
 
-function openSites({ server, users, register }: Setting): Promise<DemoSite[]> {
+function openSites({
+  server,
+  users,
+  register,
+}: DemoContext): Promise<DemoSite[]> {
   return Promise.all(
     SITES.map(async part => {
       const owner = users[part.ownedBy];
@@ -76,7 +80,7 @@ function openSites({ server, users, register }: Setting): Promise<DemoSite[]> {
 }
 
 async function openReplay(
-  { server, users, register }: Setting,
+  { server, users, register }: DemoContext,
   { fileName, readings }: Recording,
 ): Promise<ReplayedSite> {
   const now = server.clock.now();

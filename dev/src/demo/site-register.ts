@@ -2,7 +2,7 @@ import { GatewayFleet } from '@noonwatt/server/gateways/gateway-fleet';
 import type { TestServer, TestUser } from '../harness/index.ts';
 import type { GatewayLogin } from '../simulator/simulated-site.ts';
 import { detailsOf, type SiteSpec } from '../simulator/site-spec.ts';
-import type { KeptSite } from './demo.ts';
+import type { RegisteredSite } from './demo.ts';
 
 interface WantedSite {
   key: string;
@@ -31,7 +31,7 @@ export class SiteRegister {
   }
 
   /** Pairs the site anew if it was deleted, or its seeding was cut short. */
-  async findOrPair(wanted: WantedSite): Promise<KeptSite> {
+  async findOrPair(wanted: WantedSite): Promise<RegisteredSite> {
     const { key, owner } = wanted;
     const [kept] = await this.server.sql<GatewayLogin & { seeded: boolean }>(
       'SELECT serial, secret, seeded FROM demo.gateways WHERE key = $1',
@@ -49,7 +49,7 @@ export class SiteRegister {
     return this.pair(wanted);
   }
 
-  async markSeeded(sites: KeptSite[]): Promise<void> {
+  async markSeeded(sites: RegisteredSite[]): Promise<void> {
     await this.server.sql(
       'UPDATE demo.gateways SET seeded = true WHERE serial = ANY($1)',
       [sites.map(site => site.gatewayLogin.serial)],
@@ -61,7 +61,7 @@ export class SiteRegister {
     name,
     spec,
     owner,
-  }: WantedSite): Promise<KeptSite> {
+  }: WantedSite): Promise<RegisteredSite> {
     const details = { name, ...detailsOf(spec) };
     const { siteId, gateway } = await this.server.pairSite(owner, details);
     await this.server.sql(

@@ -32,14 +32,14 @@ export class Fleet {
     const gateway = connectGateway(server, login, house);
     this.gateways.push(gateway);
     this.applySwitches(gateway);
-    runGateway(gateway, complain);
+    runGateway(gateway, logRefusal);
   }
 
-  async flip(change: Partial<Switches>): Promise<void> {
+  async setSwitches(change: Partial<Switches>): Promise<void> {
     this.switches = { ...this.switches, ...change };
     for (const gateway of this.gateways) {
       this.applySwitches(gateway);
-      await gateway.reportNow().catch(complain);
+      await gateway.reportNow().catch(logRefusal);
     }
   }
 
@@ -61,6 +61,6 @@ export class Fleet {
   }
 }
 
-function complain(error: unknown): void {
+function logRefusal(error: unknown): void {
   console.error(`A simulated gateway was refused: ${String(error)}`);
 }

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { createServer } from 'vite';
 import { typedNumber, typedPath } from '../command-line.ts';
-import { LOGINS } from '../demo/cast.ts';
+import { LOGINS } from '../demo/sample-data.ts';
 import { fromRoot } from '../project-root.ts';
 import { panelPlugin } from './panel-plugin.ts';
 import { checkPort, openDatabase, readRecording } from './preflight.ts';

@@ -1,13 +1,13 @@
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { Plugin } from 'vite';
-import { LOGINS, PLACES } from '../demo/cast.ts';
+import { LOGINS, PLACES } from '../demo/sample-data.ts';
 import {
   PANEL_API_PATH,
   type PanelState,
   switchesSchema,
 } from '../demo/panel-state.ts';
-import type { RunningDemo } from './bring-to-life.ts';
+import type { RunningDemo } from './real-time.ts';
 
 const MAILS_SHOWN = 6;
 
@@ -16,7 +16,9 @@ async function answer(
   { fleet, spares, mail }: RunningDemo,
 ): Promise<PanelState> {
   if (request.method === 'PATCH') {
-    await fleet.flip(switchesSchema.partial().parse(await json(request)));
+    await fleet.setSwitches(
+      switchesSchema.partial().parse(await json(request)),
+    );
   }
   return {
     logins: Object.values(LOGINS),

@@ -6,7 +6,7 @@ import {
   type ServerProcess,
   startServerProcess,
 } from '../server-process.ts';
-import type { RunningDemo } from './bring-to-life.ts';
+import type { RunningDemo } from './real-time.ts';
 import { withSeedingLock } from './seeding-lock.ts';
 
 interface DemoOptions {
@@ -51,6 +51,6 @@ export async function runDemo(options: DemoOptions): Promise<RunningDemo> {
     return { starting: watched, demo: await openDemo(server, recording) };
   });
 
-  const { bringToLife } = await import('./bring-to-life.ts');
-  return bringToLife(demo, (await starting).url, mail);
+  const { runInRealTime } = await import('./real-time.ts');
+  return runInRealTime(demo, (await starting).url, mail);
 }

@@ -25,7 +25,7 @@ function check(schema: Route['body'], value: unknown): unknown {
   return data;
 }
 
-function admit(
+function authorise(
   state: MemoryState,
   access: Access,
   token: string | null,
@@ -58,7 +58,7 @@ export async function dispatch(
   const handler = HANDLERS[name] as (call: object) => unknown;
   const answer = handler({
     ...request,
-    ...admit(state, route.access, token, request.siteId),
+    ...authorise(state, route.access, token, request.siteId),
     query: check(route.query, request.query ?? {}),
     body: check(route.body, request.body),
     state,

@@ -7,7 +7,7 @@ import { startDemoServer } from '../demo/demo-server.ts';
 import type { Demo } from '../demo/demo.ts';
 import { openDemo } from '../demo/open-demo.ts';
 import { REPORT_INTERVAL_MS } from '../simulator/installation.ts';
-import { type CameraSettings, takePictures, THEMES } from './camera.ts';
+import { type PictureOptions, takePictures, THEMES } from './take-pictures.ts';
 import { copyDemoDatabase, SCENE_TIME } from './demo-database.ts';
 import type { Scene } from './scene.ts';
 import { SCENES } from './scenes/index.ts';
@@ -15,7 +15,7 @@ import { SCENES } from './scenes/index.ts';
 /** Time for the first commands to be obeyed and reported. */
 const WARM_UP_MS = 3 * REPORT_INTERVAL_MS;
 
-type Options = CameraSettings & { scale: number; reseed: boolean };
+type Options = PictureOptions & { scale: number; reseed: boolean };
 
 async function play(
   [name, scene]: [string, Scene],

@@ -1,6 +1,6 @@
 import type { Phone } from '../chromium/phone.ts';
 import type { Stage } from '../chromium/stage.ts';
-import type { DemoRole, DemoSiteKey } from '../demo/cast.ts';
+import type { DemoRole, DemoSiteKey } from '../demo/sample-data.ts';
 import type { DemoSite } from '../demo/demo.ts';
 
 export interface SceneProps {

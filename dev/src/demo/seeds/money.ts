@@ -12,7 +12,7 @@ import {
   publishedUntil,
   simulateMarket,
 } from '../../simulator/market.ts';
-import type { DemoSiteKey } from '../cast.ts';
+import type { DemoSiteKey } from '../sample-data.ts';
 import type { Demo } from '../demo.ts';
 import { DYNAMIC_TARIFF, FIXED_TARIFF, NIGHT_TARIFF } from '../tariffs.ts';
 

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { PostcodesService } from '@noonwatt/server/postcodes/postcodes.service';
-import { PLACES } from '../cast.ts';
+import { PLACES } from '../sample-data.ts';
 import type { Demo } from '../demo.ts';
 
 /** Leaves alone any that the developer has imported. */

@@ -9,7 +9,7 @@ import {
   type LocalDate,
   periodAround,
 } from '@noonwatt/core/time';
-import { PLACES } from '../../demo/cast.ts';
+import { PLACES } from '../../demo/sample-data.ts';
 import type { HandlersOf } from '../handler.ts';
 import type { MemorySite } from '../memory-site.ts';
 import { connectionOf } from './live.ts';

@@ -15,7 +15,7 @@ export interface RunningDemo {
 }
 
 /** Runs a seeded demo's gateways and price market in real time. */
-export async function bringToLife(
+export async function runInRealTime(
   demo: Demo,
   serverUrl: string,
   mail: MailCatcher,
@@ -40,10 +40,10 @@ export async function bringToLife(
 
 async function repeat(
   everyMs: number,
-  chore: () => Promise<void>,
+  task: () => Promise<void>,
 ): Promise<never> {
   for (;;) {
-    await chore().catch(console.error);
+    await task().catch(console.error);
     await sleep(everyMs);
   }
 }

@@ -7,7 +7,7 @@ const ANIMATION_MS = 400;
 
 export const THEMES = ['light', 'dark'] as const;
 
-export interface CameraSettings {
+export interface PictureOptions {
   folder: string;
   width: number;
   /** Without it, both. */
@@ -30,7 +30,7 @@ function heightOutOfView(page: Page): Promise<number> {
 export async function takePictures(
   phone: Phone,
   name: string,
-  { folder, width, theme, tall }: CameraSettings,
+  { folder, width, theme, tall }: PictureOptions,
 ): Promise<void> {
   const { page } = phone;
   const { height } = PHONE_SIZE;

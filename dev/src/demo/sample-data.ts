@@ -18,14 +18,14 @@ export type DemoRole = keyof typeof LOGINS;
 
 export type DemoSiteKey = 'home' | 'flat' | 'works' | 'shop';
 
-export interface SitePart {
+export interface SampleSite {
   key: DemoSiteKey;
   name: string;
   ownedBy: DemoRole;
   spec: SiteSpec;
 }
 
-export const SITES: SitePart[] = [
+export const SITES: SampleSite[] = [
   { key: 'home', name: 'Linden House', ownedBy: 'owner', spec: HOME },
   { key: 'flat', name: 'City flat', ownedBy: 'owner', spec: FLAT },
   {
