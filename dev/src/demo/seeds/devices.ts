@@ -34,22 +34,25 @@ const RULES: Record<string, Terms[]> = {
 /** So that "Add device" has something to find. */
 const LEFT_TO_ADD = 'Dishwasher';
 
-async function addDevices({
-  siteId,
-  owner: { api },
-  spec,
-}: DemoSite): Promise<void> {
-  for (const { id, key } of await api.discoverDevices({ siteId })) {
-    const device = spec.devices.find(each => each.key === key);
-    if (!device || device.name === LEFT_TO_ADD) continue;
-    const { kind, name } = device;
-    await api.addDevice({ siteId, body: { id, kind, name } });
+/** Through the API, each of a site's 50 devices would have it planned anew. */
+const ADD_DEVICE = `
+  UPDATE devices SET kind = $3, name = $4 WHERE site_id = $1 AND key = $2`;
+
+async function addDevices(
+  { server }: Demo,
+  { siteId, owner: { api }, spec }: DemoSite,
+): Promise<void> {
+  for (const { key, kind, name } of spec.devices) {
+    if (name === LEFT_TO_ADD) continue;
+    await server.sql(ADD_DEVICE, [siteId, key, kind, name]);
+  }
+  for (const { id, name } of await api.listDevices({ siteId })) {
     for (const terms of RULES[name] ?? []) {
       await api.addRule({ siteId, body: { deviceId: id, ...terms } });
     }
   }
 }
 
-export async function seedDevices({ newSites }: Demo): Promise<void> {
-  await Promise.all(newSites.map(addDevices));
+export async function seedDevices(demo: Demo): Promise<void> {
+  await Promise.all(demo.newSites.map(site => addDevices(demo, site)));
 }
