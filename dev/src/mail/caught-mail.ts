@@ -2,6 +2,7 @@ export interface CaughtMail {
   /** The envelope's recipients, in lower case. */
   to: string[];
   from: string;
+  messageId: string | undefined;
   subject: string;
   text: string;
   html: string;

@@ -76,10 +76,17 @@ export class MailCatcher {
     stream: Parameters<typeof simpleParser>[0],
     to: string[],
   ): Promise<void> {
-    const { from, subject = '', text = '', html } = await simpleParser(stream);
+    const {
+      from,
+      messageId,
+      subject = '',
+      text = '',
+      html,
+    } = await simpleParser(stream);
     this.mails.push({
       to,
       from: from?.text ?? '',
+      messageId,
       subject,
       text,
       html: html || '',

@@ -17,6 +17,7 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE;
 
 interface ClaimedMail {
   id: string;
+  messageId: string;
   recipient: string | null;
   replyTo: string | null;
   subject: string;
@@ -29,7 +30,8 @@ const CLAIM = `
   WHERE id = ANY(ARRAY(
     SELECT id FROM outgoing_mails WHERE due_at <= $1
     ORDER BY expires_at, id LIMIT ${MAILS_AT_ONCE} FOR UPDATE SKIP LOCKED))
-  RETURNING id, recipient, reply_to AS "replyTo", subject, text, tries`;
+  RETURNING id, message_id AS "messageId", recipient, reply_to AS "replyTo",
+    subject, text, tries`;
 const POSTPONE = 'UPDATE outgoing_mails SET due_at = $2 WHERE id = $1';
 const FORGET = 'DELETE FROM outgoing_mails WHERE id = $1';
 const FORGET_EXPIRED = 'DELETE FROM outgoing_mails WHERE expires_at <= $1';
@@ -74,12 +76,15 @@ export class MailSender implements OnModuleInit {
 
   private async send(mail: ClaimedMail): Promise<boolean> {
     try {
-      const outcome = await this.mailer.deliver({
-        to: mail.recipient ?? this.settings.supportEmail,
-        replyTo: mail.replyTo ?? undefined,
-        subject: mail.subject,
-        text: mail.text,
-      });
+      const outcome = await this.mailer.deliver(
+        {
+          to: mail.recipient ?? this.settings.supportEmail,
+          replyTo: mail.replyTo ?? undefined,
+          subject: mail.subject,
+          text: mail.text,
+        },
+        mail.messageId,
+      );
       if (outcome === 'rejected') this.logger.warn('A recipient was rejected');
     } catch (error) {
       await this.postpone(mail, error);

@@ -8,6 +8,12 @@ export interface Mail {
 
 /** Hands mail to the outside world. Features write to the `Outbox` instead. */
 export abstract class Mailer {
-  /** Throws when a later try might succeed. */
-  abstract deliver(mail: Mail): Promise<'delivered' | 'rejected'>;
+  /**
+   * Throws when a later try might succeed. Every try has the same `messageId`,
+   * by which mail programs can drop a repeat.
+   */
+  abstract deliver(
+    mail: Mail,
+    messageId: string,
+  ): Promise<'delivered' | 'rejected'>;
 }

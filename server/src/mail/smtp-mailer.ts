@@ -20,9 +20,11 @@ const unknownRecipient = z.object({
 @Injectable()
 export class SmtpMailer extends Mailer implements OnApplicationShutdown {
   private readonly transport: Transporter;
+  private readonly hostname: string;
 
-  constructor({ smtpUrl, mailFrom }: Settings) {
+  constructor({ smtpUrl, mailFrom, publicUrl }: Settings) {
     super();
+    this.hostname = new URL(publicUrl).hostname;
     this.transport = createTransport(
       {
         url: smtpUrl,
@@ -37,9 +39,15 @@ export class SmtpMailer extends Mailer implements OnApplicationShutdown {
     );
   }
 
-  async deliver(mail: Mail): Promise<'delivered' | 'rejected'> {
+  async deliver(
+    mail: Mail,
+    messageId: string,
+  ): Promise<'delivered' | 'rejected'> {
     try {
-      await this.transport.sendMail(mail);
+      await this.transport.sendMail({
+        ...mail,
+        messageId: `<${messageId}@${this.hostname}>`,
+      });
       return 'delivered';
     } catch (error) {
       if (unknownRecipient.safeParse(error).success) return 'rejected';

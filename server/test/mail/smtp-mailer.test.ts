@@ -14,13 +14,17 @@ async function deliverToServerThatSays(responseCode: number, text: string) {
   await once(listener, 'listening');
   const mailer = new SmtpMailer({
     smtpUrl: `smtp://127.0.0.1:${listener.address().port}`,
+    publicUrl: 'https://energy.example.com',
     mailFrom: 'hello@example.com',
   });
   onTestFinished(() => {
     mailer.onApplicationShutdown();
     smtp.close();
   });
-  return mailer.deliver({ to: 'owner@example.com', subject: 'Hi', text: 'Hi' });
+  return mailer.deliver(
+    { to: 'owner@example.com', subject: 'Hi', text: 'Hi' },
+    '1',
+  );
 }
 
 it('gives up on an address that does not exist', async () => {

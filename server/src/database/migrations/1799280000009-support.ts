@@ -46,6 +46,7 @@ export class Support1799280000009 implements MigrationInterface {
         id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
         site_id uuid REFERENCES sites ON DELETE CASCADE,
         user_id uuid REFERENCES users ON DELETE CASCADE,
+        message_id uuid NOT NULL DEFAULT gen_random_uuid(),
         -- Null stands for the operator's support address.
         recipient text,
         reply_to text,
