@@ -1,5 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { RateLimiter } from './rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from './attempts/attempt-limiter.ts';
 import { Clock } from './clock/clock.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { SiteEvents } from './events/site-events.ts';
@@ -7,7 +7,7 @@ import { Jobs } from './jobs/jobs.ts';
 import { Outbox } from './mail/outbox.ts';
 import type { DatabaseSettings } from './settings/settings.ts';
 
-const SERVICES = [RateLimiter, Jobs, Outbox, SiteEvents];
+const SERVICES = [AttemptLimiter, Jobs, Outbox, SiteEvents];
 
 /** What every feature may inject, in the server and on the command line alike. */
 @Module({ providers: SERVICES, exports: SERVICES })

@@ -10,8 +10,7 @@ export async function startDemoServer(
 ): Promise<TestServer> {
   const mail = await MailCatcher.start();
   const settings = readSettings(localEnvironment(databaseUrl, mail.url));
-  return TestServer.start(
-    { settings, clock: new ManualClock(now), jobsOnTimers: false, mail },
-    () => mail.stop(),
+  return TestServer.start({ settings, clock: new ManualClock(now), mail }, () =>
+    mail.stop(),
   );
 }

@@ -47,13 +47,11 @@ interface TestServerOptions {
   clock?: ManualClock;
   /** Settings, by their variables' names. */
   env?: Record<string, string>;
-  jobsOnTimers?: boolean;
 }
 
 interface Setup {
   settings: Settings;
   clock: ManualClock;
-  jobsOnTimers: boolean;
   mail: MailCatcher;
 }
 
@@ -62,7 +60,6 @@ export async function startTestServer({
   now = DEFAULT_START,
   clock = new ManualClock(now),
   env,
-  jobsOnTimers = false,
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase();
   const mail = await MailCatcher.start();
@@ -76,12 +73,7 @@ export async function startTestServer({
       DATABASE_POOL_SIZE,
       ...env,
     };
-    const setup = {
-      settings: readSettings(environment),
-      clock,
-      jobsOnTimers,
-      mail,
-    };
+    const setup = { settings: readSettings(environment), clock, mail };
     return await TestServer.start(setup, cleanUp);
   } catch (error) {
     await cleanUp();

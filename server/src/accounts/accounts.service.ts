@@ -9,7 +9,7 @@ import {
 } from '@noonwatt/core/contract';
 import { HOUR } from '@noonwatt/core/time';
 import { type EntityManager, MoreThan, Not, Repository } from 'typeorm';
-import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from '../attempts/attempt-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import { fingerprint, randomSecret } from '../secrets/secrets.ts';
@@ -30,7 +30,7 @@ export class AccountsService {
     @InjectRepository(AccessTokenEntity)
     private readonly tokens: Repository<AccessTokenEntity>,
     private readonly challenges: Challenges,
-    private readonly limiter: RateLimiter,
+    private readonly limiter: AttemptLimiter,
     private readonly clock: Clock,
   ) {}
 

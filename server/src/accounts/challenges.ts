@@ -9,7 +9,7 @@ import {
 } from '@noonwatt/core/contract';
 import { MINUTE } from '@noonwatt/core/time';
 import { LessThanOrEqual, MoreThan, Repository } from 'typeorm';
-import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from '../attempts/attempt-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import { Jobs } from '../jobs/jobs.ts';
 import { Outbox } from '../mail/outbox.ts';
@@ -35,7 +35,7 @@ export class Challenges implements OnModuleInit {
   constructor(
     @InjectRepository(ChallengeEntity)
     private readonly challenges: Repository<ChallengeEntity>,
-    private readonly limiter: RateLimiter,
+    private readonly limiter: AttemptLimiter,
     private readonly outbox: Outbox,
     private readonly settings: Settings,
     private readonly clock: Clock,

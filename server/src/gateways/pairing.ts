@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { gatewayErrors, isOnline } from '@noonwatt/core/contract';
 import { type EntityManager, Repository } from 'typeorm';
-import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from '../attempts/attempt-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import { GatewayEntity } from './gateway.entity.ts';
 
@@ -17,7 +17,7 @@ export class Pairing {
   constructor(
     @InjectRepository(GatewayEntity)
     private readonly gateways: Repository<GatewayEntity>,
-    private readonly limiter: RateLimiter,
+    private readonly limiter: AttemptLimiter,
     private readonly clock: Clock,
   ) {}
 

@@ -8,7 +8,7 @@ import {
   memberErrors,
 } from '@noonwatt/core/contract';
 import { IsNull, Repository } from 'typeorm';
-import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from '../attempts/attempt-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import type { Mail } from '../mail/mailer.ts';
@@ -29,7 +29,7 @@ export class InvitationsService {
   constructor(
     @InjectRepository(MembershipEntity)
     private readonly memberships: Repository<MembershipEntity>,
-    private readonly limiter: RateLimiter,
+    private readonly limiter: AttemptLimiter,
     private readonly outbox: Outbox,
     private readonly clock: Clock,
   ) {}

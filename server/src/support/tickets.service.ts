@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { BodyOf, Ticket } from '@noonwatt/core/contract';
 import { Repository } from 'typeorm';
-import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { AttemptLimiter } from '../attempts/attempt-limiter.ts';
 import { Clock } from '../clock/clock.ts';
 import type { Caller } from '../http/index.ts';
 import { Outbox } from '../mail/outbox.ts';
@@ -15,7 +15,7 @@ export class TicketsService {
   constructor(
     @InjectRepository(TicketEntity)
     private readonly tickets: Repository<TicketEntity>,
-    private readonly limiter: RateLimiter,
+    private readonly limiter: AttemptLimiter,
     private readonly outbox: Outbox,
     private readonly clock: Clock,
   ) {}

@@ -28,7 +28,7 @@ const READ = `
 
 /** Limits on tries. They are counted in the database, so all processes agree. */
 @Injectable()
-export class RateLimiter implements OnModuleInit {
+export class AttemptLimiter implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
