@@ -1,3 +1,4 @@
+import { APP_SIGN_IN_LINK } from '@noonwatt/core/contract';
 import { LocalPushChannel } from '@noonwatt/dev/push/local-push-channel';
 import { HOME } from '@noonwatt/dev/simulator/sites';
 import { act, screen } from '@testing-library/react-native';
@@ -68,6 +69,33 @@ test('a forgotten password is a mailed code and then a new password', async () =
   await fill({ 'New password': 'a better password' });
   await tap('Save password');
   expect(api.state.passwords.get(session.user)).toBe('a better password');
+  expect(screen.getByText('Your sites')).toBeOnTheScreen();
+});
+
+test("a link from a sign-up made elsewhere does not bring that sign-up's password", async () => {
+  const { api, services } = await ownersPhone();
+  await services.tokenVault.clear();
+  await launch(services);
+  const body = { email: 'new@example.com', password: 'typed on another phone' };
+  const { challengeId } = await api.calls.signUp({ body });
+  const confirmCode = jest.spyOn(api.calls, 'confirmCode');
+
+  const [openLink] = jest.mocked(services.links.onOpen).mock.lastCall!;
+  const code = api.state.mailedCodes.get(body.email);
+  await act(async () =>
+    openLink(`${APP_SIGN_IN_LINK}?challengeId=${challengeId}&code=${code}`),
+  );
+  await pass();
+  expect(confirmCode).toHaveBeenCalledWith({
+    body: { challengeId, code, discardPassword: true },
+  });
+});
+
+test('a site that does not load leaves a way to the others', async () => {
+  const { api, services } = await ownersPhone();
+  api.calls.getSite = () => new Promise(() => {});
+  await launch(services);
+  await tap('All sites');
   expect(screen.getByText('Your sites')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { services } from './services';
 import { keepSession, useSession } from './session.store';
 
 /** Why a code was asked for. A sign-up also has the password that it confirms. */
-export interface CodeRequest {
+interface CodeRequest {
   email: string;
   password?: string;
   wantsNewPassword?: boolean;
@@ -35,7 +35,9 @@ export async function resendCode(): Promise<void> {
 }
 
 async function confirmChallenge(body: Confirmation): Promise<void> {
-  keepSession(await api.confirmCode({ body }), awaited?.wantsNewPassword);
+  const session = await api.confirmCode({ body });
+  const lacksPassword = body.discardPassword && !session.user.hasPassword;
+  keepSession(session, awaited?.wantsNewPassword || lacksPassword);
   awaited = undefined;
 }
 
@@ -44,10 +46,14 @@ export async function signInByCode(code: string): Promise<void> {
     await confirmChallenge({ challengeId: awaited.challengeId, code });
 }
 
-/** A link never replaces a session: someone else could have sent it. */
+/**
+ * Someone else could be behind a link. So it never replaces a session, and it sets
+ * a sign-up's password only on the phone where that was typed.
+ */
 export async function signInByLink(link: string): Promise<void> {
   const confirmation = parseSignInLink(link);
   if (confirmation && !useSession.getState().session) {
-    await confirmChallenge(confirmation);
+    const discardPassword = confirmation.challengeId !== awaited?.challengeId;
+    await confirmChallenge({ ...confirmation, discardPassword });
   }
 }
