@@ -141,12 +141,12 @@ test('a gateway that is silent for three minutes greys the tiles under an offlin
     prepare: makeSunny,
   });
   const phone = await stage.openPhone({ user: owner, siteId });
-  const liveColor = await colorOf(phone, /^500 W$/);
+  const liveColor = await colorOf(phone, /^500$/);
 
   gateway.linkUp = false;
   await stage.pass(3 * MINUTE);
   await expect(phone.text('Installation offline')).toBeVisible();
-  expect(await colorOf(phone, /^500 W$/)).not.toBe(liveColor);
+  expect(await colorOf(phone, /^500$/)).not.toBe(liveColor);
   await expect(phone.page).toBeAccessible();
 
   gateway.linkUp = true;

@@ -75,3 +75,14 @@ test('a gateway with a wrong clock is named as the cause', async () => {
   await launch(services);
   expect(screen.getByText("The gateway's clock is wrong")).toBeOnTheScreen();
 });
+
+test('on a slow network an old saved dashboard does not pass for live', async () => {
+  const { api, services } = await ownersPhone();
+  await launch(services);
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+
+  api.calls.getLive = () => new Promise(() => {});
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await launch(services);
+  expect(screen.getByText('As of 12:00')).toBeOnTheScreen();
+});

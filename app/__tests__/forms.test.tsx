@@ -58,6 +58,16 @@ test('figures out of range are explained, until there are no panels at all', asy
   expect(sites()).toMatchObject([{ pvKwp: 0 }]);
 });
 
+test('a field that was only passed through is not marked', async () => {
+  const api = new MemoryApi();
+  await launch(phoneWith(api, api.addUser('new@example.com')).services);
+  const capacity = screen.getByLabelText('Solar capacity');
+  fireEvent(capacity, 'blur');
+  expect(screen.queryByText(/^Enter a number/)).toBeNull();
+  await fill({ 'Solar capacity': '1001' });
+  expect(screen.getByText(/^Enter a number/)).toBeOnTheScreen();
+});
+
 test('a refused claim says why, and can be tried again as it is', async () => {
   const { api, sites } = await openPairing();
   api.state.rejectClaims = 'gatewayOffline';

@@ -54,3 +54,12 @@ export function Text({
     </NativeText>
   );
 }
+
+/** The small print under a title or a figure. Without words it takes no room. */
+export function Detail({ children }: { children?: string }): ReactNode {
+  return children ? (
+    <Text variant="detail" tone="muted">
+      {children}
+    </Text>
+  ) : null;
+}

@@ -2,7 +2,8 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Icon, type IconName, Loaded } from '../components';
 import { SPACE, TYPE, TYPEFACE } from '../constants/theme';
@@ -74,6 +75,44 @@ function optionsOf({
   };
 }
 
+function TabNavigator({
+  openingScreen,
+}: {
+  openingScreen: ScreenName;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const root = useContext(NavigationContainerRefContext);
+  const ownTab = TABS.find(({ first }) => first === openingScreen);
+  // A screen that has no tab of its own opens over the Dashboard.
+  useEffect(() => {
+    if (!ownTab) root?.navigate(openingScreen);
+  }, [root, ownTab, openingScreen]);
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={ownTab && routeNameOf(ownTab)}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: [TYPE.caption, TYPEFACE],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(tab => (
+        <Tabs.Screen
+          key={tab.title}
+          name={routeNameOf(tab)}
+          options={optionsOf(tab)}
+        >
+          {() => <ScreenStack screens={SITE_SCREENS} first={tab.first} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
 export function SiteTabs(): ReactNode {
   // These tabs belong to one site for life: another site gets new ones.
   const [{ siteId, openingScreen = 'Dashboard' }] = useState(
@@ -82,7 +121,6 @@ export function SiteTabs(): ReactNode {
   const site = useRemote(siteStore, siteId === null ? null : { siteId });
   // Saved ahead: support's numbers are needed most when the network is down.
   useRemote(supportContactsStore, {});
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   if (!site.data) {
@@ -93,36 +131,9 @@ export function SiteTabs(): ReactNode {
       </Column>
     );
   }
-
-  const ownTab = TABS.find(({ first }) => first === openingScreen);
-  const overDashboard = ownTab
-    ? undefined
-    : { screen: openingScreen, initial: false };
   return (
     <SiteContext value={site.data}>
-      <Tabs.Navigator
-        initialRouteName={ownTab && routeNameOf(ownTab)}
-        screenOptions={{
-          headerShown: false,
-          tabBarHideOnKeyboard: true,
-          tabBarInactiveTintColor: colors.muted,
-          tabBarLabelStyle: [TYPE.caption, TYPEFACE],
-          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        }}
-      >
-        {TABS.map(tab => (
-          <Tabs.Screen
-            key={tab.title}
-            name={routeNameOf(tab)}
-            initialParams={
-              tab.first === 'Dashboard' ? overDashboard : undefined
-            }
-            options={optionsOf(tab)}
-          >
-            {() => <ScreenStack screens={SITE_SCREENS} first={tab.first} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <TabNavigator openingScreen={openingScreen} />
     </SiteContext>
   );
 }

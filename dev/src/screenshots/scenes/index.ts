@@ -7,10 +7,12 @@ import { historyScenes } from './history.ts';
 import { importsScenes } from './imports.ts';
 import { moneyScenes } from './money.ts';
 import { optimisationScenes } from './optimisation.ts';
-import { shellScenes } from './shell.ts';
+import { settingsScenes } from './settings.ts';
+import { sitesScenes } from './sites.ts';
 
 export const SCENES: Scenes = {
-  ...shellScenes,
+  ...sitesScenes,
+  ...settingsScenes,
   ...historyScenes,
   ...comparisonScenes,
   ...moneyScenes,

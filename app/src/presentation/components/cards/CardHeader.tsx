@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { IconBadge } from '../IconBadge';
 import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Detail, Text } from '../Text';
 import type { RowContentProps } from './ListRow';
 
 /** Says what a card is about, as its first line. */
@@ -17,11 +17,7 @@ export function CardHeader({
       {icon && <IconBadge icon={icon} tone={tone} />}
       <Column gap="none" grow>
         <Text variant="heading">{title}</Text>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Column>
       {trailing}
     </Row>

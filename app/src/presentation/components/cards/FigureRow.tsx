@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
 import { Column, Row } from '../Layout';
-import { Text, type TextTone } from '../Text';
+import { Detail, Text, type TextTone } from '../Text';
 
 interface Props {
   label: string;
@@ -39,11 +39,7 @@ export function FigureRow({
       {color ? <View style={[styles.dot, { backgroundColor: color }]} /> : null}
       <Column gap="none" grow>
         <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Column>
       <Column gap="none" style={styles.figures}>
         <Text

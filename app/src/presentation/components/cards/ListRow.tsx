@@ -5,7 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { IconBadge } from '../IconBadge';
 import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Detail, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export interface RowContentProps {
@@ -46,11 +46,7 @@ export function RowContent({
         <Text variant="strong" tone={tone === 'bad' ? 'bad' : 'text'}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail>{detail}</Detail>
       </Column>
       {value ? (
         <Text tone="muted" align="right" style={styles.value}>

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../Icon';
 import { IconBadge } from '../IconBadge';
 import { Column, Row } from '../Layout';
 import { RiseOnChange } from './RiseOnChange';
-import { Text } from '../Text';
+import { Detail, Text } from '../Text';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -47,37 +47,37 @@ export function Tile({
       onPress={onPress}
       style={[styles.tile, { minWidth }]}
     >
-      <Row wrap gap="xs">
-        <IconBadge
-          icon={icon}
-          size="xs"
-          color={isStale ? colors.outline : color}
-        />
-        <Text variant="label" tone="muted" style={styles.label}>
-          {label}
-        </Text>
+      <Row gap="none">
+        <Row grow wrap gap="xs">
+          <IconBadge
+            icon={icon}
+            size="xs"
+            color={isStale ? colors.outline : color}
+          />
+          <Text variant="label" tone="muted" style={styles.shrinking}>
+            {label}
+          </Text>
+        </Row>
+        {onPress && <Icon name="chevron-right" size="sm" />}
       </Row>
       <Column gap="none" style={styles.words}>
-        <Row gap="none">
-          <Column grow>
-            <RiseOnChange value={value}>
-              <Text variant="title" tone={isStale ? 'muted' : 'text'}>
-                {figure}
-                {unit ? (
-                  <Text variant="label" tone="muted">
-                    {unit}
-                  </Text>
-                ) : null}
+        <RiseOnChange value={value}>
+          <Row wrap gap="none" align="baseline">
+            <Text
+              variant="title"
+              tone={isStale ? 'muted' : 'text'}
+              style={styles.shrinking}
+            >
+              {figure}
+            </Text>
+            {unit ? (
+              <Text variant="label" tone="muted">
+                {unit}
               </Text>
-            </RiseOnChange>
-          </Column>
-          {onPress && <Icon name="chevron-right" size="sm" />}
-        </Row>
-        {detail ? (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+            ) : null}
+          </Row>
+        </RiseOnChange>
+        <Detail>{detail}</Detail>
       </Column>
       {children}
     </Card>
@@ -95,6 +95,6 @@ export function TileGrid({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: SPACE.xs, padding: GUTTER },
-  label: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   words: { flexGrow: 1 },
 });

@@ -36,7 +36,7 @@ export function PasswordScreen(): ReactNode {
             <PasswordField
               name="currentPassword"
               label="Current password"
-              hint="Forgotten? Sign out, and ask for a new one there."
+              hint="Forgotten it? Sign out, then tap “Forgot password?”"
             />
           )}
           <PasswordField label="New password" isNew submitsForm />

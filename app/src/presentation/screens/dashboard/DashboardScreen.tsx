@@ -2,7 +2,13 @@ import type { Live } from '@noonwatt/core/contract';
 import { SECOND } from '@noonwatt/core/time';
 import type { ReactNode } from 'react';
 import { ControlsNotice, Loaded, Notice, Screen } from '../../components';
-import { useControls, useLive, useRemote, useSite } from '../../hooks';
+import {
+  useControls,
+  useLive,
+  useRemote,
+  useSite,
+  useStaleSince,
+} from '../../hooks';
 import { liveStore } from '../../store';
 import { Invitations } from '../members/Invitations';
 import { SetupCard } from '../optimisation/SetupCard';
@@ -15,7 +21,9 @@ import { Shortcuts } from './Shortcuts';
 const FIRST_READING_POLL = { pollMs: 2 * SECOND };
 
 function LiveView({ live }: { live: Live }): ReactNode {
-  const isStale = !useControls().isUsable || live.clockFault;
+  const { isUsable } = useControls();
+  const isOld = useStaleSince(useLive()) !== undefined;
+  const isStale = isOld || !isUsable || live.clockFault;
   return (
     <>
       {live.clockFault && (

@@ -23,7 +23,7 @@ function InvitationCard({ id, siteName, invitedBy }: Invitation): ReactNode {
         icon="email-open-outline"
         tone="good"
         title={`You are invited to ${siteName}`}
-        detail={invitedBy ? `By ${invitedBy}` : undefined}
+        detail={`By ${invitedBy}`}
       />
       <Row>
         <Button

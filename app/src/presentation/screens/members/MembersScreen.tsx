@@ -104,7 +104,7 @@ export function MembersScreen(): ReactNode {
     <Screen title="Members" updatedAt={members.updatedAt}>
       <Loaded remote={members}>
         {list => (
-          <RowGroup footnote="Members see this site's data and control its charger, battery and devices. Only an owner changes how it is set up.">
+          <RowGroup footnote="Members see this site's data and control its charger, battery and devices. Only the owner changes how it is set up.">
             {list.map(member => (
               <MemberRow key={member.id} member={member} />
             ))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, Loaded, Screen } from '../../components';
-import { useAppNavigation } from '../../hooks';
+import { useAppNavigation, useStaleSince } from '../../hooks';
 import { Invitations } from '../members/Invitations';
 import { MonthTotals } from './list/MonthTotals';
 import { useSitesByMonth } from './list/useSitesByMonth';
@@ -11,6 +11,7 @@ import { SiteCard } from './list/SiteCard';
 export function SiteListScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const { sites, ...month } = useSitesByMonth();
+  const staleSince = useStaleSince(sites);
   if (sites.data?.length === 0) return <PairScreen />;
   return (
     <Screen title="Your sites" actions={<HelpAndAccount />}>
@@ -19,11 +20,7 @@ export function SiteListScreen(): ReactNode {
           <>
             <Invitations />
             {list.map(site => (
-              <SiteCard
-                key={site.id}
-                site={site}
-                staleSince={sites.error ? sites.updatedAt : undefined}
-              />
+              <SiteCard key={site.id} site={site} staleSince={staleSince} />
             ))}
             <Button
               variant="secondary"

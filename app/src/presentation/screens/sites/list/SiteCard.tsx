@@ -18,7 +18,7 @@ import { openSite } from '../../../store/sites.store';
 
 interface Props {
   site: SiteListItem;
-  /** When the list was fetched, if it could not be renewed since. */
+  /** When the list was fetched, if it is no longer current. */
   staleSince?: Instant;
 }
 

@@ -18,14 +18,18 @@ export function useSitesByMonth(): SitesByMonth {
     periodAround('month', localDateAt(serverNow(), 'UTC')),
   );
   // The cards stay in place, without figures, while another month loads.
-  const [meanwhile, setMeanwhile] = useState<SiteListItem[]>();
+  const [meanwhile, setMeanwhile] =
+    useState<Pick<Remote<SiteListItem[]>, 'data' | 'updatedAt'>>();
   const sites = useRemote(siteListStore, { query: { month: month.from } });
-  const data = sites.data ?? meanwhile;
+  const { data, updatedAt } = sites.data ? sites : (meanwhile ?? sites);
   return {
-    sites: { ...sites, data },
+    sites: { ...sites, data, updatedAt },
     month,
     onMonthChange: next => {
-      setMeanwhile(data?.map(({ totals, ...site }) => site));
+      setMeanwhile({
+        data: data?.map(({ totals, ...site }) => site),
+        updatedAt,
+      });
       setMonth(next);
     },
   };
