@@ -2,7 +2,10 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Icon, type IconName, Loaded } from '../components';
@@ -86,7 +89,7 @@ function TabNavigator({
   const ownTab = TABS.find(({ first }) => first === openingScreen);
   // A screen that has no tab of its own opens over the Dashboard.
   useEffect(() => {
-    if (!ownTab) root?.navigate(openingScreen);
+    if (!ownTab) root?.dispatch(StackActions.push(openingScreen));
   }, [root, ownTab, openingScreen]);
 
   return (
