@@ -117,6 +117,10 @@ test("a year's comparison leads down to one device on one day", async ({
     phone.text('You used 48 kWh (24%) more than in February 2025.'),
   ).toBeVisible();
   await phone.tap(/^Heat pump, \+48 kWh/);
+  // The overlay scrolls up to just under the header.
+  await expect
+    .poll(async () => (await labelled(phone, /^Overlay$/).boundingBox()).y)
+    .toSatisfy(y => y > 50 && y < 100);
   await phone.tap(/^10 Feb, \+48 kWh/);
   await expect(
     labelled(phone, 'Heat pump, 10 Feb 2026 over 10 Feb 2025, by hour'),

@@ -156,9 +156,12 @@ describe('why the car is not charging', () => {
     expect(explain({ reason }).title).toBe(
       'Waiting for cheaper power at 02:15',
     );
+    expect(
+      explain({ reason: { ...reason, kind: 'waiting_for_block' } }).title,
+    ).not.toMatch(/cheaper/);
     for (const prices of [FLAT, UNPRICED]) {
       expect(explain({ reason, prices }).title).toBe(
-        'The schedule starts the car at 02:15',
+        'The plan starts the car at 02:15',
       );
     }
   });

@@ -36,7 +36,7 @@ export const chargerReasonSchema = z.discriminatedUnion('kind', [
     dueAt: instantSchema,
   }),
   z.object({
-    kind: z.enum(['waiting_for_price', 'waiting_for_sun']),
+    kind: z.enum(['waiting_for_price', 'waiting_for_block', 'waiting_for_sun']),
     startAt: instantSchema,
   }),
   z.object({

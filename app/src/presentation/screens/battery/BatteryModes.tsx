@@ -21,7 +21,10 @@ export function BatteryModes({ battery }: { battery: Battery }): ReactNode {
   );
   const soc = battery.soc ?? 0;
   const obstacle = whyNoGridCharge(battery.soc);
-  const isPlanned = site.optimisationMode === 'auto' && isSized(battery);
+  const isPlanned =
+    site.optimisationMode === 'auto' &&
+    battery.soc !== null &&
+    isSized(battery);
   const level =
     battery.targetSoc === null
       ? 'a level you choose'

@@ -81,7 +81,7 @@ export function BatteryScreen(): ReactNode {
           ) : (
             <>
               <BatteryHero battery={battery} />
-              {!isSized(battery) && <SizePrompt />}
+              {battery.soc !== null && !isSized(battery) && <SizePrompt />}
               <BatteryModes battery={battery} />
               <BatteryLimits battery={battery} />
             </>

@@ -100,9 +100,10 @@ function explainReason(
     case 'planning':
       return { title: `Finding the best times before ${at(reason.dueAt)}` };
     case 'waiting_for_price':
-      return goesByPrice
+    case 'waiting_for_block':
+      return goesByPrice && reason.kind === 'waiting_for_price'
         ? { title: `Waiting for cheaper power at ${at(reason.startAt)}` }
-        : { title: `The schedule starts the car at ${at(reason.startAt)}` };
+        : { title: `The plan starts the car at ${at(reason.startAt)}` };
     case 'waiting_for_sun':
       return { title: `Waiting for the sun, due at ${at(reason.startAt)}` };
     case 'surplus':
