@@ -110,6 +110,8 @@ export interface ChargeSlot extends Interval {
   powerW: number | null;
   /** The car counts on the sun here, and so gets it before the battery. */
   usesSun: boolean;
+  /** Than the present. If not, an override or the grid limit put it here. */
+  isCheaper: boolean;
 }
 
 export interface BatterySlot extends Interval {

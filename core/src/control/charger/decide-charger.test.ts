@@ -204,6 +204,18 @@ describe('precedence', () => {
     expect(reasonOf(site.runFor(MINUTE))).toEqual({ kind: 'user_start' });
   });
 
+  it('promises no cheaper power while it waits for a dear override', () => {
+    const site = new Simulation({
+      importPrice: daily(0.4, { '22:00-23:00': 0.1 }),
+    });
+    site.plugIn().schedule(10, '07:00');
+    site.override('01:00', '02:00', { target: 'charger', action: 'charge' });
+    expect(reasonOf(site.runFor(MINUTE))).toEqual({
+      kind: 'waiting_for_block',
+      startAt: '2026-01-15T00:00:00.000Z',
+    });
+  });
+
   it('sends nothing to a charger with a fault', () => {
     const site = overnight();
     site.holds.charger = 'start';
@@ -326,6 +338,20 @@ describe('the grid limit', () => {
       '22:10 stop',
       '22:21 start',
     ]);
+  });
+
+  it('has the car ready on a morning as busy as a rare recent one', () => {
+    const heating = daily(0, { '04:00-07:00': 4000 });
+    const isColdNight = (at: number) =>
+      at > local('2026-01-15 00:00') ||
+      (local('2026-01-08 00:00') < at && at < local('2026-01-09 00:00'));
+    const site = new Simulation({
+      charger: { gridLimitW: 8000 },
+      importPrice: daily(0.4, { '04:00-07:00': 0.1 }),
+      houseW: at => (isColdNight(at) ? heating(at) : 0),
+    });
+    site.plugIn().schedule(20, '07:00');
+    expect(site.runUntil('07:00').chargedWh).toBeGreaterThan(20_000 - 1);
   });
 
   it('allows for a car that takes more than it is told', () => {

@@ -89,8 +89,10 @@ const PRECEDENCE: IntentSource[] = [
 function awaitedBlock({ input, goal }: ChargerContext): ChargerReason | null {
   const next = goal?.dispatch?.slots.find(({ start }) => start > input.now);
   if (!next) return null;
-  const kind = next.powerW === null ? 'waiting_for_sun' : 'waiting_for_price';
-  return { kind, startAt: toIso(next.start) };
+  const startAt = toIso(next.start);
+  if (next.powerW === null) return { kind: 'waiting_for_sun', startAt };
+  const kind = next.isCheaper ? 'waiting_for_price' : 'waiting_for_block';
+  return { kind, startAt };
 }
 
 /** What says more about a pause than the lack of surplus does. */

@@ -1,8 +1,8 @@
-import { meanPowerW } from '../../energy/index.ts';
-import type { Interval } from '../../time/index.ts';
+import { meanPowerW, valueAt } from '../../energy/index.ts';
+import { type Interval, QUARTER_HOUR } from '../../time/index.ts';
 import { chain, joined } from '../intervals.ts';
 import type { DispatchSchedule, ChargeSlot, PlanInput } from '../types.ts';
-import { chargeStepsIn } from './charge-steps.ts';
+import { type ChargeStep, chargeStepsIn, priceAt } from './charge-steps.ts';
 import {
   buysPower,
   costOf,
@@ -16,7 +16,13 @@ import { type ChargeTarget, fullPowerW, keyOfTargets } from './targets.ts';
 /** A kWh must earn this much more exported before the car passes it up. */
 const LEAST_EXPORT_GAIN = 0.005;
 
-function slotsOf(runs: Run[], maxPowerW: number): ChargeSlot[] {
+function slotsOf(input: PlanInput, runs: Run[]): ChargeSlot[] {
+  const { now, setup } = input;
+  const { maxPowerW } = setup.charger;
+  const untilNextPlan = chargeStepsIn(input, {
+    start: now,
+    end: now + QUARTER_HOUR,
+  });
   const slots = runs.map(run => {
     const { start, end, step, powerW } = run;
     // Flat out means all there is: live control applies the limit of the moment.
@@ -28,6 +34,10 @@ function slotsOf(runs: Run[], maxPowerW: number): ChargeSlot[] {
       end,
       powerW: followsSun ? null : leastW,
       usesSun: step.sunW > 0,
+      isCheaper: untilNextPlan.every(
+        soon =>
+          soon.start >= step.start || priceAt(step, powerW) < soon.importPrice,
+      ),
     };
   });
   return chain(
@@ -52,11 +62,10 @@ function exportTimes(
 }
 
 /** The mean power of charging a target as late as it can be, if it can be. */
-function lastChanceW(
-  input: PlanInput,
+function lateChargeW(
+  steps: ChargeStep[],
   { finishBy, remainingWh }: ChargeTarget,
 ): number {
-  const steps = chargeStepsIn(input, { start: input.now, end: finishBy });
   const runs = runsUpTo(
     runsFlatOut(steps, 'last_chance').reverse(),
     remainingWh,
@@ -65,6 +74,20 @@ function lastChanceW(
   if (!earliest) return Infinity;
   const start = earliest.step.end - (earliest.end - earliest.start);
   return meanPowerW(whOf(runs), finishBy - start);
+}
+
+/** Under a grid limit, the deadline allows for the busiest of the recent days. */
+function lastChanceW(input: PlanInput, target: ChargeTarget): number {
+  const { now, setup, forecast } = input;
+  const span = { start: now, end: target.finishBy };
+  const days = setup.charger.gridLimitW === null ? [] : forecast.scenarios;
+  const outcomes = [
+    chargeStepsIn(input, span),
+    ...days.map(surplusW =>
+      chargeStepsIn(input, span, ({ index }) => -valueAt(surplusW, index)),
+    ),
+  ];
+  return Math.min(...outcomes.map(steps => lateChargeW(steps, target)));
 }
 
 export function carDispatch(
@@ -76,7 +99,7 @@ export function carDispatch(
   if (!next) return null;
   return {
     targetsKey: keyOfTargets(targets),
-    slots: slotsOf(runs, input.setup.charger.maxPowerW),
+    slots: slotsOf(input, runs),
     exportTimes: exportTimes(input, next, runs),
     lastChanceW: Math.min(
       fullPowerW(input.setup.charger, input.observed.charger.rateW),

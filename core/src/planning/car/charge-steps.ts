@@ -19,13 +19,13 @@ export interface ChargeStep extends Omit<TimeStep, 'surplusW'> {
 }
 
 /**
- * Under a grid limit the sun makes extra room, but a target must be met without
- * it. Only a car that is charging flat out anyway may `hopeForSun`.
+ * `loadW` is what the rest of the site takes of its grid limit. By default the sun
+ * makes no extra room, since a target must be met without it.
  */
 export function chargeStepsIn(
   { forecast, setup, observed }: PlanInput,
   span: Interval,
-  { hopeForSun = false } = {},
+  loadW = ({ index }: TimeStep): number => valueAt(forecast.houseW, index),
 ): ChargeStep[] {
   const { minPowerW, gridLimitW } = setup.charger;
   const fullW = fullPowerW(setup.charger, observed.charger.rateW);
@@ -34,8 +34,7 @@ export function chargeStepsIn(
     const { start, end, index, hours, surplusW, importPrice, exportPrice } =
       step;
     const action = runningAt(overrides, start)?.action;
-    const loadW = hopeForSun ? -surplusW : valueAt(forecast.houseW, index);
-    const roomW = (gridLimitW ?? Infinity) - loadW;
+    const roomW = (gridLimitW ?? Infinity) - loadW(step);
     const isOpen = action !== 'pause' && roomW >= minPowerW;
     return {
       start,

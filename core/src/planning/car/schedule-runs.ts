@@ -36,7 +36,8 @@ export function runsAtOnce(
   reason: Run['reason'],
 ): Run[] {
   const span = { start: from, end: input.now + HORIZON_MS };
-  const steps = chargeStepsIn(input, span, { hopeForSun: true });
+  // A car that is charging flat out anyway may hope for the sun to make room.
+  const steps = chargeStepsIn(input, span, ({ surplusW }) => -surplusW);
   return runsUpTo(runsFlatOut(steps, reason), wh);
 }
 
