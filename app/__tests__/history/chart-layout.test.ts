@@ -49,6 +49,24 @@ describe('the chart', () => {
     expect(scale.ticks.map(({ value }) => value)).toEqual([-1, 0, 1, 2, 3, 4]);
   });
 
+  it.each([
+    [
+      [3, -2],
+      [80, 20],
+    ],
+    [
+      [3, 2],
+      [0.3, -0.1],
+    ],
+  ])('gives %j and %j on a second axis one zero line', (first, second) => {
+    const { scale, secondScale } = layOut(
+      [series(first), series(second, { mark: 'line', onSecondAxis: true })],
+      { secondAxis: axis },
+    );
+    expect(scale.y(0)).toBeLessThan(200);
+    expect(secondScale.y(0)).toBe(scale.y(0));
+  });
+
   it('breaks a line at a gap and not at zero', () => {
     const strokes = values =>
       layOut([series(values, { mark: 'line' })]).shapes[0].path.match(/M/g)

@@ -8,6 +8,7 @@ import { bandsPath, seriesPath } from './chart-paths';
 import {
   isFilled,
   scaleToFit,
+  type StackedSeries,
   stackSeries,
   type ValueScale,
 } from './chart-scales';
@@ -55,18 +56,35 @@ function thinOut(ticks: PlacedLabel[]): PlacedLabel[] {
   return ticks.filter((_, index) => index % stride === 0);
 }
 
+function scalesOf(
+  { axis, secondAxis }: ChartData,
+  stacked: StackedSeries[],
+  height: number,
+): Pick<ChartLayout, 'scale' | 'secondScale'> {
+  const onFirst = stacked.filter(({ series }) => !series.onSecondAxis);
+  const onSecond = stacked.filter(({ series }) => series.onSecondAxis);
+  const first = (room: number): ValueScale =>
+    scaleToFit(onFirst, axis, room, Math.max(2, room / POINTS_A_TICK));
+  if (!secondAxis || onSecond.length === 0)
+    return { scale: first(height), secondScale: undefined };
+  const second = (room: number): ValueScale =>
+    scaleToFit(onSecond, secondAxis, room, SECOND_AXIS_TICKS);
+
+  // An axis with nothing below zero starts at the other's zero, if that leaves it room.
+  const [firstZero, secondZero] = [first(height).y(0), second(height).y(0)];
+  const roomFor = (own: number, other: number): number =>
+    own === height && other >= height / 3 ? other : height;
+  return {
+    scale: first(roomFor(firstZero, secondZero)),
+    secondScale: second(roomFor(secondZero, firstZero)),
+  };
+}
+
 export function layOutChart(
   data: ChartData,
   { width, height }: PlotSize,
 ): ChartLayout {
-  const {
-    length,
-    series,
-    axis,
-    secondAxis,
-    coverage = [],
-    markers = [],
-  } = data;
+  const { length, series, coverage = [], markers = [] } = data;
   const pitch = width / Math.max(length, 1);
   const place = ({ at, label }: ChartTick): PlacedLabel => ({
     x: at * pitch,
@@ -74,20 +92,7 @@ export function layOutChart(
   });
 
   const stacked = stackSeries(series, length);
-  const onFirst = stacked.filter(layer => !layer.series.onSecondAxis);
-  const onSecond = stacked.filter(layer => layer.series.onSecondAxis);
-  const scale = scaleToFit(
-    onFirst,
-    axis,
-    height,
-    Math.max(2, height / POINTS_A_TICK),
-  );
-  // Both axes start from one zero line, unless that leaves too little room.
-  const secondHeight = scale.y(0) >= height / 3 ? scale.y(0) : height;
-  const secondScale =
-    secondAxis && onSecond.length > 0
-      ? scaleToFit(onSecond, secondAxis, secondHeight, SECOND_AXIS_TICKS)
-      : undefined;
+  const { scale, secondScale } = scalesOf(data, stacked, height);
 
   const groups = [
     ...new Set(
