@@ -63,7 +63,7 @@ export class BlockStore {
     const rowsOf = byStretch(
       await this.db.query<BlockRow & OfStretch>(
         READ_MINUTES,
-        stretchValues(stretches),
+        [...stretchValues(stretches), withLoads],
         manager,
       ),
     );

@@ -14,8 +14,12 @@ export type GatewayTable = Exclude<
   'import_blocks'
 >;
 
-const BLOCK_HEAD = `stretch.position::int, ${instantOf('block.start')} AS start,
-  block.length, array_to_string(block.series, ',') AS series`;
+/** A `BlockRow`. Unless $4 asks for the loads, it ends where they must have begun. */
+const BLOCK = `stretch.position::int, ${instantOf('block.start')} AS start, block.length,
+  array_to_string(CASE WHEN $4 THEN block.series
+    ELSE block.series[:${SITE_SERIES.length}] END, ',') AS series,
+  CASE WHEN $4 THEN block.data
+    ELSE substr(block.data, 1, block.length * 8 * ${SITE_SERIES.length}) END AS data`;
 
 const overlapping = (table: string, span: string): string => `
   ${table}.site_id = stretch.site_id
@@ -25,7 +29,7 @@ const overlapping = (table: string, span: string): string => `
 /** `OFFSET 0` keeps this one index look-up a stretch, however stale the statistics. */
 export const READ_MINUTES = prepared(
   'read-minute-blocks',
-  `SELECT ${BLOCK_HEAD}, block.data
+  `SELECT ${BLOCK}
    FROM ${STRETCHES}, LATERAL (
      SELECT * FROM minute_blocks
      WHERE ${overlapping('minute_blocks', '15 minutes')} OFFSET 0) block`,
@@ -33,15 +37,12 @@ export const READ_MINUTES = prepared(
 
 /**
  * The gateway's blocks and the imports'. Imports come newest first, and a sealed
- * block before a recent one. $4 says whether the loads are wanted.
+ * block before a recent one.
  */
 export const READ_QUARTERS = prepared(
   'read-quarter-blocks',
-  `SELECT ${BLOCK_HEAD}, block.sequence, block.absent_flows AS "absentFlows",
-     block.derived_flows AS "derivedFlows",
-     CASE WHEN $4 THEN block.data
-       ELSE substr(block.data, 1, block.length * 8 * ${SITE_SERIES.length})
-     END AS data
+  `SELECT ${BLOCK}, block.sequence, block.absent_flows AS "absentFlows",
+     block.derived_flows AS "derivedFlows"
    FROM ${STRETCHES}, LATERAL (
      SELECT import_blocks.start, length, series, data, sequence,
        to_json(absent_flows) AS absent_flows,

@@ -5,7 +5,6 @@ import {
   type EnergySummary,
   runsOfDays,
   SUMMED_FIGURES,
-  UNKNOWN,
 } from '@noonwatt/core/energy';
 import {
   type DaySums,
@@ -170,7 +169,11 @@ function summaryOf(row: SumsRow): EnergySummary {
   const { peakW: powerW, peakStart: start } = row;
   const peak = powerW === null || start === null ? null : { start, powerW };
   return Object.assign(
-    byName(SUMMED_FIGURES, figure => row[figure] ?? UNKNOWN),
+    byName(SUMMED_FIGURES, figure =>
+      row.figures.readDoubleBE(
+        SUMMED_FIGURES.indexOf(figure) * Float64Array.BYTES_PER_ELEMENT,
+      ),
+    ),
     { peak },
   );
 }

@@ -1,11 +1,13 @@
-import { SUMMED_FIGURES, type SummedFigure } from '@noonwatt/core/energy';
+import { SUMMED_FIGURES } from '@noonwatt/core/energy';
 import type { LoadTotal } from '@noonwatt/core/history';
 import type { Instant } from '@noonwatt/core/time';
 import { columnNameOf, instantOf } from '../database/columns.ts';
 import { prepared } from '../database/database.ts';
 
-export interface SumsRow extends Record<SummedFigure, number | null> {
+export interface SumsRow {
   start: Instant;
+  /** `SUMMED_FIGURES` as big-endian doubles, so that none is written out as text. */
+  figures: Buffer;
   stepSeconds: number;
   peakW: number | null;
   peakStart: Instant | null;
@@ -16,6 +18,11 @@ export interface SumsRow extends Record<SummedFigure, number | null> {
 const eachFigure = (sql: (column: string, figure: string) => string): string =>
   SUMMED_FIGURES.map(figure => sql(columnNameOf(figure), figure)).join(', ');
 
+const packedFigures = (sql: (column: string) => string): string =>
+  SUMMED_FIGURES.map(
+    figure => `float8send(coalesce(${sql(columnNameOf(figure))}, 'NaN'))`,
+  ).join(' || ');
+
 /** Arrays compare by their first element first, which spares sorting the days. */
 const FIRST_HIGHEST_PEAK = `
   -(max(ARRAY[peak_w, -${instantOf('peak_start')}])
@@ -23,7 +30,7 @@ const FIRST_HIGHEST_PEAK = `
 
 const SUMS = `
   ${instantOf('min(start)')} AS start,
-  ${eachFigure((column, figure) => `sum(${column}) AS "${figure}"`)},
+  ${packedFigures(column => `sum(${column})`)} AS figures,
   max(step_seconds) AS "stepSeconds", max(peak_w) AS "peakW",
   ${FIRST_HIGHEST_PEAK} AS "peakStart"`;
 
@@ -34,7 +41,7 @@ export const READ_SUMS = {
   day: prepared(
     'read-days',
     `SELECT ${instantOf('start')} AS start,
-       ${eachFigure((column, figure) => `${column} AS "${figure}"`)},
+       ${packedFigures(column => column)} AS figures,
        step_seconds AS "stepSeconds", peak_w AS "peakW",
        ${instantOf('peak_start')} AS "peakStart",
        CASE WHEN $4 THEN json_build_array(loads) END AS loads
