@@ -7,8 +7,8 @@ import { RecordLocks } from './record-locks.ts';
 import { LIST_DUE_SITES, NOTE_TURN } from './roll-up.queries.ts';
 import { RollUp } from './roll-up.ts';
 
-/** Few enough that requests never wait long for the arithmetic of a batch. */
-const SITES_A_BATCH = 20;
+/** Few enough that control never waits long for the arithmetic of a batch. */
+const SITES_A_BATCH = 50;
 
 /** For how long a run goes on with backlogs before it looks at who else is due. */
 const CATCH_UP_MS = 8 * SECOND;

@@ -8,7 +8,7 @@ import { STRETCHES } from './stretch.ts';
  * fleet wait longer between turns. The longest wait keeps History within a minute.
  */
 const SITES_A_SECOND = 200;
-const LONGEST_WAIT_SECONDS = 42;
+const LONGEST_WAIT_SECONDS = 35;
 
 /** Takes the present. Whichever process comes first gives a site its turn. */
 export const LIST_DUE_SITES = `
@@ -32,15 +32,16 @@ export interface TakenMarks {
   deviceIdsBySlot: Record<number, string> | null;
 }
 
-/** At most $2 marks a site, newest first, so that no backlog delays the present. */
+/** At most $2 minutes a site, newest first, so that no backlog delays the present. */
 export const TAKE_MARKS = `
   WITH taken AS (
     DELETE FROM changed_minutes WHERE ctid = ANY(ARRAY(
       SELECT mark.ctid FROM unnest($1::uuid[]) AS site (id), LATERAL (
-        SELECT ctid FROM changed_minutes WHERE site_id = site.id
-        ORDER BY minute DESC LIMIT $2) mark))
+        SELECT ctid, dense_rank() OVER (ORDER BY minute DESC) AS rank
+        FROM changed_minutes WHERE site_id = site.id) mark
+      WHERE rank <= $2))
     RETURNING site_id, minute)
-  SELECT site_id AS "siteId", json_agg(${instantOf('minute')}) AS minutes,
+  SELECT site_id AS "siteId", json_agg(DISTINCT ${instantOf('minute')}) AS minutes,
     (SELECT json_object_agg(slot, id) FROM devices
      WHERE devices.site_id = taken.site_id) AS "deviceIdsBySlot"
   FROM taken GROUP BY site_id`;

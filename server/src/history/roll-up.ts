@@ -26,7 +26,7 @@ import {
 import { type RecordSite, type Stretch, stretchValues } from './stretch.ts';
 
 /** Bounds the samples that one turn holds in memory, however long a backlog is. */
-const MARKS_A_TURN = 120;
+const MINUTES_A_TURN = 60;
 
 /**
  * Turns samples into minutes, quarter-hours and days. It recomputes and never
@@ -47,13 +47,13 @@ export class RollUp {
   ): Promise<string[]> {
     const taken = await this.db.query<TakenMarks>(
       TAKE_MARKS,
-      [sites.map(({ id }) => id), MARKS_A_TURN],
+      [sites.map(({ id }) => id), MINUTES_A_TURN],
       manager,
     );
     if (taken.length === 0) return [];
     await this.store(sites, await this.recompute(taken, manager), manager);
     return taken
-      .filter(({ minutes }) => minutes.length === MARKS_A_TURN)
+      .filter(({ minutes }) => minutes.length === MINUTES_A_TURN)
       .map(({ siteId }) => siteId);
   }
 
