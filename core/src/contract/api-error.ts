@@ -4,7 +4,6 @@ export const errorReplySchema = z.object({
   code: z.string(),
   message: z.string(),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 /** A refusal. Programs go by its code; its message is written for users. */
 export class ApiError extends Error {

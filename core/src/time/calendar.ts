@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { DAY, toIso } from './instant.ts';
+import { DAY, type Instant } from './instant.ts';
 
 /** A day on the calendar, in no zone: `2026-03-29`. Sorts as text. */
 export type LocalDate = string;
@@ -7,13 +7,21 @@ export type LocalDate = string;
 /** A time on the wall clock: `07:00`. */
 export type LocalTime = string;
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** Several times faster than cutting `toISOString` short, which long reads feel. */
+export function utcDateOf(instant: Instant): LocalDate {
+  const date = new Date(instant);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return toIso(Date.parse(date) + days * DAY).slice(0, 10);
+  return utcDateOf(Date.parse(date) + days * DAY);
 }
 
 /** A day that the new month lacks becomes its last one. */
 export function addMonths(date: LocalDate, months: number): LocalDate {
-  return toIso(moment.utc(date).add(months, 'months').valueOf()).slice(0, 10);
+  return utcDateOf(moment.utc(date).add(months, 'months').valueOf());
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {

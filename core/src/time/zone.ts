@@ -4,6 +4,7 @@ import {
   type LocalDate,
   type LocalTime,
   minutesOf,
+  utcDateOf,
 } from './calendar.ts';
 import { DAY, type Instant, type Interval, MINUTE, toIso } from './instant.ts';
 
@@ -116,7 +117,7 @@ export function weekdayAt(wallClock: WallClock): number {
 }
 
 export function localDateAt(instant: Instant, zone: TimeZone): LocalDate {
-  return toIso(wallClockAt(instant, zone)).slice(0, 10);
+  return utcDateOf(wallClockAt(instant, zone));
 }
 
 export function localTimeAt(instant: Instant, zone: TimeZone): LocalTime {

@@ -4,6 +4,7 @@ import {
   type Instant,
   type TimeZone,
   toIso,
+  utcDateOf,
   wallClockReader,
 } from '../../time/index.ts';
 
@@ -31,7 +32,7 @@ export function siteStampWriter(zone: TimeZone): (instant: Instant) => string {
 }
 
 function dateTimeWriter(): (time: number) => string {
-  const dateOf = remembered(midnight => toIso(midnight).slice(0, 11));
+  const dateOf = remembered(midnight => `${utcDateOf(midnight)}T`);
   return time => {
     const midnight = floorTo(time, DAY);
     return dateOf(midnight) + clockOf(time - midnight);
