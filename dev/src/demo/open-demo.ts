@@ -7,7 +7,7 @@ import {
   type TestUser,
 } from '../harness/index.ts';
 import { House } from '../simulator/house.ts';
-import { FULL_SUN_W_A_KWP } from '../simulator/panels.ts';
+import { FULL_SUN_W_A_KWP } from '../simulator/models/panels.ts';
 import { Replay } from '../simulator/replay.ts';
 import { connectGateway } from '../simulator/simulated-site.ts';
 import { FLAT } from '../simulator/sites.ts';

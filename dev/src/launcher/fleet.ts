@@ -3,7 +3,7 @@ import type { Switches } from '../demo/panel-state.ts';
 import type { SimulatedGateway } from '../simulator/gateway.ts';
 import { House } from '../simulator/house.ts';
 import type { Installation } from '../simulator/installation.ts';
-import { FULL_SUN_W_A_KWP } from '../simulator/panels.ts';
+import { FULL_SUN_W_A_KWP } from '../simulator/models/panels.ts';
 import { runGateway } from '../simulator/run-gateway.ts';
 import {
   connectGateway,

@@ -1,18 +1,18 @@
 import type { Instruction } from '@noonwatt/core/contract';
 import type { Instant } from '@noonwatt/core/time';
 import { sum } from 'd3-array';
-import { Battery } from './battery.ts';
-import { Charger } from './charger.ts';
-import { climateOf, type Conditions } from './climate.ts';
-import { Device } from './device.ts';
+import { Battery } from './models/battery.ts';
+import { Charger } from './models/charger.ts';
+import { climateOf, type Conditions } from './models/climate.ts';
+import { Device } from './models/device.ts';
 import {
   type Installation,
   type Measurement,
   type Outcome,
   REPORT_INTERVAL_MS,
 } from './installation.ts';
-import { unmeteredLoadOf } from './occupants.ts';
-import { clearSkyW } from './panels.ts';
+import { unmeteredLoadOf } from './models/occupants.ts';
+import { clearSkyW } from './models/panels.ts';
 import type { SiteSpec } from './site-spec.ts';
 
 /** Whole watts, toward zero so that no limit is passed, and never -0. */

@@ -9,8 +9,8 @@ import {
   startOfDay,
 } from '@noonwatt/core/time';
 import { range } from 'd3-array';
-import { climateOf, isWeekend } from './climate.ts';
-import { Noise } from './noise.ts';
+import { climateOf, isWeekend } from './models/climate.ts';
+import { Noise } from './models/noise.ts';
 import { HOME } from './sites.ts';
 
 export const MARKET = { zone: 'BE', currency: 'EUR' };

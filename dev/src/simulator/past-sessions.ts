@@ -1,6 +1,6 @@
 import type { MeteredStay } from '@noonwatt/core/charging';
 import type { Instant, Interval } from '@noonwatt/core/time';
-import { carStays } from './routine.ts';
+import { carStays } from './models/routine.ts';
 import type { SiteSpec } from './site-spec.ts';
 
 /** The sessions of the simulated past that lie wholly in an interval. */

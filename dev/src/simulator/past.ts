@@ -11,7 +11,7 @@ import {
 } from '@noonwatt/core/time';
 import { House } from './house.ts';
 import { type Measurement, REPORT_INTERVAL_MS } from './installation.ts';
-import { routineOf } from './routine.ts';
+import { routineOf } from './models/routine.ts';
 import type { SiteSpec } from './site-spec.ts';
 
 export interface SimulatedQuarters extends QuarterSeriesWithLoads {

@@ -7,7 +7,7 @@ import {
 } from '@noonwatt/core/energy';
 import { DAY, type Instant, type Interval } from '@noonwatt/core/time';
 import { bisectRight, max } from 'd3-array';
-import { YEAR } from './climate.ts';
+import { YEAR } from './models/climate.ts';
 import type { Installation, Measurement, Outcome } from './installation.ts';
 
 /** The whole days that move a recording over today, in the same season if it has it. */

@@ -1,7 +1,7 @@
 import type { DeviceAction, DevicePayload } from '@noonwatt/core/contract';
 import { type Conditions, isWeekend } from './climate.ts';
 import { Noise } from './noise.ts';
-import type { DeviceSpec, SiteSpec } from './site-spec.ts';
+import type { DeviceSpec, SiteSpec } from '../site-spec.ts';
 
 const HEATS_BELOW_C = 14;
 const FULL_HEAT_AT_C = -10;

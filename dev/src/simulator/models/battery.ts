@@ -1,6 +1,6 @@
 import type { BatteryPayload } from '@noonwatt/core/contract';
 import { energyWh, meanPowerW } from '@noonwatt/core/energy';
-import type { BatterySpec } from './site-spec.ts';
+import type { BatterySpec } from '../site-spec.ts';
 
 const ONE_WAY_EFFICIENCY = 0.95;
 const FACTORY_SETTING: BatteryPayload = { action: 'auto', reserveSoc: 10 };

@@ -9,9 +9,9 @@ import {
 } from '@noonwatt/core/time';
 import { range } from 'd3-array';
 import { isWeekend } from './climate.ts';
-import type { House } from './house.ts';
+import type { House } from '../house.ts';
 import { Noise } from './noise.ts';
-import { type Hours, isWithin, type SiteSpec } from './site-spec.ts';
+import { type Hours, isWithin, type SiteSpec } from '../site-spec.ts';
 
 const STAYS_A_WEEK = 4;
 /** In the simulated past the car waited for the night or the midday sun. */

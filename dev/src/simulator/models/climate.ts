@@ -6,7 +6,7 @@ import {
   wallClockReader,
 } from '@noonwatt/core/time';
 import { Noise } from './noise.ts';
-import type { SiteSpec } from './site-spec.ts';
+import type { SiteSpec } from '../site-spec.ts';
 
 export const YEAR = 365.25 * DAY;
 const COLDEST_DAY_OF_YEAR = 20;

@@ -1,7 +1,7 @@
 import { MINUTE } from '@noonwatt/core/time';
 import { type Conditions, isWeekend } from './climate.ts';
 import { Noise } from './noise.ts';
-import { isWithin, type SiteSpec } from './site-spec.ts';
+import { isWithin, type SiteSpec } from '../site-spec.ts';
 
 const bump = (hour: number, peak: number, width: number): number =>
   Math.exp(-(((hour - peak) / width) ** 2));

@@ -1,7 +1,7 @@
 import type { ChargerPayload, ChargerState } from '@noonwatt/core/contract';
 import { energyWh, meanPowerW } from '@noonwatt/core/energy';
 import type { Instant } from '@noonwatt/core/time';
-import type { ChargerSpec } from './site-spec.ts';
+import type { ChargerSpec } from '../site-spec.ts';
 
 const NEARLY_EMPTY_CAR_WH = 60_000;
 /** Left alone, a charger charges. */

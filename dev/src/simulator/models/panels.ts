@@ -1,6 +1,6 @@
 import type { Instant } from '@noonwatt/core/time';
 import { getPosition } from 'suncalc';
-import type { SiteSpec } from './site-spec.ts';
+import type { SiteSpec } from '../site-spec.ts';
 
 const RADIANS_A_DEGREE = Math.PI / 180;
 /** What a kWp gives in full sun, after heat, wiring and the inverter. */
