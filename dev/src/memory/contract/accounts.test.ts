@@ -24,6 +24,17 @@ test('a mailed code confirms a sign-up once', async subject => {
   expect(await subject.apiFor(token).getMe()).toEqual(user);
 });
 
+test("a confirmation can discard the sign-up's password", async subject => {
+  const visitor = subject.apiFor();
+  const login = { email: 'other@example.com', password: 'not my choice' };
+  const { challengeId } = await visitor.signUp({ body: login });
+  const code = await subject.mailedCode(login.email);
+  const { user } = await visitor.confirmCode({
+    body: { challengeId, code, discardPassword: true },
+  });
+  expect(user.hasPassword).toBe(false);
+});
+
 test('a code expires', async subject => {
   const visitor = subject.apiFor();
   const email = 'slow@example.com';

@@ -43,7 +43,10 @@ export const accountHandlers: HandlersOf<typeof accountRoutes> = {
     }
     if (challenge.code !== body.code) throw accountErrors.wrongCode();
     challengesOf(state).delete(body.challengeId);
-    const session = state.openSession(challenge.request);
+    const session = state.openSession({
+      ...challenge.request,
+      ...(body.discardPassword && { password: undefined }),
+    });
     mailProvedTokensOf(state).add(session.token);
     return session;
   },
