@@ -22,10 +22,11 @@ function eventually(
   };
 }
 
-async function toBeAccessible(page: Page) {
+/** Checks every rule of axe-core, or only those named. */
+async function toBeAccessible(page: Page, runOnly?: string[]) {
   if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
-    "axe.run({ resultTypes: ['violations'] })",
+    `axe.run(${JSON.stringify({ runOnly, resultTypes: ['violations'] })})`,
   );
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
