@@ -18,7 +18,6 @@ export class TestGateway implements GatewayCredentials {
   readonly serial: string;
   readonly pairingCode: string;
   readonly secret: string;
-  readonly api: ApiClient;
   private lastStamp = { clock: NaN, repeats: 0 };
 
   constructor(
@@ -28,7 +27,11 @@ export class TestGateway implements GatewayCredentials {
     this.serial = credentials.serial;
     this.pairingCode = credentials.pairingCode;
     this.secret = credentials.secret;
-    this.api = createApiClient(server.url, this.secret);
+  }
+
+  /** Made on demand: a benchmark's thousands of gateways never use theirs. */
+  get api(): ApiClient {
+    return createApiClient(this.server.url, this.secret);
   }
 
   message({
