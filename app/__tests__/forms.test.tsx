@@ -1,5 +1,6 @@
 import { MemoryApi } from '@noonwatt/dev/memory/memory-api';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { NetworkError } from '../src/domain';
 import {
   fill,
   launch,
@@ -94,6 +95,16 @@ test('typed text outlives a failed save, and is not dropped unasked', async () =
   await tap('Back');
   await tap('Discard');
   expect(screen.getByText('Your tickets')).toBeOnTheScreen();
+});
+
+test('a save that fails after its form was left is still told of', async () => {
+  const { api } = await writeTicket();
+  api.calls.createTicket = () =>
+    new Promise((_, reject) => setTimeout(reject, 5000, new NetworkError()));
+  await tap('Send ticket');
+  await tap('Back');
+  await pass(5000);
+  expect(screen.getByText('That did not go through')).toBeOnTheScreen();
 });
 
 test("a double tap sends one ticket, with the app's version and the phone's model", async () => {

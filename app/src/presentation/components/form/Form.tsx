@@ -1,10 +1,11 @@
 import { ApiError } from '@noonwatt/core/contract';
 import { FORM_ERROR, getIn, setIn, type SubmissionErrors } from 'final-form';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Form as FinalForm } from 'react-final-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { explainFailure } from '../../store/explain-failure';
+import { showBanner } from '../feedback/ResultBanner';
 import { LeaveGuard } from './LeaveGuard';
 
 interface Props<Values, Output> {
@@ -45,6 +46,13 @@ export function Form<Values extends object, Output>({
   children,
 }: Props<Values, Output>): ReactNode {
   const [firstValues] = useState(initialValues);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
 
   async function submit(values: Values): Promise<SubmissionErrors> {
     Keyboard.dismiss();
@@ -52,8 +60,12 @@ export function Form<Values extends object, Output>({
       await onSubmit(schema.parse(prepare(values)));
       return undefined;
     } catch (error) {
+      const message = explainFailure(error);
+      // The user may have gone back while a slow save was on its way.
+      if (!isShown.current)
+        showBanner({ tone: 'bad', title: 'That did not go through', message });
       const field = error instanceof ApiError && refusalFields[error.code];
-      return { [field || FORM_ERROR]: explainFailure(error) };
+      return { [field || FORM_ERROR]: message };
     }
   }
 
