@@ -90,6 +90,11 @@ const isClearRefusal = (status: number, text: string) =>
   status < 500 &&
   errorReplySchema.parse(JSON.parse(text)).message !== '';
 
+async function usersData() {
+  await server.settled();
+  return { ...(await dumpTables(server)), attempts: 'counted' };
+}
+
 const allRoutes = Object.entries(routes) as [RouteName, Route][];
 
 it('refuses a body that cannot be read, on every route, and changes nothing', async () => {
@@ -137,7 +142,7 @@ it('refuses a body that cannot be read, on every route, and changes nothing', as
   expect(await dumpTables(server)).toEqual(before);
 });
 
-describe('odd and random values get an answer that keeps the contract, or a clear refusal', () => {
+describe('odd and random values get an answer that keeps the contract, or a clear refusal that writes nothing', () => {
   const takingInput = allRoutes.filter(
     ([, { query, body, path }]) => query || body || /:(?!siteId)/.test(path),
   );
@@ -158,16 +163,30 @@ describe('odd and random values get an answer that keeps the contract, or a clea
       RANDOM_TRIES_A_ROUTE,
     );
 
-    const faults = [];
-    for (const request of [...damaged(good), ...random]) {
-      if (!canBeSent(name, request)) continue;
+    const send = async request => {
       const reply = await requestRoute(
         server.url,
         name,
         request,
         tokenFor(route),
       );
-      const text = await reply.text();
+      return { reply, text: await reply.text() };
+    };
+
+    const faults = [];
+    // A wrong clock is noted on purpose, for the app to show.
+    const checkedCodes = new Set(['clock_fault']);
+    for (const request of [...damaged(good), ...random]) {
+      if (!canBeSent(name, request)) continue;
+      const { reply, text } = await send(request);
+      const code = reply.ok ? undefined : JSON.parse(text).code;
+      if (code && !checkedCodes.has(code)) {
+        // Once more, this time between two looks at the whole database.
+        const before = await usersData();
+        await send(request);
+        expect(await usersData(), code).toEqual(before);
+        checkedCodes.add(code);
+      }
       const isSound = reply.ok
         ? typeof route.reply !== 'object' ||
           route.reply.safeParse(JSON.parse(text)).success

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { QUARTER_HOUR } from '@noonwatt/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { readGeoNames } from '../../src/postcodes/geonames-file.ts';
 import { FileError, readEnergyFile } from '../../src/tables/index.ts';
 import {
   a44Document,
@@ -83,6 +84,24 @@ test('a damaged price file is read into ordered rows, or refused in words', asyn
       );
     }),
     { numRuns: 500 },
+  );
+});
+
+test('a damaged postcode file is read into places on earth, or refused in words', async () => {
+  const file = lines(
+    'BE\t9000\tGent\t\t\t\t\t\t\t51.05\t3.7167\t4',
+    'BE\t4000\tLiège\t\t\t\t\t\t\t50.6337\t5.5675\t4',
+  );
+  await fc.assert(
+    fc.asyncProperty(damaged([file]), async bytes => {
+      await readGeoNames(Readable.from([bytes])).then(places => {
+        for (const { lat, lon } of places) {
+          expect(Math.abs(lat)).toBeLessThanOrEqual(90);
+          expect(Math.abs(lon)).toBeLessThanOrEqual(180);
+        }
+      }, expectExplained);
+    }),
+    { numRuns: 300 },
   );
 });
 
