@@ -1,5 +1,17 @@
-export * from './callers.ts';
-export * from './csv-reply.ts';
-export * from './errors.ts';
-export * from './handles.ts';
-export * from './rate-limit.ts';
+export {
+  type Caller,
+  type CallingGateway,
+  CurrentGateway,
+  CurrentSite,
+  CurrentUser,
+  type MemberSite,
+} from './callers.ts';
+export {
+  type CsvCell,
+  csvReply,
+  type CsvRow,
+  type CsvRows,
+} from './csv-reply.ts';
+export { describeFault, notFound, serverBusy } from './errors.ts';
+export { Handles, RequiresAccess } from './handles.ts';
+export { RateLimit } from './rate-limit.ts';
