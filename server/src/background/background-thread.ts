@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { isDatabaseAway } from '../database/failures.ts';
 import { type SiteEventPayloads, SiteEvents } from '../events/site-events.ts';
 import { Jobs } from '../jobs/jobs.ts';
 import { Settings } from '../settings/settings.ts';
@@ -25,7 +26,7 @@ export type ThreadMessage =
 /**
  * Moves the jobs and the control loop to a thread of their own, so that no reply
  * waits for a roll-up or a plan. That thread loads the same modules and, like
- * another process, shares only the database. If it dies, so does the process.
+ * another process, shares only the database.
  */
 @Injectable()
 export class BackgroundThread implements OnApplicationShutdown {
@@ -39,7 +40,7 @@ export class BackgroundThread implements OnApplicationShutdown {
 
   /** Until then listeners run on this thread, and a job only when asked to. */
   start(): void {
-    this.worker = new Worker(ENTRY, { workerData: this.settings });
+    this.spawn();
     this.jobs.redirectWakes(job => this.post({ kind: 'wake', job }));
     for (const event of BACKGROUND_EVENTS) {
       this.events.redirect(event, payload =>
@@ -52,6 +53,15 @@ export class BackgroundThread implements OnApplicationShutdown {
     if (!this.worker) return;
     this.post({ kind: 'stop' });
     await once(this.worker, 'exit');
+  }
+
+  private spawn(): void {
+    this.worker = new Worker(ENTRY, { workerData: this.settings });
+    this.worker.on('error', error => {
+      // The database can go away while the thread loads. All else ends the process.
+      if (!isDatabaseAway(error)) throw error;
+      this.spawn();
+    });
   }
 
   private post(message: ThreadMessage): void {
