@@ -6,7 +6,7 @@ import {
   localTimeAt,
   type TimeZone,
 } from '@noonwatt/core/time';
-import { FLOW_LOOKS } from '../history/flow-series';
+import { FLOW_LOOKS } from '../../constants/flow-looks';
 
 export const EVERYTHING = 'All readings';
 

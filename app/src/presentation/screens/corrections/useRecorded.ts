@@ -8,7 +8,7 @@ import {
 import { type Remote, useRemote, useSite, useTheme } from '../../hooks';
 import { devicesStore } from '../../store/devices.store';
 import { readingsStore } from '../../store/history.store';
-import { flowsOf } from '../history/flow-series';
+import { flowsOf } from '../../constants/flow-looks';
 import { isWholeDays } from './correction-words';
 
 export interface RecordedReading {

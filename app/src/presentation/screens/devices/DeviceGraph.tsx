@@ -25,7 +25,7 @@ import {
   readingsStore,
   RUNNING_PERIOD_POLL_MS,
 } from '../../store/history.store';
-import { readingsFrame } from '../history/readings-frame';
+import { readingsFrame } from '../../components/chart/readings-frame';
 
 const UNITS: Choice<CalendarUnit>[] = [
   { value: 'day', label: 'Day' },

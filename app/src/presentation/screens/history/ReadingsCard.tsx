@@ -13,7 +13,7 @@ import { Chart } from '../../components/chart';
 import { type Remote, useAppNavigation, useSite } from '../../hooks';
 import type { Lens } from './history-view';
 import { type Answer, answerFor } from './history-words';
-import { intervalAt } from './readings-frame';
+import { intervalAt } from '../../components/chart/readings-frame';
 import { useReadingsChart } from './useReadingsChart';
 
 interface Props {

@@ -1,46 +1,12 @@
 import type { Readings, Site } from '@noonwatt/core/contract';
-import { type Flow, meanPowerW } from '@noonwatt/core/energy';
+import { meanPowerW } from '@noonwatt/core/energy';
 import { MINUTE } from '@noonwatt/core/time';
 import type { ChartSeries, ChartValues } from '../../components/chart';
-import type { FlowName, Theme } from '../../constants/theme';
-
-interface FlowLook {
-  flow: Flow;
-  label: string;
-  color: FlowName;
-  /** Energy that the site did not use, drawn below the axis. */
-  isOutflow?: boolean;
-}
-
-/** In the order in which they stack, from the axis outward. */
-export const FLOW_LOOKS: readonly FlowLook[] = [
-  { flow: 'consumptionWh', label: 'Consumption', color: 'consumption' },
-  { flow: 'solarWh', label: 'Solar', color: 'solar' },
-  { flow: 'batteryDischargeWh', label: 'From battery', color: 'battery' },
-  { flow: 'importWh', label: 'Import', color: 'import' },
-  {
-    flow: 'batteryChargeWh',
-    label: 'To battery',
-    color: 'battery',
-    isOutflow: true,
-  },
-  { flow: 'exportWh', label: 'Export', color: 'export', isOutflow: true },
-];
+import { flowsOf } from '../../constants/flow-looks';
+import type { Theme } from '../../constants/theme';
 
 /** Bars this many would be thinner than the gaps between them. */
 const MOST_BARS = 130;
-
-/** What the site has today, and whatever else it had in this period. */
-export function flowsOf(site: Site, totals?: Readings['totals']): FlowLook[] {
-  const isFitted: Partial<Record<FlowName, boolean>> = {
-    solar: site.hasSolar,
-    battery: site.hasBattery,
-    export: site.hasSolar || site.hasBattery,
-  };
-  return FLOW_LOOKS.filter(
-    ({ flow, color }) => (isFitted[color] ?? true) || Boolean(totals?.[flow]),
-  );
-}
 
 /** Minutes show as the mean power of their measured part; the rest as energy. */
 export function plotted(

@@ -13,7 +13,7 @@ import {
   type RecordExtent,
   windowOf,
 } from './history-view';
-import { clockRange } from './readings-frame';
+import { clockRange } from '../../components/chart/readings-frame';
 
 export interface Answer {
   headline: string;

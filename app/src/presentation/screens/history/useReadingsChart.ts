@@ -5,7 +5,7 @@ import { type Remote, useSite, useTheme } from '../../hooks';
 import { flowSeries } from './flow-series';
 import type { Lens } from './history-view';
 import { loadSeries } from './load-series';
-import { readingsFrame } from './readings-frame';
+import { readingsFrame } from '../../components/chart/readings-frame';
 
 const EMPTY_FRAME = { length: 0, ticks: [], titleAt: () => '' };
 

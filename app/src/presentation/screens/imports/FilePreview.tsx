@@ -2,7 +2,7 @@ import type { ImportPreview } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Card, FigureRow, Hero, Notice, Section, Text } from '../../components';
 import { useSite, useTheme } from '../../hooks';
-import { flowsOf } from '../history/flow-series';
+import { flowsOf } from '../../constants/flow-looks';
 import { daysOf, overlapNotices, rowsOf, spreadNote } from './import-words';
 
 function EnergyRow({

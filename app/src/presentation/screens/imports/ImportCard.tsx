@@ -4,7 +4,7 @@ import { Card, CardHeader, FigureRow } from '../../components';
 import { useAction, useSite, useTheme } from '../../hooks';
 import { undoImport } from '../../store/imports.store';
 import { UndoRow } from '../corrections/UndoRow';
-import { flowsOf } from '../history/flow-series';
+import { flowsOf } from '../../constants/flow-looks';
 import { daysOf } from './import-words';
 
 export function ImportCard({ item }: { item: Import }): ReactNode {

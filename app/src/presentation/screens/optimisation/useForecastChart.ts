@@ -10,7 +10,7 @@ import {
 } from '../../components/chart';
 import type { Theme } from '../../constants/theme';
 import { useSite, useTheme } from '../../hooks';
-import { clockRange } from '../history/readings-frame';
+import { clockRange } from '../../components/chart/readings-frame';
 
 function seriesOf(hours: ForecastHour[], flows: Theme['flows']): ChartSeries[] {
   const price = {

@@ -2,7 +2,7 @@ import type { PeriodSummary, Readings } from '@noonwatt/core/contract';
 import { memo, type ReactNode } from 'react';
 import { Card, FigureRow, Section } from '../../../components';
 import { useSite, useTheme } from '../../../hooks';
-import { flowsOf } from '../flow-series';
+import { flowsOf } from '../../../constants/flow-looks';
 import { sourcedWh } from '../history-words';
 import { Shares } from './Shares';
 

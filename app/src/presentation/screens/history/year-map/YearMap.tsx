@@ -23,7 +23,7 @@ import { useToday } from '../../../components/calendar';
 import { withOpacity } from '../../../constants/theme';
 import { useRemote, useSite, useTheme } from '../../../hooks';
 import { readingsStore } from '../../../store/history.store';
-import { flowsOf } from '../flow-series';
+import { flowsOf } from '../../../constants/flow-looks';
 import { type DayFigure, shadeDays } from './year-days';
 import { YearGrid } from './YearGrid';
 

@@ -13,11 +13,9 @@ import {
 import {
   type ChartData,
   type ChartTick,
-  clockTicks,
-  dateTicks,
   isPartlyMeasured,
-  monthTicks,
-} from '../../components/chart';
+} from './chart-model';
+import { clockTicks, dateTicks, monthTicks } from './chart-ticks';
 
 type Timeline = Pick<
   Readings,
