@@ -8,6 +8,7 @@ import {
 } from '../harness/index.ts';
 import { House } from '../simulator/house.ts';
 import { FULL_SUN_W_A_KWP } from '../simulator/models/panels.ts';
+import { withBatteryAsAt } from '../simulator/past.ts';
 import { Replay } from '../simulator/replay.ts';
 import { connectGateway } from '../simulator/simulated-site.ts';
 import { FLAT } from '../simulator/sites.ts';
@@ -70,7 +71,7 @@ function openSites({
     SITES.map(async part => {
       const owner = users[part.ownedBy];
       const kept = await register.findOrPair({ ...part, owner });
-      const house = new House(part.spec);
+      const house = new House(withBatteryAsAt(part.spec, server.clock.now()));
       house.charger?.plugIn();
       const gateway = connectGateway(server, kept.gatewayLogin, house);
       await gateway.reportNow();

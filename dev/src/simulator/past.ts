@@ -4,6 +4,8 @@ import {
   type QuarterSeriesWithLoads,
 } from '@noonwatt/core/energy';
 import {
+  DAY,
+  floorTo,
   type Instant,
   type Interval,
   QUARTER_HOUR,
@@ -66,6 +68,17 @@ export function simulateQuarters(
     writeQuarter(series, index++, flows);
   }
   return series;
+}
+
+/** The same site, with its battery where the days before would have left it. */
+export function withBatteryAsAt(spec: SiteSpec, at: Instant): SiteSpec {
+  if (!spec.battery) return spec;
+  const end = floorTo(at, QUARTER_HOUR) + QUARTER_HOUR;
+  const { soc } = simulateQuarters(spec, { start: end - 3 * DAY, end });
+  return {
+    ...spec,
+    battery: { ...spec.battery, soc: soc.at(-1) ?? spec.battery.soc },
+  };
 }
 
 function writeQuarter(

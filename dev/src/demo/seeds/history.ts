@@ -9,6 +9,7 @@ import {
 } from '@noonwatt/core/time';
 import { ImportStore } from '@noonwatt/server/history/import-store';
 import { storeSimulatedHistory } from '../../harness/simulated-history.ts';
+import { withBatteryAsAt } from '../../simulator/past.ts';
 import type { Demo, DemoSite, ReplayedSite } from '../demo.ts';
 
 const HISTORY_DAYS = 731;
@@ -22,7 +23,8 @@ export async function seedHistory(demo: Demo): Promise<void> {
   await Promise.all(
     sites.map(async site => {
       for (const interval of missingOf(site, server.clock.now())) {
-        await storeSimulatedHistory(server, site, interval);
+        const spec = withBatteryAsAt(site.spec, interval.start);
+        await storeSimulatedHistory(server, { ...site, spec }, interval);
       }
     }),
   );
