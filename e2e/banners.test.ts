@@ -6,7 +6,10 @@ test('a tap on a banner only dismisses it, and its button retries', async ({
   stage,
 }) => {
   const site = await stage.addSite(HOME);
-  await seedDevices({ newSites: [{ ...site, spec: HOME }] });
+  await seedDevices({
+    server: stage.server,
+    newSites: [{ ...site, spec: HOME }],
+  });
   const phone = await stage.openPhone({
     user: site.owner,
     siteId: site.siteId,

@@ -11,7 +11,10 @@ afterEach(() => {
 
 async function adviceOf(check: () => Promise<unknown>) {
   const printed = vi.spyOn(console, 'error').mockReturnValue();
-  await expect(check()).rejects.toThrow('process.exit');
+  vi.spyOn(process, 'exit').mockImplementation(code => {
+    throw new Error(`Exit ${code}`);
+  });
+  await expect(check()).rejects.toThrow('Exit 1');
   return printed.mock.calls.join();
 }
 
