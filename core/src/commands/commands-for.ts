@@ -24,8 +24,8 @@ export interface DeliveryContext {
   report: GatewayMessage;
   /** What a user has just asked for. */
   request?: CommandRequest;
-  /** The gateway was away or has restarted. */
-  cameBack?: boolean;
+  /** When the gateway was heard again, if it was away or has restarted. */
+  cameBackAt?: Instant;
   newId: () => string;
 }
 
@@ -33,12 +33,12 @@ export interface DeliveryContext {
 export function commandsFor(
   instructions: Instruction[],
   before: Deliveries,
-  { now, report, request, cameBack, newId }: DeliveryContext,
+  { now, report, request, cameBackAt, newId }: DeliveryContext,
 ): { deliveries: Deliveries; commands: PendingCommand[] } {
   const deliveries: Deliveries = {};
   for (const [slot, delivery] of Object.entries(before)) {
-    deliveries[slot] = cameBack
-      ? forget(delivery)
+    deliveries[slot] = cameBackAt
+      ? forget(delivery, cameBackAt)
       : observe(delivery, report, now);
   }
   const commands: PendingCommand[] = [];

@@ -92,7 +92,7 @@ test("the automation replaces its own command, but never a user's", () => {
   expect(needsCommand(send(STOPPED, START), STOP, 0)).toBe(true);
   const asked = send(STOPPED, START, START);
   expect(needsCommand(asked, STOP, 0)).toBe(false);
-  expect(needsCommand(forget(asked), STOP, 0)).toBe(false);
+  expect(needsCommand(forget(asked, 1), STOP, 0)).toBe(false);
 });
 
 test('a payload is the same after it has been stored', () => {
@@ -101,7 +101,7 @@ test('a payload is the same after it has been stored', () => {
     target: 'charger',
   };
   expect(needsCommand(STOPPED, wanted, 0)).toBe(false);
-  expect(needsCommand(forget(STOPPED), wanted, 0)).toBe(true);
+  expect(needsCommand(forget(STOPPED, 1), wanted, 0)).toBe(true);
 });
 
 test.each([

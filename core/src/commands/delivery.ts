@@ -28,6 +28,8 @@ export interface Delivery {
   /** What the gateway holds. Null when that is not known. */
   acknowledged: Instruction | null;
   pending: PendingCommand | null;
+  /** When its last command was issued. */
+  issuedAt: Instant | null;
   /** Since when reports have shown something else than was acknowledged. */
   contradictedSince: Instant | null;
   /** Such reports get one repeat, and no more. */
@@ -43,6 +45,7 @@ export interface Delivery {
 export const NOTHING_DELIVERED: Delivery = {
   acknowledged: null,
   pending: null,
+  issuedAt: null,
   contradictedSince: null,
   hasRepeated: false,
   backoff: null,
@@ -83,7 +86,10 @@ export function settle(
  * A gateway that restarted or was away may hold anything. Only a command that a
  * user is waiting for runs its course.
  */
-export function forget({ pending }: Delivery): Delivery {
+export function forget(delivery: Delivery, cameBackAt: Instant): Delivery {
+  const { pending, issuedAt } = delivery;
+  // Another process may have told it since, on hearing a later message.
+  if (issuedAt !== null && issuedAt > cameBackAt) return delivery;
   return { ...NOTHING_DELIVERED, pending: pending?.request ? pending : null };
 }
 
@@ -120,6 +126,7 @@ export function issue(delivery: Delivery, command: PendingCommand): Delivery {
   return {
     ...delivery,
     pending: command,
+    issuedAt: command.createdAt,
     contradictedSince: null,
     hasRepeated:
       !command.request &&

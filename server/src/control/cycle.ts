@@ -34,7 +34,7 @@ export interface Cycle {
   siteId: string;
   /** Fresh ones, oldest first. */
   messages?: GatewayMessage[];
-  cameBack?: boolean;
+  cameBackAt?: Instant;
   request?: CommandRequest;
   recount?: Recount;
 }
@@ -63,14 +63,14 @@ function afterRecount(snapshot: Snapshot, { meter, until }: Recount): Snapshot {
 function withControlStep(metered: Effects, report: GatewayMessage): Effects {
   const { cycle, snapshot, controlState } = metered;
   const { now, stored, controlPlan, hasPlan, isPlanStale } = snapshot;
-  const { request, cameBack, messages } = cycle;
+  const { request, cameBackAt, messages } = cycle;
   const step = controlStep({
     now,
     controlState,
     controlPlan,
     report,
     request,
-    cameBack,
+    cameBackAt,
     newId: randomUUID,
   });
   const effects = {
@@ -82,7 +82,7 @@ function withControlStep(metered: Effects, report: GatewayMessage): Effects {
     return { ...effects, replan: hasPlan ? 'urgent' : 'routine' };
   }
   // Notices speak of the plan, so they wait for the cycle that follows a new one.
-  if (!hasPlan || isPlanStale || cameBack) return effects;
+  if (!hasPlan || isPlanStale || cameBackAt) return effects;
   return {
     ...effects,
     ...takeNotices(step, controlPlan, now),
@@ -92,7 +92,7 @@ function withControlStep(metered: Effects, report: GatewayMessage): Effects {
 
 /** Throws an `ApiError` when it refuses a user's request. */
 export function effectsOf(cycle: Cycle, snapshot: Snapshot): Effects {
-  const { messages, cameBack, request, recount } = cycle;
+  const { messages, cameBackAt, request, recount } = cycle;
   const { hasPlan, isOnline, isPlanStale } = snapshot;
   if (request && !isOnline) throw commandErrors.installationOffline();
   const start = recount ? afterRecount(snapshot, recount) : snapshot;
@@ -105,7 +105,7 @@ export function effectsOf(cycle: Cycle, snapshot: Snapshot): Effects {
     stays: [...(recount?.stays ?? []), ...stays],
     commands: [],
     notices: [],
-    replan: cameBack || (!hasPlan && !isPlanStale) ? 'routine' : null,
+    replan: cameBackAt || (!hasPlan && !isPlanStale) ? 'routine' : null,
   };
   return report && isOnline ? withControlStep(metered, report) : metered;
 }

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { hasTargets } from '@noonwatt/core/control';
 import { pendingCommands } from '@noonwatt/core/control-loop';
+import type { Instant } from '@noonwatt/core/time';
 import { sum } from 'd3-array';
 import { Clock } from '../clock/clock.ts';
 import { type FreshMessage, SiteEvents } from '../events/site-events.ts';
@@ -24,7 +25,7 @@ export class MessageFeed implements OnModuleInit {
   private readonly logger = new Logger(MessageFeed.name);
   private readonly waiting = new Map<string, Cycle>();
   /** Sites whose gateway came back in a cycle that failed. */
-  private readonly returned = new Set<string>();
+  private readonly returned = new Map<string, Instant>();
   private nextRound: Promise<void> | undefined;
   private rested: Promise<unknown> = Promise.resolve();
 
@@ -39,7 +40,7 @@ export class MessageFeed implements OnModuleInit {
   }
 
   private add(fresh: FreshMessage[]): Promise<void> {
-    for (const { siteId, message, cameBack } of fresh) {
+    for (const { siteId, message, cameBackAt } of fresh) {
       if (!hasTargets(message)) continue;
       const earlier = this.waiting.get(siteId);
       this.waiting.set(siteId, {
@@ -47,8 +48,10 @@ export class MessageFeed implements OnModuleInit {
         messages: [...(earlier?.messages ?? []), message].slice(
           -MAX_MESSAGES_A_CYCLE,
         ),
-        cameBack: this.returned.delete(siteId) || cameBack || earlier?.cameBack,
+        cameBackAt:
+          cameBackAt ?? earlier?.cameBackAt ?? this.returned.get(siteId),
       });
+      this.returned.delete(siteId);
     }
     return (this.nextRound ??= this.rested.then(() => this.startRound()));
   }
@@ -91,7 +94,7 @@ export class MessageFeed implements OnModuleInit {
       const pending = pendingCommands(await this.loop.run(cycle));
       return pending.filter(({ createdAt }) => createdAt >= start).length;
     } catch (error) {
-      if (cycle.cameBack) this.returned.add(cycle.siteId);
+      if (cycle.cameBackAt) this.returned.set(cycle.siteId, cycle.cameBackAt);
       throw error;
     }
   }

@@ -11,8 +11,8 @@ import type { SiteEntity } from '../sites/site.entity.ts';
 export interface FreshMessage {
   siteId: string;
   message: GatewayMessage;
-  /** The gateway is new to the site, was offline, or has restarted. */
-  cameBack: boolean;
+  /** Its receipt, if the gateway is new to the site, was offline or has restarted. */
+  cameBackAt?: Instant;
 }
 
 export interface SiteEventPayloads {

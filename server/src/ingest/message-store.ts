@@ -61,15 +61,12 @@ function eventsOf(deliveries: SiteDelivery[], rows: Stored[]): IngestEvents {
 }
 
 function freshMessageOf(
-  { siteId, newest: { at, message } }: SiteDelivery,
+  { siteId, receivedAt, newest: { at, message } }: SiteDelivery,
   { previousAt, previousSerial, previousBootId }: Stored,
 ): FreshMessage {
-  return {
-    siteId,
-    message,
-    cameBack:
-      !isOnline(previousAt, at) ||
-      previousSerial !== message.serial ||
-      previousBootId !== (message.bootId ?? null),
-  };
+  const cameBack =
+    !isOnline(previousAt, at) ||
+    previousSerial !== message.serial ||
+    previousBootId !== (message.bootId ?? null);
+  return { siteId, message, cameBackAt: cameBack ? receivedAt : undefined };
 }

@@ -2,6 +2,7 @@ import { commandErrors } from '@noonwatt/core/contract';
 import { MINUTE, SECOND } from '@noonwatt/core/time';
 import { createApiClient, startTestServer } from '@noonwatt/dev/harness/index';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { SiteEvents } from '../../src/events/site-events.ts';
 import { openGarage } from './garage.fixture.ts';
 
 let server, other;
@@ -256,6 +257,21 @@ test('every target is told again after a reboot or an outage', async () => {
   server.clock.advance(10 * MINUTE);
   await report('two');
   expect((await garage.obey()).sort()).toEqual(['auto', 'stop']);
+});
+
+test('a server that is late with a return does not repeat what another has sent since', async () => {
+  const cameBackAt = server.clock.now();
+  server.clock.advance(SECOND);
+  const { siteId, gateway, poll } = await openGarage(server);
+
+  const message = gateway.message({
+    ts: cameBackAt,
+    charger: { state: 'paused', powerW: 0, sessionWh: 0 },
+  });
+  await other
+    .get(SiteEvents)
+    .emit('messages', [{ siteId, message, cameBackAt }]);
+  expect(await poll()).toEqual([]);
 });
 
 test('two servers that hear of one change issue one command', async () => {

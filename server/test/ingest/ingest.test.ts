@@ -322,7 +322,7 @@ describe('features are told', () => {
     server.clock.advance(3 * MINUTE);
     await gateway.send({ bootId: 'second' });
 
-    expect(fresh.map(({ cameBack }) => cameBack)).toEqual([
+    expect(fresh.map(({ cameBackAt }) => Boolean(cameBackAt))).toEqual([
       true,
       false,
       true,
