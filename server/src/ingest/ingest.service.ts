@@ -20,10 +20,11 @@ const MESSAGE_RATE = { burst: 500_000, perSecond: 2 };
 export class IngestService {
   private readonly rate = new RateLimit(MESSAGE_RATE);
 
+  /** The access guard has gathered them already, and lets them in together. */
   private readonly live = new Batcher<Delivery, void>({
-    gatherMs: 3,
+    gatherMs: 0,
     maxBatchSize: 250,
-    maxBatchesAtOnce: 3,
+    maxBatchesAtOnce: 4,
     maxWaiting: 10_000,
     run: deliveries => this.commit(deliveries),
   });
