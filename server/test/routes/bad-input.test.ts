@@ -91,7 +91,8 @@ const isClearRefusal = (status: number, text: string) =>
   errorReplySchema.parse(JSON.parse(text)).message !== '';
 
 async function usersData() {
-  await server.settled();
+  // Mail from an earlier request must not leave between two looks.
+  await server.runJobs('send-mail');
   return { ...(await dumpTables(server)), attempts: 'counted' };
 }
 
