@@ -13,9 +13,9 @@ import {
   resolveRange,
   toIso,
 } from '@noonwatt/core/time';
-import { ImportStore } from '@noonwatt/server/history/import-store';
-import { RecordReader } from '@noonwatt/server/history/record-reader';
-import type { RecordSite } from '@noonwatt/server/history/stretch';
+import { RecordReader } from '@noonwatt/server/history/reading/record-reader';
+import type { RecordSite } from '@noonwatt/server/history/record/stretch';
+import { ImportStore } from '@noonwatt/server/imports/import-store';
 import type { TestServer } from './test-server.ts';
 
 /** One row's Wh. A flow that is left out is zero, and such a load is unknown. */

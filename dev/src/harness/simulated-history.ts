@@ -8,10 +8,10 @@ import {
   type Interval,
   MINUTE,
 } from '@noonwatt/core/time';
-import { BlockStore } from '@noonwatt/server/history/block-store';
-import { DayCache } from '@noonwatt/server/history/day-cache';
-import { RecordLocks } from '@noonwatt/server/history/record-locks';
-import { RollUp } from '@noonwatt/server/history/roll-up';
+import { BlockStore } from '@noonwatt/server/history/record/block-store';
+import { DayCache } from '@noonwatt/server/history/record/day-cache';
+import { RecordLocks } from '@noonwatt/server/history/record/record-locks';
+import { RollUp } from '@noonwatt/server/history/roll-up/roll-up';
 import {
   type IdentifiedSite,
   simulateMinuteBlock,

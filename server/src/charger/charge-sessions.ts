@@ -23,7 +23,7 @@ import { groups } from 'd3-array';
 import { And, LessThan, MoreThan, MoreThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { catchUp, Snapshots } from '../control/snapshots.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { SitePrices } from '../tariffs/site-prices.ts';
 import { SessionEntity } from './session.entity.ts';

@@ -9,7 +9,7 @@ import type { Comparison, ComparisonQuery } from '@noonwatt/core/contract';
 import { checkDeviceValues } from '@noonwatt/core/history';
 import { daysInterval, HOUR } from '@noonwatt/core/time';
 import { Clock } from '../clock/clock.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { SitePrices } from '../tariffs/site-prices.ts';
 

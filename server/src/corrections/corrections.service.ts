@@ -15,10 +15,10 @@ import {
 import { toIso } from '@noonwatt/core/time';
 import { Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
-import { DayCache } from '../history/day-cache.ts';
-import { MergedRecord } from '../history/merged-record.ts';
-import { RecordLocks } from '../history/record-locks.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
+import { DayCache } from '../history/record/day-cache.ts';
+import { MergedRecord } from '../history/record/merged-record.ts';
+import { RecordLocks } from '../history/record/record-locks.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { CorrectionEntity } from './correction.entity.ts';
 

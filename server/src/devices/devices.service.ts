@@ -18,7 +18,7 @@ import {
 } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { SiteControl } from '../control/site-control.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
 import { OverrideEntity } from '../planning/override.entity.ts';
 import { RuleEntity } from '../rules/rule.entity.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';

@@ -7,8 +7,8 @@ import {
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { DeviceEntity } from '../devices/device.entity.ts';
 import { type Claim, Pairing } from '../gateways/pairing.ts';
-import { RecordEditor } from '../history/record-editor.ts';
-import { RecordLocks } from '../history/record-locks.ts';
+import { RecordEditor } from '../history/record/record-editor.ts';
+import { RecordLocks } from '../history/record/record-locks.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 
 const REPORTED_KEYS = `

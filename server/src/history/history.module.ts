@@ -2,41 +2,36 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { DeviceEntity } from '../devices/device.entity.ts';
 import { IngestModule } from '../ingest/ingest.module.ts';
-import { BlockStore } from './block-store.ts';
-import { DayCache } from './day-cache.ts';
-import { ExportService } from './export.service.ts';
-import { HistoryController } from './history.controller.ts';
-import { ImportStore } from './import-store.ts';
-import { ImportEntity } from './import.entity.ts';
-import { MergedRecord } from './merged-record.ts';
-import { PurgeJob } from './purge.job.ts';
-import { ReadingsService } from './readings.service.ts';
-import { RecordEditor } from './record-editor.ts';
-import { RecordLocks } from './record-locks.ts';
-import { RecordReader } from './record-reader.ts';
-import { RollUpJob } from './roll-up.job.ts';
-import { RollUp } from './roll-up.ts';
-import { ZoneChangeJob } from './zone-change.job.ts';
+import { ExportService } from './reading/export.service.ts';
+import { HistoryController } from './reading/history.controller.ts';
+import { ReadingsService } from './reading/readings.service.ts';
+import { RecordReader } from './reading/record-reader.ts';
+import { BlockStore } from './record/block-store.ts';
+import { DayCache } from './record/day-cache.ts';
+import { MergedRecord } from './record/merged-record.ts';
+import { RecordEditor } from './record/record-editor.ts';
+import { RecordLocks } from './record/record-locks.ts';
+import { ZoneChangeJob } from './record/zone-change.job.ts';
+import { PurgeJob } from './roll-up/purge.job.ts';
+import { RollUpJob } from './roll-up/roll-up.job.ts';
+import { RollUp } from './roll-up/roll-up.ts';
 
 const SHARED = [
+  BlockStore,
   DayCache,
   ExportService,
-  ImportStore,
   MergedRecord,
   RecordEditor,
   RecordLocks,
   RecordReader,
 ];
 
+/** Samples go through `roll-up` into the `record`, and come out by `reading`. */
 @Module({
-  imports: [
-    TypeOrmModule.forFeature([DeviceEntity, ImportEntity]),
-    IngestModule,
-  ],
+  imports: [TypeOrmModule.forFeature([DeviceEntity]), IngestModule],
   controllers: [HistoryController],
   providers: [
     ...SHARED,
-    BlockStore,
     PurgeJob,
     ReadingsService,
     RollUp,

@@ -1,12 +1,15 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { HistoryModule } from '../history/history.module.ts';
+import { ImportStore } from './import-store.ts';
+import { ImportEntity } from './import.entity.ts';
 import { ImportsController } from './imports.controller.ts';
 import { ImportsService } from './imports.service.ts';
 import { UploadBudget } from './upload-budget.ts';
 
 @Module({
-  imports: [HistoryModule],
+  imports: [TypeOrmModule.forFeature([ImportEntity]), HistoryModule],
   controllers: [ImportsController],
-  providers: [ImportsService, UploadBudget],
+  providers: [ImportsService, ImportStore, UploadBudget],
 })
 export class ImportsModule {}

@@ -9,10 +9,10 @@ import { knownOrNull, sumKnown, valueAt } from '@noonwatt/core/energy';
 import { MINUTE, toIso } from '@noonwatt/core/time';
 import { mode } from 'd3-array';
 import { Clock } from '../clock/clock.ts';
-import { ImportStore } from '../history/import-store.ts';
-import type { ImportEntity } from '../history/import.entity.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { type EnergyFile, readEnergyFile } from '../tables/index.ts';
+import { ImportStore } from './import-store.ts';
+import type { ImportEntity } from './import.entity.ts';
 
 @Injectable()
 export class ImportsService {

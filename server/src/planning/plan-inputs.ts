@@ -12,7 +12,7 @@ import type { Instant } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
 import { catchUp, Snapshots } from '../control/snapshots.ts';
 import { Database } from '../database/database.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { SitePrices } from '../tariffs/site-prices.ts';
 import type { OverrideEntity } from './override.entity.ts';

@@ -4,7 +4,7 @@ import type { Site } from '@noonwatt/core/contract';
 import type { Interval } from '@noonwatt/core/time';
 import { ChargeSessions } from '../charger/charge-sessions.ts';
 import { Database } from '../database/database.ts';
-import { ExportService } from '../history/export.service.ts';
+import { ExportService } from '../history/reading/export.service.ts';
 import type { CsvCell, CsvRow, CsvRows } from '../http/index.ts';
 import { SiteDirectory } from '../sites/site-directory.ts';
 import { SITE_SECTIONS, USER_SECTIONS } from './export-sections.ts';

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { YearSavings } from '@noonwatt/core/contract';
 import { savingsOfYear, yearInterval } from '@noonwatt/core/tariffs';
 import { ChargeSessions } from '../charger/charge-sessions.ts';
-import { DayCache } from '../history/day-cache.ts';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
+import { DayCache } from '../history/record/day-cache.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 import { SitePrices } from '../tariffs/site-prices.ts';
 

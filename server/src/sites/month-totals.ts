@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { SiteListItem } from '@noonwatt/core/contract';
 import { byName, knownOrNull } from '@noonwatt/core/energy';
 import { type LocalDate, periodAround } from '@noonwatt/core/time';
-import { RecordReader } from '../history/record-reader.ts';
+import { RecordReader } from '../history/reading/record-reader.ts';
 
 const TOTALS = ['consumptionWh', 'solarWh', 'importWh', 'exportWh'] as const;
 

@@ -15,7 +15,7 @@ import {
 } from '@noonwatt/dev/harness/record';
 import { range } from 'd3-array';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { ImportStore } from '../../src/history/import-store.ts';
+import { ImportStore } from '../../src/imports/import-store.ts';
 
 export const NOW = '2026-06-15T10:00:00Z';
 

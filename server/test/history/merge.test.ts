@@ -1,8 +1,8 @@
 import { MAX_OVERLAPPING_IMPORTS } from '@noonwatt/core/contract';
 import { DAY, HOUR } from '@noonwatt/core/time';
 import { describe, expect, test } from 'vitest';
-import { ImportStore } from '../../src/history/import-store.ts';
-import { RecordReader } from '../../src/history/record-reader.ts';
+import { ImportStore } from '../../src/imports/import-store.ts';
+import { RecordReader } from '../../src/history/reading/record-reader.ts';
 import {
   fileOf,
   type HistorySite,

@@ -4,9 +4,9 @@ import { range, sum } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { Database } from '../../src/database/database.ts';
-import { RecordEditor } from '../../src/history/record-editor.ts';
-import { RecordLocks } from '../../src/history/record-locks.ts';
-import { RecordReader } from '../../src/history/record-reader.ts';
+import { RecordEditor } from '../../src/history/record/record-editor.ts';
+import { RecordLocks } from '../../src/history/record/record-locks.ts';
+import { RecordReader } from '../../src/history/reading/record-reader.ts';
 import {
   type HistorySite,
   steady,

@@ -7,7 +7,7 @@ import {
   type Interval,
   MINUTE,
 } from '@noonwatt/core/time';
-import { ImportStore } from '@noonwatt/server/history/import-store';
+import { ImportStore } from '@noonwatt/server/imports/import-store';
 import { storeSimulatedHistory } from '../../harness/simulated-history.ts';
 import { withBatteryAsAt } from '../../simulator/past.ts';
 import type { Demo, DemoSite, ReplayedSite } from '../demo.ts';

@@ -14,11 +14,11 @@ import {
 } from '@noonwatt/core/history';
 import { type Interval, localDateAt, periodAround } from '@noonwatt/core/time';
 import { Repository } from 'typeorm';
-import { Clock } from '../clock/clock.ts';
-import { DeviceEntity } from '../devices/device.entity.ts';
-import { type Dates, DayCache } from './day-cache.ts';
-import { MergedRecord } from './merged-record.ts';
-import type { RecordSite } from './stretch.ts';
+import { Clock } from '../../clock/clock.ts';
+import { DeviceEntity } from '../../devices/device.entity.ts';
+import { type Dates, DayCache } from '../record/day-cache.ts';
+import { MergedRecord } from '../record/merged-record.ts';
+import type { RecordSite } from '../record/stretch.ts';
 
 /** How other features read the record. Intervals widen to whole quarter-hours. */
 @Injectable()

@@ -9,7 +9,7 @@ import {
   MAX_DEVICES_A_SITE,
   registerDevices,
 } from '../devices/register-devices.ts';
-import { toRecordedDevice } from './record-reader.ts';
+import { toRecordedDevice } from '../history/reading/record-reader.ts';
 
 /** A device that only files have named is removed from the moment it exists. */
 const DELETE_UNUSED = `

@@ -3,19 +3,19 @@ import { MAX_MESSAGE_AGE_MS } from '@noonwatt/core/contract';
 import { SAMPLE_HOLD_MS } from '@noonwatt/core/history';
 import { DAY, floorTo, HOUR, type Instant, toIso } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
-import { Clock } from '../clock/clock.ts';
-import { instantOf } from '../database/columns.ts';
-import { Database } from '../database/database.ts';
-import { SamplePartitions } from '../ingest/sample-partitions.ts';
-import { Jobs } from '../jobs/jobs.ts';
-import { BlockStore } from './block-store.ts';
-import { RecordLocks } from './record-locks.ts';
+import { Clock } from '../../clock/clock.ts';
+import { instantOf } from '../../database/columns.ts';
+import { Database } from '../../database/database.ts';
+import { SamplePartitions } from '../../ingest/sample-partitions.ts';
+import { Jobs } from '../../jobs/jobs.ts';
+import { BlockStore } from '../record/block-store.ts';
+import { RecordLocks } from '../record/record-locks.ts';
 import {
   type RecordSite,
   type Stretch,
   STRETCHES,
   stretchValues,
-} from './stretch.ts';
+} from '../record/stretch.ts';
 
 /** A day longer than messages are accepted, so a late one finds its neighbours. */
 const KEPT_MS = MAX_MESSAGE_AGE_MS + DAY;

@@ -13,9 +13,14 @@ import {
 import { floorTo, HOUR } from '@noonwatt/core/time';
 import { group } from 'd3-array';
 import type { EntityManager } from 'typeorm';
-import { Database } from '../database/database.ts';
-import { BlockStore, type SiteBlock } from './block-store.ts';
-import { DayCache, type SiteDays } from './day-cache.ts';
+import { Database } from '../../database/database.ts';
+import { BlockStore, type SiteBlock } from '../record/block-store.ts';
+import { DayCache, type SiteDays } from '../record/day-cache.ts';
+import {
+  type RecordSite,
+  type Stretch,
+  stretchValues,
+} from '../record/stretch.ts';
 import {
   READ_SAMPLES,
   type SampleRow,
@@ -23,7 +28,6 @@ import {
   TAKE_MARKS,
   type TakenMarks,
 } from './roll-up.queries.ts';
-import { type RecordSite, type Stretch, stretchValues } from './stretch.ts';
 
 /** Bounds the samples that one turn holds in memory, however long a backlog is. */
 const MINUTES_A_TURN = 60;

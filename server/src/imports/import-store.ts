@@ -21,16 +21,16 @@ import { ceilTo, DAY, floorTo, type Interval } from '@noonwatt/core/time';
 import { sum } from 'd3-array';
 import { type EntityManager, Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
-import { BlockStore } from './block-store.ts';
-import { DayCache } from './day-cache.ts';
+import { BlockStore } from '../history/record/block-store.ts';
+import { DayCache } from '../history/record/day-cache.ts';
+import { RecordLocks } from '../history/record/record-locks.ts';
+import type { RecordSite } from '../history/record/stretch.ts';
 import {
   createNewDevices,
   deleteUnusedDevices,
   matchDevices,
 } from './import-devices.ts';
 import { ImportEntity } from './import.entity.ts';
-import { RecordLocks } from './record-locks.ts';
-import type { RecordSite } from './stretch.ts';
 
 /** A file goes in a piece at a time, which bounds memory and lets others in. */
 const PIECE_MS = 32 * DAY;

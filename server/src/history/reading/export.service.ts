@@ -10,11 +10,11 @@ import {
   type RecordedDevice,
   type Timeline,
 } from '@noonwatt/core/history';
-import { Clock } from '../clock/clock.ts';
-import { DayCache } from './day-cache.ts';
+import { Clock } from '../../clock/clock.ts';
+import { DayCache } from '../record/day-cache.ts';
+import type { RecordSite } from '../record/stretch.ts';
 import { ReadingsService } from './readings.service.ts';
 import { RecordReader } from './record-reader.ts';
-import type { RecordSite } from './stretch.ts';
 
 @Injectable()
 export class ExportService {

@@ -10,7 +10,7 @@ import {
 import { DAY, HOUR, MINUTE, QUARTER_HOUR, toIso } from '@noonwatt/core/time';
 import { groups, max, min } from 'd3-array';
 import type { EntityManager } from 'typeorm';
-import { Database } from '../database/database.ts';
+import { Database } from '../../database/database.ts';
 import { type BlockRow, decodeBlock, encodeBlock } from './block-codec.ts';
 import {
   type GatewayTable,

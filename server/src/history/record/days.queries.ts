@@ -1,8 +1,8 @@
 import { SUMMED_FIGURES } from '@noonwatt/core/energy';
 import type { LoadTotal } from '@noonwatt/core/history';
 import type { Instant } from '@noonwatt/core/time';
-import { columnNameOf, instantOf } from '../database/columns.ts';
-import { prepared } from '../database/database.ts';
+import { columnNameOf, instantOf } from '../../database/columns.ts';
+import { prepared } from '../../database/database.ts';
 
 export interface SumsRow {
   start: Instant;

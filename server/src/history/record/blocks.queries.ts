@@ -1,6 +1,6 @@
 import { SITE_SERIES } from '@noonwatt/core/history';
-import { instantOf } from '../database/columns.ts';
-import { prepared, type PreparedStatement } from '../database/database.ts';
+import { instantOf } from '../../database/columns.ts';
+import { prepared, type PreparedStatement } from '../../database/database.ts';
 import { STRETCHES } from './stretch.ts';
 
 export const BLOCK_TABLES = [

@@ -5,8 +5,8 @@ import {
   CurrentSite,
   Handles,
   type MemberSite,
-} from '../http/index.ts';
-import { DayCache } from './day-cache.ts';
+} from '../../http/index.ts';
+import { DayCache } from '../record/day-cache.ts';
 import { ExportService } from './export.service.ts';
 import { ReadingsService } from './readings.service.ts';
 

@@ -1,9 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { SECOND, toIso } from '@noonwatt/core/time';
-import { Clock } from '../clock/clock.ts';
-import { Database } from '../database/database.ts';
-import { Jobs } from '../jobs/jobs.ts';
-import { RecordLocks } from './record-locks.ts';
+import { Clock } from '../../clock/clock.ts';
+import { Database } from '../../database/database.ts';
+import { Jobs } from '../../jobs/jobs.ts';
+import { RecordLocks } from '../record/record-locks.ts';
 import { LIST_DUE_SITES, NOTE_TURN } from './roll-up.queries.ts';
 import { RollUp } from './roll-up.ts';
 

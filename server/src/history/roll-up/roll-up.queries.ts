@@ -1,7 +1,7 @@
 import type { Instant } from '@noonwatt/core/time';
-import { instantOf } from '../database/columns.ts';
-import { prepared } from '../database/database.ts';
-import { STRETCHES } from './stretch.ts';
+import { instantOf } from '../../database/columns.ts';
+import { prepared } from '../../database/database.ts';
+import { STRETCHES } from '../record/stretch.ts';
 
 /**
  * A turn costs as much for one new sample as for four, so the sites of a large

@@ -1,8 +1,8 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { siteErrors } from '@noonwatt/core/contract';
 import type { EntityManager } from 'typeorm';
-import { Database, prepared } from '../database/database.ts';
-import { isDatabaseAway } from '../database/failures.ts';
+import { Database, prepared } from '../../database/database.ts';
+import { isDatabaseAway } from '../../database/failures.ts';
 import type { RecordSite } from './stretch.ts';
 
 const OPEN = prepared(

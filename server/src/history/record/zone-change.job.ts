@@ -1,9 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
-import { Database } from '../database/database.ts';
-import { SiteEvents } from '../events/site-events.ts';
-import { Jobs } from '../jobs/jobs.ts';
+import { Database } from '../../database/database.ts';
+import { SiteEvents } from '../../events/site-events.ts';
+import { Jobs } from '../../jobs/jobs.ts';
 import { DayCache } from './day-cache.ts';
 import { RecordLocks } from './record-locks.ts';
 import type { RecordSite } from './stretch.ts';

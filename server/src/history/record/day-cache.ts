@@ -19,7 +19,7 @@ import {
   toIso,
 } from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
-import { Database } from '../database/database.ts';
+import { Database } from '../../database/database.ts';
 import {
   DELETE_DAYS,
   INSERT_DAYS,

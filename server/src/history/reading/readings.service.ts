@@ -13,11 +13,11 @@ import {
   toLoadReadings,
   toReadings,
 } from '@noonwatt/core/history';
-import { Clock } from '../clock/clock.ts';
-import { DayCache } from './day-cache.ts';
-import { MergedRecord } from './merged-record.ts';
+import { Clock } from '../../clock/clock.ts';
+import { DayCache } from '../record/day-cache.ts';
+import { MergedRecord } from '../record/merged-record.ts';
+import type { RecordSite } from '../record/stretch.ts';
 import { RecordReader } from './record-reader.ts';
-import type { RecordSite } from './stretch.ts';
 
 /** Days and months come from the cache of days, and anything finer from the record. */
 @Injectable()
