@@ -1,6 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MAX_MESSAGE_AGE_MS } from '@noonwatt/core/contract';
-import { DAY, floorTo, HOUR, type Instant, toIso } from '@noonwatt/core/time';
+import {
+  DAY,
+  floorTo,
+  HOUR,
+  type Instant,
+  toIso,
+  utcDateOf,
+} from '@noonwatt/core/time';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { Database } from '../database/database.ts';
@@ -9,17 +16,18 @@ import { Jobs } from '../jobs/jobs.ts';
 const PREFIX = 'samples_';
 const PREPARED_AHEAD_MS = 2 * DAY;
 
-/** Ingest queues behind a change that waits for its lock, so that gives up soon. */
+/** Others queue behind a change that waits for its lock, so that gives up soon. */
+const GIVE_UP_SOON = "SET LOCAL lock_timeout = '500ms'";
+
 const BEGIN_CHANGE = `
-  SELECT pg_advisory_xact_lock(hashtext('sample-partitions'));
-  SET LOCAL lock_timeout = '500ms'`;
+  SELECT pg_advisory_xact_lock(hashtext('sample-partitions')); ${GIVE_UP_SOON}`;
 
 const LIST = `
   SELECT relname AS name FROM pg_inherits JOIN pg_class ON oid = inhrelid
   WHERE inhparent = 'samples'::regclass ORDER BY relname`;
 
 const tableOf = (day: Instant): string =>
-  PREFIX + toIso(day).slice(0, 10).replaceAll('-', '_');
+  PREFIX + utcDateOf(day).replaceAll('-', '_');
 
 const dayOf = (table: string): Instant =>
   Date.parse(table.slice(PREFIX.length).replaceAll('_', '-'));
@@ -54,15 +62,37 @@ export class SamplePartitions implements OnModuleInit {
     }
   }
 
-  /** Drops the samples of every day that ended by `horizon`. */
-  async dropBefore(horizon: Instant): Promise<void> {
-    const ended = (await this.days()).filter(day => day + DAY <= horizon);
-    for (const day of ended) {
-      this.knownDays.delete(day);
-      await this.db.transaction(manager =>
-        manager.query(`${BEGIN_CHANGE}; DROP TABLE IF EXISTS ${tableOf(day)}`),
+  async daysEndedBy(horizon: Instant): Promise<Instant[]> {
+    return (await this.days()).filter(day => day + DAY <= horizon);
+  }
+
+  async drop(day: Instant): Promise<void> {
+    this.knownDays.delete(day);
+    await this.db.transaction(manager =>
+      manager.query(`${BEGIN_CHANGE}; DROP TABLE IF EXISTS ${tableOf(day)}`),
+    );
+  }
+
+  /**
+   * Empties a day of all but these sites' samples. A `DELETE` would not give the
+   * disk back. Reads of samples wait meanwhile, and ingest does not.
+   */
+  async keepOnly(day: Instant, siteIds: string[]): Promise<void> {
+    const table = tableOf(day);
+    const others = await this.db.query(
+      `SELECT FROM ${table} WHERE site_id <> ALL($1) LIMIT 1`,
+      [siteIds],
+    );
+    if (others.length === 0) return;
+    await this.db.transaction(async manager => {
+      await manager.query(`${GIVE_UP_SOON}; LOCK TABLE ${table}`);
+      await manager.query(
+        `CREATE TEMPORARY TABLE kept ON COMMIT DROP AS
+         SELECT * FROM ${table} WHERE site_id = ANY($1)`,
+        [siteIds],
       );
-    }
+      await manager.query(`TRUNCATE ${table}; INSERT INTO ${table} TABLE kept`);
+    });
   }
 
   private async days(manager?: EntityManager): Promise<Instant[]> {

@@ -211,6 +211,33 @@ describe('trouble', () => {
     expect((await broken.read('day', ...THE_DAY)).importWh).toEqual([1000]);
   });
 
+  test("a site whose roll-up is stuck keeps its samples, and nobody else's", async () => {
+    const [stuck, sound] = [await world.newSite(), await world.newSite()];
+    await world.server.sql(
+      `ALTER TABLE days ADD CONSTRAINT stuck CHECK (site_id <> '${stuck.siteId}') NOT VALID`,
+    );
+    const roundMidnight = steady('2026-06-13T23:30Z', at('00:30'), {
+      gridW: 1000,
+      devices: dryer(600),
+    });
+    await stuck.gateway.sendAll(roundMidnight);
+    await sound.report(roundMidnight);
+    world.server.clock.advance(12 * DAY);
+    await world.server.runJobs('purge-history', 'purge-history');
+    expect(await rowsOf('samples', sound.siteId)).toBe(0);
+    expect(await rowsOf('samples', stuck.siteId)).toBe(roundMidnight.length);
+
+    await world.server.sql('ALTER TABLE days DROP CONSTRAINT stuck');
+    await world.server.runJobs('roll-up', 'purge-history');
+    expect(await rowsOf('samples', stuck.siteId)).toBe(0);
+    for (const { read, siteId } of [stuck, sound]) {
+      const [{ id }] = await world.server.get(RecordReader).devices(siteId);
+      const hours = await read('hour', ...THE_DAY, { deviceId: id });
+      expect(hours.totals.importWh).toBe(1000);
+      expect(hours.device!.totalWh).toBe(600);
+    }
+  });
+
   test('a site that is busy with a long write is passed over', async () => {
     const [busy, free] = [await world.newSite(), await world.newSite()];
     await busy.gateway.sendAll(anHourAt(1000));

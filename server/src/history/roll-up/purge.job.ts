@@ -20,6 +20,8 @@ import {
 /** A day longer than messages are accepted, so a late one finds its neighbours. */
 const KEPT_MS = MAX_MESSAGE_AGE_MS + DAY;
 const SITES_A_BATCH = 40;
+/** Keeping a site's samples means copying them. More than this is a general stall. */
+const MAX_SITES_KEPT_APART = 500;
 
 const LIST_SITES =
   'SELECT DISTINCT site_id AS id FROM recent_blocks WHERE start < $1';
@@ -39,7 +41,8 @@ const deleteFrom = (table: string): string => `
   WHERE block.site_id = stretch.site_id
     AND block.start >= stretch.start AND block.start < stretch."end"`;
 
-const OLDEST_MARK = `SELECT ${instantOf('min(minute)')} AS minute FROM changed_minutes`;
+const LIST_SITES_BEHIND = `
+  SELECT DISTINCT site_id AS id FROM changed_minutes WHERE minute < $1`;
 
 /** Lets old samples and minutes go, once their quarter-hours are safe. */
 @Injectable()
@@ -109,10 +112,15 @@ export class PurgeJob implements OnModuleInit {
   }
 
   private async dropSamples(horizon: Instant): Promise<void> {
-    const [oldest] = await this.db.query<{ minute: Instant | null }>(
-      OLDEST_MARK,
-    );
-    const firstNeeded = (oldest?.minute ?? Infinity) - SAMPLE_HOLD_MS;
-    await this.samples.dropBefore(Math.min(horizon, firstNeeded));
+    for (const day of await this.samples.daysEndedBy(horizon)) {
+      // A day's last sample holds into the next day's first minute.
+      const behind = await this.db.query<{ id: string }>(LIST_SITES_BEHIND, [
+        toIso(day + DAY + SAMPLE_HOLD_MS),
+      ]);
+      if (behind.length > MAX_SITES_KEPT_APART) return;
+      const siteIds = behind.map(({ id }) => id);
+      if (siteIds.length === 0) await this.samples.drop(day);
+      else await this.samples.keepOnly(day, siteIds);
+    }
   }
 }
