@@ -48,6 +48,11 @@ export const QUEUE = prepared(
    WHERE site_id IN (SELECT site_id FROM queued)`,
 );
 
+/** On a gateway that has replaced another, an old key may name some other device. */
+const NAMES_ITS_TARGET = `(target <> 'device' OR commands.slot = (
+  SELECT id::text FROM devices
+  WHERE site_id = commands.site_id AND key = payload->>'deviceKey'))`;
+
 /** Goes by each gateway's present site, which can change during a poll. */
 export const HAND_OUT = prepared(
   'hand-out-commands',
@@ -55,6 +60,7 @@ export const HAND_OUT = prepared(
      SELECT queued.id, gateways.id AS gateway_id FROM gateways, LATERAL (
        SELECT id FROM commands
        WHERE site_id = gateways.site_id AND state = 'queued' AND fails_at > $2
+         AND ${NAMES_ITS_TARGET}
        FOR UPDATE SKIP LOCKED) queued
      WHERE gateways.id = ANY($1))
    UPDATE commands SET state = 'sent', fails_at = least(expires_at, $3)

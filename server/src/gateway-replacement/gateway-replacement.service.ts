@@ -5,10 +5,12 @@ import {
   type SilentDevice,
 } from '@noonwatt/core/contract';
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { isAdded } from '../devices/added-device.ts';
 import { DeviceEntity } from '../devices/device.entity.ts';
 import { type Claim, Pairing } from '../gateways/pairing.ts';
 import { RecordEditor } from '../history/record/record-editor.ts';
 import { RecordLocks } from '../history/record/record-locks.ts';
+import { SitePlans } from '../planning/site-plans.ts';
 import type { SiteEntity } from '../sites/site.entity.ts';
 
 const REPORTED_KEYS = `
@@ -22,6 +24,7 @@ export class GatewayReplacementService {
     private readonly pairing: Pairing,
     private readonly locks: RecordLocks,
     private readonly record: RecordEditor,
+    private readonly plans: SitePlans,
   ) {}
 
   /**
@@ -37,6 +40,7 @@ export class GatewayReplacementService {
       );
       return site;
     });
+    await this.plans.followChange(site.id);
   }
 
   async listSilent(siteId: string): Promise<SilentDevice[]> {
@@ -57,12 +61,12 @@ export class GatewayReplacementService {
   }
 
   /** The old device takes the new one's key and readings, and so keeps its rules. */
-  carryOn(
+  async carryOn(
     siteId: string,
     deviceId: string,
     successorId: string,
   ): Promise<void> {
-    return this.locks.withSite(siteId, async (_site, manager) => {
+    await this.locks.withSite(siteId, async (_site, manager) => {
       const devices = await manager.find(DeviceEntity, {
         where: [deviceId, successorId].map(id => ({ id, siteId })),
         order: { id: 'ASC' },
@@ -74,8 +78,7 @@ export class GatewayReplacementService {
 
       const reported = await reportedKeys(manager, siteId);
       if (reported.has(device.key)) throw replacementErrors.notSilent();
-      const isAdded = successor.name !== null && successor.removedAt === null;
-      if (isAdded || !reported.has(successor.key)) {
+      if (isAdded(successor) || !reported.has(successor.key)) {
         throw replacementErrors.notASuccessor();
       }
 
@@ -91,6 +94,7 @@ export class GatewayReplacementService {
       const revived = { key: successor.key, formerKey: null, removedAt: null };
       await manager.update(DeviceEntity, deviceId, revived);
     });
+    await this.plans.followChange(siteId);
   }
 }
 

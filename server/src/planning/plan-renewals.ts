@@ -34,16 +34,14 @@ export class PlanRenewals implements OnModuleInit {
       everyMs: SECOND,
       run: stopping => this.renewDue(stopping),
     });
-    this.events.on('siteChanged', ({ siteId }) => this.renewNow(siteId));
+    this.events.on('siteChanged', ({ siteId }) =>
+      this.plans.followChange(siteId),
+    );
     this.events.on('pricesChanged', change =>
       'zone' in change
         ? this.markZone(change.zone)
-        : this.renewNow(change.siteId),
+        : this.plans.followChange(change.siteId),
     );
-  }
-
-  private renewNow(siteId: string): Promise<void> {
-    return this.plans.edit(siteId, () => Promise.resolve());
   }
 
   private async markZone(zone: string): Promise<void> {

@@ -57,6 +57,11 @@ export class SitePlans {
     return result;
   }
 
+  /** `edit` for a change that is committed already. */
+  followChange(siteId: string): Promise<void> {
+    return this.edit(siteId, () => Promise.resolve());
+  }
+
   async renew(siteId: string): Promise<StoredPlan> {
     // The revision is read first: a change after it leaves the plan stale.
     const [site] = await this.db.query<SiteEntity & { revision: number }>(

@@ -110,6 +110,49 @@ test('a device with an old key counts as the old one only once it is matched', a
   expect(await boilerWh()).toBe(3000);
 });
 
+async function switchedKeys(gateway) {
+  const commands = await gateway.api.fetchCommands({ query: { wait: 0 } });
+  return commands.map(({ payload }) => payload.deviceKey);
+}
+
+const reportOff = (gateway, id) =>
+  gateway.send({ devices: [{ id, powerW: 0, isOn: false }] });
+
+const alwaysOn = deviceId => ({
+  deviceId,
+  trigger: 'time',
+  startTime: '00:00',
+  endTime: '23:59',
+  days: [0, 1, 2, 3, 4, 5, 6],
+  action: 'on',
+});
+
+test('a rule does not switch what the new gateway reports under the old key', async () => {
+  const { api, siteId, deviceId, gateway, replace } = await siteWithBoiler();
+  await reportOff(gateway, 'plug-1');
+  await api.addRule({ siteId, body: alwaysOn(deviceId) });
+
+  const successor = await replace();
+  expect(await switchedKeys(successor)).toEqual([]);
+  server.clock.advance(SECOND);
+  await reportOff(successor, 'plug-1');
+  expect(await switchedKeys(successor)).toEqual([]);
+});
+
+test('a rule applies again as soon as its device is matched', async () => {
+  const { api, siteId, deviceId, replace } = await siteWithBoiler();
+  await api.addRule({ siteId, body: alwaysOn(deviceId) });
+  const gateway = await replace();
+  server.clock.advance(SECOND);
+  await reportOff(gateway, 'relay-7');
+  await server.runJobs('renew-plans');
+
+  const [{ id: successorId }] = await api.discoverDevices({ siteId });
+  await api.carryOnDevice({ siteId, deviceId, body: { successorId } });
+  await reportOff(gateway, 'relay-7');
+  expect(await switchedKeys(gateway)).toEqual(['relay-7']);
+});
+
 test('a removed device is not offered for matching, but one from a file is', async () => {
   const { api, siteId, deviceId, replace } = await siteWithBoiler();
   await replace();
