@@ -3,6 +3,7 @@ export { useAppNavigation } from './useAppNavigation';
 export { type Commander, useCommand } from './useCommand';
 export { useControls } from './useControls';
 export { useFormats } from './useFormats';
+export { useIsReachable } from './useIsReachable';
 export { useIsVisible } from './useIsVisible';
 export { useLastData } from './useLastData';
 export { useLive } from './useLive';

@@ -1,4 +1,4 @@
-import { useConnection } from '../store/connection.store';
+import { useIsReachable } from './useIsReachable';
 import { useLive } from './useLive';
 
 interface Controls {
@@ -9,7 +9,7 @@ interface Controls {
 
 /** Whether a command could reach the installation now. */
 export function useControls(): Controls {
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const live = useLive().data;
   if (!isReachable) return { isUsable: false, reason: 'No connection' };
   if (live?.online === false) {

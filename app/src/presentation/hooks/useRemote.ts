@@ -6,7 +6,7 @@ import type {
 import { type Instant, SECOND } from '@noonwatt/core/time';
 import { useCallback, useEffect, useMemo } from 'react';
 import { NetworkError } from '../../domain';
-import { useConnection } from '../store/connection.store';
+import { useIsReachable } from './useIsReachable';
 import type { RemoteStore } from '../store/remote/remote-store';
 import { useReplies } from '../store/remote/replies';
 import { useIsVisible } from './useIsVisible';
@@ -44,7 +44,7 @@ export function useRemote<Name extends JsonRouteName>(
   const wanted = useMemo(() => request, [key]);
   const entry = useReplies(entries => entries.get(key));
   const isVisible = useIsVisible();
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
 
   const refresh = useCallback(async () => {
     if (wanted !== null) await store.load(wanted);

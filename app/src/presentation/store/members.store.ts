@@ -3,6 +3,7 @@ import { MINUTE } from '@noonwatt/core/time';
 import { api } from './api';
 import { RemoteStore } from './remote/remote-store';
 import { openNewSite } from './sites.store';
+import { mayCloseForms } from './unsaved-forms';
 
 export const membersStore = new RemoteStore('listMembers');
 
@@ -25,6 +26,7 @@ export async function removeMember(
 }
 
 export async function acceptInvitation(invitationId: string): Promise<void> {
+  if (!(await mayCloseForms())) return;
   openNewSite(
     await api
       .acceptInvitation({ invitationId })

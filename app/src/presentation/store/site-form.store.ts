@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 import { api } from './api';
 import { RemoteStore } from './remote/remote-store';
-import { openNewSite, updateSite } from './sites.store';
+import { updateSite } from './sites.store';
 
 export const postcodeCountriesStore = new RemoteStore('listPostcodeCountries');
 
@@ -25,6 +25,7 @@ type SiteForm = z.infer<typeof siteFormSchema>;
 export const pairingFormSchema = siteFormSchema.and(
   pairingSchema.pick({ pairingCode: true }),
 );
+export type PairingForm = z.infer<typeof pairingFormSchema>;
 
 async function detailsOf(
   form: SiteForm,
@@ -36,11 +37,9 @@ async function detailsOf(
   return detailsSchema.parse({ ...form, lat, lon });
 }
 
-export async function pairSite(
-  form: z.infer<typeof pairingFormSchema>,
-): Promise<void> {
+export async function pairSite(form: PairingForm): Promise<Site> {
   const body = { ...(await detailsOf(form)), pairingCode: form.pairingCode };
-  openNewSite(await api.pairSite({ body }));
+  return api.pairSite({ body });
 }
 
 export async function saveSiteDetails(

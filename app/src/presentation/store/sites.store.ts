@@ -6,6 +6,7 @@ import { LIVE_POLL_MS } from './live.store';
 import { setPreferences } from './preferences.store';
 import { RemoteStore } from './remote/remote-store';
 import { forgetSitesBut, useSession } from './session.store';
+import { mayCloseForms } from './unsaved-forms';
 
 export const siteListStore = new RemoteStore('listSites', {
   pollMs: LIVE_POLL_MS,
@@ -41,5 +42,5 @@ export async function openSiteAt(
   siteId: string,
   screen: ScreenName,
 ): Promise<void> {
-  openSite(await api.getSite({ siteId }), screen);
+  if (await mayCloseForms()) openSite(await api.getSite({ siteId }), screen);
 }

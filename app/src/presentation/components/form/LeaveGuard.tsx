@@ -1,25 +1,27 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { FormApi } from 'final-form';
+import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-final-form';
-import { confirm, type Question } from '../../store/confirmation.store';
+import { confirm } from '../../store/confirmation.store';
+import { DISCARD_HERE, watchForm } from '../../store/unsaved-forms';
 
-const DISCARD: Question = {
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
+function isUnsaved(form: FormApi): boolean {
+  const state = form.getState();
+  const isSaved = state.submitSucceeded && !state.dirtySinceLastSubmit;
+  return !(state.pristine || state.submitting || isSaved);
+}
 
-/** Asks before going back would lose what was entered. */
+/** Asks before going back, or to another site, would lose what was entered. */
 export function LeaveGuard(): null {
   const navigation = useNavigation();
   const form = useForm();
   const { dirty = false } = useFormState({ subscription: { dirty: true } });
 
+  useEffect(() => watchForm(() => isUnsaved(form)), [form]);
   usePreventRemove(dirty, async ({ data }) => {
-    const state = form.getState();
-    const isSaved = state.submitSucceeded && !state.dirtySinceLastSubmit;
-    const mayLeave = state.pristine || state.submitting || isSaved;
-    if (mayLeave || (await confirm(DISCARD))) navigation.dispatch(data.action);
+    if (!isUnsaved(form) || (await confirm(DISCARD_HERE))) {
+      navigation.dispatch(data.action);
+    }
   });
   return null;
 }

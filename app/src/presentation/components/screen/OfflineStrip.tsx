@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/useTheme';
 import { SiteContext } from '../../providers/SiteContext';
-import { useConnection } from '../../store/connection.store';
+import { useIsReachable } from '../../hooks/useIsReachable';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -28,7 +28,7 @@ export function OfflineStrip({
 }): ReactNode {
   const styles = useStyles();
   const site = useContext(SiteContext);
-  if (useConnection(state => state.isReachable)) return null;
+  if (useIsReachable()) return null;
   return (
     <Row role="alert" wrap justify="center" style={styles.strip}>
       <Icon name="cloud-off-outline" size="sm" tone="warning" />

@@ -5,14 +5,18 @@ import {
   Hero,
   Loaded,
   Screen,
+  showBanner,
   SubmitButton,
 } from '../../components';
-import { useRemote } from '../../hooks';
+import { useAppNavigation, useRemote } from '../../hooks';
 import {
+  type PairingForm,
   pairingFormSchema,
   pairSite,
   postcodeCountriesStore,
 } from '../../store/site-form.store';
+import { openNewSite } from '../../store/sites.store';
+import { mayCloseForms } from '../../store/unsaved-forms';
 import { Invitations } from '../members/Invitations';
 import { HelpAndAccount } from './HelpAndAccount';
 import { LOCATION_REFUSALS, LocationFields } from './form/LocationFields';
@@ -26,7 +30,16 @@ import { NameFields, PanelFields } from './form/SiteFields';
 const HEADER = { title: 'Pair installation', actions: <HelpAndAccount /> };
 
 export function PairScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const countries = useRemote(postcodeCountriesStore, {});
+
+  async function pair(form: PairingForm): Promise<void> {
+    const site = await pairSite(form);
+    if (await mayCloseForms()) return openNewSite(site);
+    showBanner({ tone: 'good', title: `${site.name} is paired` });
+    navigation.goBack();
+  }
+
   if (!countries.data) {
     return (
       <Screen {...HEADER}>
@@ -44,7 +57,7 @@ export function PairScreen(): ReactNode {
         locateBy: countries.data.length > 0 ? 'postcode' : 'coordinates',
       }}
       prepare={withPanels}
-      onSubmit={pairSite}
+      onSubmit={pair}
       refusalFields={{ ...PAIRING_CODE_REFUSALS, ...LOCATION_REFUSALS }}
     >
       <Screen {...HEADER} footer={<SubmitButton label="Pair" />}>
