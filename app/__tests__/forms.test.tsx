@@ -1,4 +1,5 @@
 import { MemoryApi } from '@noonwatt/dev/memory/memory-api';
+import { FLAT } from '@noonwatt/dev/simulator/sites';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NetworkError } from '../src/domain';
 import {
@@ -95,6 +96,56 @@ test('typed text outlives a failed save, and is not dropped unasked', async () =
   await tap('Back');
   await tap('Discard');
   expect(screen.getByText('Your tickets')).toBeOnTheScreen();
+});
+
+test('another site opens only once an unsaved form in any tab is given up', async () => {
+  const { api, session } = await writeTicket();
+  await api.addSite(session, FLAT, { name: 'Cabin' });
+  await tap('Settings');
+  await tap('Home, switch site');
+  await tap('Cabin');
+  await tap('Stay here');
+  await tap(/^Home$/);
+  expect(screen.getByDisplayValue('Is this normal?')).toBeOnTheScreen();
+
+  await tap('Settings');
+  await tap('Home, switch site');
+  await tap('Cabin');
+  await tap('Discard');
+  expect(screen.getByLabelText('Cabin, switch site')).toBeOnTheScreen();
+});
+
+test('a site that is paired beside an unsaved form need not open', async () => {
+  const { api } = await writeTicket();
+  const gateway = api.addGateway();
+  await gateway.simulator.reportNow();
+  await tap('Settings');
+  await tap('Pair another installation');
+  await tap('Use my location');
+  await fill({
+    'Pairing code': gateway.pairingCode,
+    'Site name': 'Cabin',
+    'Solar capacity': '4',
+  });
+  await tap('Pair');
+  await tap('Stay here');
+  expect(screen.getByText('Cabin is paired')).toBeOnTheScreen();
+  await tap(/^Home$/);
+  expect(screen.getByDisplayValue('Is this normal?')).toBeOnTheScreen();
+});
+
+test('a file that the picker gives no name is imported without one', async () => {
+  const { services } = await ownersPhone();
+  const file = { name: 'copy.csv', uri: '', sizeBytes: 12, isNameless: true };
+  services.filePicker.pick = async () => file;
+  await launch(services);
+  await tap('Settings');
+  await tap('Import history');
+  await tap('Choose a file');
+  expect(screen.getByText(/ in your file$/)).toBeOnTheScreen();
+  await tap('Import this file');
+  await tap('Done');
+  expect(screen.getByText('Plain CSV')).toBeOnTheScreen();
 });
 
 test('a save that fails after its form was left is still told of', async () => {

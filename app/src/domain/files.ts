@@ -5,6 +5,11 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
+export interface PickedFile extends LocalFile {
+  /** Set where the picker withholds the user's name for it, and `name` is ours. */
+  isNameless?: boolean;
+}
+
 /** Told how much has been sent, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -20,7 +25,7 @@ export interface FileCache {
 
 export interface FilePicker {
   /** Null when the user backs out. */
-  pick(): Promise<LocalFile | null>;
+  pick(): Promise<PickedFile | null>;
 }
 
 export interface FileSharing {

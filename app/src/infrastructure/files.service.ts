@@ -49,7 +49,7 @@ export const filePicker: FilePicker = {
     if (!address) return null;
     // The uploader cannot read a picked address, only a file of our own.
     await fs.copyFile(address, await freePathOf(PICKED_FILE_NAME));
-    return describeFile(PICKED_FILE_NAME);
+    return { ...(await describeFile(PICKED_FILE_NAME)), isNameless: true };
   },
 };
 

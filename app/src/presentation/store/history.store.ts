@@ -13,6 +13,11 @@ export const readingsStore = new RemoteStore('getReadings', {
 });
 export const recordedDaysStore = new RemoteStore('listRecordedDays');
 
+/** After a change to the past, so that History is right when it comes back. */
+export async function refreshRecord(): Promise<void> {
+  await Promise.all([readingsStore.refresh(), recordedDaysStore.refresh()]);
+}
+
 export function sharePeriod(
   siteId: string,
   query: ReadingsRange,

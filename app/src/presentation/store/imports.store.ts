@@ -5,16 +5,16 @@ import {
   MAX_IMPORT_BYTES,
   type RequestOf,
 } from '@noonwatt/core/contract';
-import type { LocalFile, ProgressListener } from '../../domain';
+import type { PickedFile, ProgressListener } from '../../domain';
 import { api, uploadCsv } from './api';
-import { refreshRecord } from './corrections.store';
+import { refreshRecord } from './history.store';
 import { RemoteStore } from './remote/remote-store';
 
 export const importsStore = new RemoteStore('listImports');
 
 export async function previewFile(
   siteId: string,
-  file: LocalFile,
+  file: PickedFile,
   onProgress: ProgressListener,
 ): Promise<ImportPreview> {
   if (file.sizeBytes > MAX_IMPORT_BYTES) throw importErrors.tooLarge();
@@ -26,10 +26,11 @@ export async function previewFile(
 
 export async function importFile(
   siteId: string,
-  file: LocalFile,
+  file: PickedFile,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const request = { siteId, query: { fileName: file.name } };
+  const query = file.isNameless ? {} : { fileName: file.name };
+  const request = { siteId, query };
   await uploadCsv('importFile', request, file, onProgress);
   await Promise.all([importsStore.refresh(), refreshRecord()]);
 }

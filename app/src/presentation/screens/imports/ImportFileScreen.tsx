@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LocalFile } from '../../../domain';
+import type { PickedFile } from '../../../domain';
 import {
   Button,
   Card,
@@ -21,11 +21,13 @@ function Content({
   file,
   job,
 }: {
-  file: LocalFile;
+  file: PickedFile;
   job: FileImport;
 }): ReactNode {
   const { site } = useSite();
   const { preview, failure, isDone } = job;
+  const name = file.isNameless ? 'your file' : file.name;
+  const subject = file.isNameless ? 'Your file' : file.name;
 
   if (preview && isDone) {
     return (
@@ -37,12 +39,12 @@ function Content({
       />
     );
   }
-  if (preview) return <FilePreview fileName={file.name} preview={preview} />;
+  if (preview) return <FilePreview fileName={name} preview={preview} />;
   if (!failure) {
     return (
       <Empty
         icon="file-search-outline"
-        title={file.name}
+        title={subject}
         message="You will see what it holds before anything is added."
       />
     );
@@ -51,7 +53,7 @@ function Content({
     <>
       <Notice
         tone="bad"
-        title={`${file.name} could not be ${failure.isAboutFile ? 'read' : 'sent'}`}
+        title={`${subject} could not be ${failure.isAboutFile ? 'read' : 'sent'}`}
         message="Nothing was added to your history."
       />
       <Card>

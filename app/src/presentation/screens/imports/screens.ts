@@ -1,10 +1,10 @@
-import type { LocalFile } from '../../../domain';
+import type { PickedFile } from '../../../domain';
 import { ImportFileScreen } from './ImportFileScreen';
 import { ImportsScreen } from './ImportsScreen';
 
 export type ImportParams = {
   Imports: undefined;
-  ImportFile: { file: LocalFile };
+  ImportFile: { file: PickedFile };
 };
 
 export const importScreens = {

@@ -1,6 +1,6 @@
 import { ApiError, type ImportPreview } from '@noonwatt/core/contract';
 import { useCallback, useEffect, useState } from 'react';
-import type { LocalFile, ProgressListener } from '../../../domain';
+import type { PickedFile, ProgressListener } from '../../../domain';
 import { useAction, useSite } from '../../hooks';
 import { explainFailure } from '../../store';
 import { importFile, previewFile } from '../../store/imports.store';
@@ -21,7 +21,7 @@ export interface FileImport extends ImportState {
 }
 
 /** Previews a file at once, and imports it when that is confirmed. */
-export function useFileImport(file: LocalFile): FileImport {
+export function useFileImport(file: PickedFile): FileImport {
   const { siteId } = useSite();
   const [state, setState] = useState<ImportState>({ sent: 0 });
 
