@@ -55,6 +55,17 @@ test('a relaunch opens the site that was last switched to', async () => {
   expect(screen.getByLabelText('Cabin, switch site')).toBeOnTheScreen();
 });
 
+test("the Site list opens on the sites' month, also before it begins in UTC", async () => {
+  jest.setSystemTime(Date.parse('2026-07-01T00:30+02:00'));
+  const { api, session, services } = await ownersPhone();
+  await api.addSite(session, HOME, { name: 'Cabin' });
+  await launch(services);
+  await tap('Home, switch site');
+  await tap('All sites');
+  await pass();
+  expect(screen.getByText('July 2026')).toBeOnTheScreen();
+});
+
 test('a forgotten password is a mailed code and then a new password', async () => {
   const { api, session, services } = await ownersPhone();
   await services.tokenVault.clear();

@@ -1,5 +1,10 @@
 import type { SiteListItem } from '@noonwatt/core/contract';
-import { localDateAt, type Period, periodAround } from '@noonwatt/core/time';
+import {
+  localDateAt,
+  type Period,
+  periodAround,
+  type TimeZone,
+} from '@noonwatt/core/time';
 import { useState } from 'react';
 import { type Remote, useRemote } from '../../../hooks';
 import { serverNow } from '../../../store';
@@ -13,24 +18,27 @@ interface SitesByMonth {
 
 /** The user's sites with a month's totals, in one request. */
 export function useSitesByMonth(): SitesByMonth {
-  // No site's zone is known before the first reply.
-  const [month, setMonth] = useState(() =>
-    periodAround('month', localDateAt(serverNow(), 'UTC')),
-  );
-  // The cards stay in place, without figures, while another month loads.
-  const [meanwhile, setMeanwhile] =
-    useState<Pick<Remote<SiteListItem[]>, 'data' | 'updatedAt'>>();
+  const [openedAt] = useState(serverNow);
+  const [zone, setZone] = useState<TimeZone>();
+  const [chosen, setChosen] = useState<Period>();
+  const [loaded, setLoaded] = useState<Remote<SiteListItem[]>>();
+
+  // The present month is the first site's, whose zone the first reply brings.
+  const month =
+    chosen ?? periodAround('month', localDateAt(openedAt, zone ?? 'UTC'));
   const sites = useRemote(siteListStore, { query: { month: month.from } });
-  const { data, updatedAt } = sites.data ? sites : (meanwhile ?? sites);
+  const first = sites.data?.[0];
+  if (first && !zone) setZone(first.timezone);
+
+  // The cards stay in place, without figures, while another month loads.
+  if (sites.data && sites !== loaded) setLoaded(sites);
+  const meanwhile = {
+    data: loaded?.data?.map(({ totals, ...site }) => site),
+    updatedAt: loaded?.updatedAt,
+  };
   return {
-    sites: { ...sites, data, updatedAt },
+    sites: sites.data ? sites : { ...sites, ...meanwhile },
     month,
-    onMonthChange: next => {
-      setMeanwhile({
-        data: data?.map(({ totals, ...site }) => site),
-        updatedAt,
-      });
-      setMonth(next);
-    },
+    onMonthChange: setChosen,
   };
 }
