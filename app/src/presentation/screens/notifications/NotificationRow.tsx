@@ -78,7 +78,6 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
         </Text>
         <Row>
           <Column grow>
-            {' '}
             <Text variant="caption" tone="muted">
               {siteName} · {format.ago(createdAt, now)}
             </Text>
