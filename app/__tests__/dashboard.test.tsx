@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import {
   describeFlows,
-  flowsOf,
+  liveFlowsOf,
 } from '../src/presentation/screens/dashboard/live-flows';
 import { launch, ownersPhone, pass, tap } from './support/phone';
 
@@ -24,7 +24,7 @@ test.each([
   [{ solarW: -4, gridW: 12 }, 'Using next to nothing'],
 ])('%j reads "%s"', (watts, sentence) => {
   const format = createFormats({ timezone: 'UTC', currency: 'EUR' });
-  expect(describeFlows(flowsOf(watts), format).title).toBe(sentence);
+  expect(describeFlows(liveFlowsOf(watts), format).title).toBe(sentence);
 });
 
 test('a site shows only the parts that it has', async () => {

@@ -1,15 +1,19 @@
 import { type Battery, isSized } from '@noonwatt/core/contract';
 import { type ReactNode, useState } from 'react';
 import { ListRow, RowGroup, Section } from '../../components';
-import { useAction, useAppNavigation, useSite } from '../../hooks';
+import {
+  useAction,
+  useAppNavigation,
+  useIsReachable,
+  useSite,
+} from '../../hooks';
 import { updateBattery } from '../../store/battery.store';
-import { useConnection } from '../../store/connection.store';
 import { LevelSheet } from './LevelSheet';
 
 export function BatteryLimits({ battery }: { battery: Battery }): ReactNode {
   const { siteId, isOwner, format } = useSite();
   const { navigate } = useAppNavigation();
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const [isAskingReserve, setAskingReserve] = useState(false);
 
   const saveReserve = useAction(

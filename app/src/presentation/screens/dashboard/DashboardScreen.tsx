@@ -11,7 +11,7 @@ import {
 } from '../../hooks';
 import { liveStore } from '../../store';
 import { Invitations } from '../members/Invitations';
-import { SetupCard } from '../optimisation/SetupCard';
+import { SetupCard } from './SetupCard';
 import { PriceCard } from '../tariffs/PriceCard';
 import { LiveHero } from './LiveHero';
 import { LiveTiles } from './LiveTiles';

@@ -2,7 +2,7 @@ import type { Live } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Hero } from '../../components';
 import { useNow, useSite } from '../../hooks';
-import { describeFlows, flowsOf } from './live-flows';
+import { describeFlows, liveFlowsOf } from './live-flows';
 import { FlowPicture } from './picture/FlowPicture';
 
 export function LiveHero({
@@ -14,7 +14,7 @@ export function LiveHero({
 }): ReactNode {
   const { site, format } = useSite();
   const now = useNow();
-  const { title, detail } = describeFlows(flowsOf(live), format);
+  const { title, detail } = describeFlows(liveFlowsOf(live), format);
   const hasOnlyMeter = !site.hasSolar && !site.hasBattery && !site.hasCharger;
   const words =
     live.ts === null

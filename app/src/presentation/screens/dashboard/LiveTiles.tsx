@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { ProgressBar, Tile, TileGrid } from '../../components';
 import { CHARGER_STATES } from '../../constants/charger-states';
 import { useAppNavigation, useSite, useTheme } from '../../hooks';
-import { flowsOf } from './live-flows';
+import { liveFlowsOf } from './live-flows';
 import { useTodaysTotals } from './useTodaysTotals';
 
 function batteryActivity(live: Live, format: Formats): string {
-  const { chargeW, dischargeW } = flowsOf(live);
+  const { chargeW, dischargeW } = liveFlowsOf(live);
   if (chargeW + dischargeW === 0) return 'At rest';
   const verb = chargeW > 0 ? 'Charging' : 'Discharging';
   // With no level to show, the power is the tile's own figure.

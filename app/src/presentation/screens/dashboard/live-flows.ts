@@ -17,7 +17,7 @@ const NOISE_W = 25;
 /** A source that gives less of what is used is not named. */
 const SMALLEST_NAMED_SHARE = 0.05;
 
-export function flowsOf(live: Live): LiveFlows {
+export function liveFlowsOf(live: Live): LiveFlows {
   const along = (sign: 1 | -1, watts: number | null = null): number =>
     watts !== null && sign * watts >= NOISE_W ? sign * watts : 0;
   return {

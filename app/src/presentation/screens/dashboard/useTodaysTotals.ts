@@ -1,11 +1,12 @@
 import type { Readings } from '@noonwatt/core/contract';
-import { addDays, localDateAt, MINUTE } from '@noonwatt/core/time';
-import { useNow, useRemote, useSite } from '../../hooks';
+import { addDays, MINUTE } from '@noonwatt/core/time';
+import { useToday } from '../../components/calendar';
+import { useRemote, useSite } from '../../hooks';
 import { readingsStore } from '../../store/history.store';
 
 export function useTodaysTotals(): Readings['totals'] | undefined {
-  const { site, siteId } = useSite();
-  const from = localDateAt(useNow(), site.timezone);
+  const { siteId } = useSite();
+  const from = useToday();
   const query = { resolution: 'day', from, to: addDays(from, 1) } as const;
   return useRemote(readingsStore, { siteId, query }, { pollMs: MINUTE }).data
     ?.totals;

@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { DEVICE_LOOKS } from '../../constants/device-looks';
 import { useAction, useAppNavigation, useSite } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import {
@@ -21,7 +22,6 @@ import {
   removeDevice,
   updateDevice,
 } from '../../store/devices.store';
-import { DEVICE_LOOKS } from './device-words';
 
 const KINDS = DEVICE_KINDS.map(value => ({
   value,

@@ -11,8 +11,12 @@ import {
   Toggle,
 } from '../../components';
 import { GUTTER } from '../../constants/theme';
-import { useAction, useAppNavigation, useSite } from '../../hooks';
-import { useConnection } from '../../store/connection.store';
+import {
+  useAction,
+  useAppNavigation,
+  useIsReachable,
+  useSite,
+} from '../../hooks';
 import { updateRule } from '../../store/devices.store';
 import { describeRuleLimits, nameRule, quoteRule } from './device-words';
 
@@ -31,7 +35,7 @@ interface Props {
 function RuleRow({ device, rules, rule }: Props & { rule: Rule }): ReactNode {
   const { siteId, format } = useSite();
   const { navigate } = useAppNavigation();
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const enable = useAction((enabled: boolean) =>
     updateRule({ siteId, ruleId: rule.id, body: { enabled } }),
   );

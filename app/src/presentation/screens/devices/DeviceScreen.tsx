@@ -11,6 +11,7 @@ import {
   Section,
   Segmented,
 } from '../../components';
+import { DEVICE_LOOKS } from '../../constants/device-looks';
 import {
   useAppNavigation,
   useControls,
@@ -20,12 +21,7 @@ import {
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/params';
 import { devicesStore, rulesStore } from '../../store/devices.store';
-import {
-  ACTION_WORDS,
-  describeDevice,
-  DEVICE_LOOKS,
-  explainDevice,
-} from './device-words';
+import { ACTION_WORDS, describeDevice, explainDevice } from './device-words';
 import { DeviceGraph } from './DeviceGraph';
 import { DeviceRules } from './DeviceRules';
 import { MatchPrompt } from './MatchPrompt';

@@ -13,9 +13,10 @@ import {
   Section,
   Toggle,
 } from '../../components';
+import { DEVICE_LOOKS } from '../../constants/device-looks';
 import { useAppNavigation, useControls, useRemote, useSite } from '../../hooks';
 import { devicesStore } from '../../store/devices.store';
-import { describeDevice, DEVICE_LOOKS, summariseDevices } from './device-words';
+import { describeDevice, summariseDevices } from './device-words';
 import { useDeviceSwitch } from './useDeviceSwitch';
 
 function DeviceRow({ device }: { device: Device }): ReactNode {

@@ -5,7 +5,6 @@ import type {
   Rule,
   RuleTerms,
 } from '@noonwatt/core/contract';
-import type { DeviceKind } from '@noonwatt/core/energy';
 import {
   countOf,
   formatDuration,
@@ -14,16 +13,6 @@ import {
 } from '@noonwatt/core/format';
 import { type Instant, MINUTE } from '@noonwatt/core/time';
 import { greatest, sum } from 'd3-array';
-import type { IconName } from '../../components';
-
-export const DEVICE_LOOKS: Record<
-  DeviceKind,
-  { label: string; icon: IconName }
-> = {
-  heat_pump: { label: 'Heat pump', icon: 'heat-pump-outline' },
-  socket: { label: 'Smart socket', icon: 'power-socket-eu' },
-  appliance_meter: { label: 'Metered appliance', icon: 'gauge' },
-};
 
 /** `state` is what the device then is, and `done` follows its name. */
 export const ACTION_WORDS: Record<

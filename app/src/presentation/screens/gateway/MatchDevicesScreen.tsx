@@ -11,10 +11,10 @@ import {
   Screen,
   Select,
 } from '../../components';
+import { DEVICE_LOOKS } from '../../constants/device-looks';
 import { useAction, useAppNavigation, useRemote, useSite } from '../../hooks';
 import { discoveredDevicesStore } from '../../store/devices.store';
 import { carryOnDevice, silentDevicesStore } from '../../store/gateway.store';
-import { DEVICE_LOOKS } from '../devices/device-words';
 
 interface MatchProps {
   device: SilentDevice;

@@ -1,8 +1,7 @@
 import type { OverrideDraft, PlanBlock } from '@noonwatt/core/contract';
 import type { ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../components';
-import { useAction, useSite } from '../../hooks';
-import { useConnection } from '../../store/connection.store';
+import { useAction, useIsReachable, useSite } from '../../hooks';
 import { overrideBlock, undoOverride } from '../../store/plan.store';
 import {
   BLOCK_ACTIONS,
@@ -27,7 +26,7 @@ export function BlockSheet({
   onClose,
 }: Props): ReactNode {
   const { siteId } = useSite();
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const override = useAction(
     (draft: OverrideDraft) => overrideBlock(siteId, draft).finally(onClose),
     {

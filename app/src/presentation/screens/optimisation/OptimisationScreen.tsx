@@ -16,12 +16,12 @@ import { useToday } from '../../components/calendar';
 import {
   useAction,
   useControls,
+  useIsReachable,
   useNow,
   useRemote,
   useSite,
 } from '../../hooks';
 import { chargerStore } from '../../store/charger.store';
-import { useConnection } from '../../store/connection.store';
 import { devicesStore, rulesStore } from '../../store/devices.store';
 import { planStore, setOptimisationMode } from '../../store/plan.store';
 import { ForecastCard } from './ForecastCard';
@@ -45,7 +45,7 @@ function PlanView({ plan }: { plan: SitePlan }): ReactNode {
     chargerStore,
     site.hasCharger ? { siteId } : null,
   ).data;
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const setMode = useAction((isOn: boolean) =>
     setOptimisationMode(siteId, isOn ? 'auto' : 'manual'),
   );

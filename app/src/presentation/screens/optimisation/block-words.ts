@@ -9,7 +9,7 @@ import {
 import type { Formats } from '@noonwatt/core/format';
 import { DAY, type Instant } from '@noonwatt/core/time';
 import type { IconName } from '../../components';
-import { DEVICE_LOOKS } from '../devices/device-words';
+import { DEVICE_LOOKS } from '../../constants/device-looks';
 
 /** What it takes to put a block into words. */
 export interface Wording {

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import {
   Button,
   Card,
-  Column,
+  CardHeader,
   FigureRow,
-  IconBadge,
   Pill,
   Row,
-  Text,
 } from '../../components';
 import { useToday } from '../../components/calendar';
 import { useAction, useAppNavigation, useSite } from '../../hooks';
@@ -43,16 +41,13 @@ export function TariffCard({ tariff, previous, next }: Props): ReactNode {
 
   return (
     <Card role="group" aria-label={`${label} tariff, ${validity}`}>
-      <Row gap="gutter">
-        <IconBadge icon={icon} tone={isCurrent ? 'primary' : 'neutral'} />
-        <Column gap="none" grow>
-          <Text variant="heading">{label}</Text>
-          <Text variant="detail" tone="muted">
-            {validity}
-          </Text>
-        </Column>
-        {isCurrent && <Pill label="Current" tone="good" />}
-      </Row>
+      <CardHeader
+        icon={icon}
+        tone={isCurrent ? 'primary' : 'neutral'}
+        title={label}
+        detail={validity}
+        trailing={isCurrent && <Pill label="Current" tone="good" />}
+      />
       {termsInWords(tariff, format).map(term => (
         <FigureRow key={`${term.label} ${term.detail}`} {...term} />
       ))}

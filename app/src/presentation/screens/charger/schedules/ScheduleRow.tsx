@@ -5,9 +5,14 @@ import { StyleSheet } from 'react-native';
 import { ListRow, Row, Text, TextLink, Toggle } from '../../../components';
 import { useToday } from '../../../components/calendar';
 import { GUTTER } from '../../../constants/theme';
-import { useAction, useAppNavigation, useNow, useSite } from '../../../hooks';
+import {
+  useAction,
+  useAppNavigation,
+  useIsReachable,
+  useNow,
+  useSite,
+} from '../../../hooks';
 import { updateSchedule } from '../../../store/charger.store';
-import { useConnection } from '../../../store/connection.store';
 import { announceSaved } from './announce-saved';
 import { MODES, scheduleDetail, scheduleTitle } from './schedule-words';
 
@@ -53,7 +58,7 @@ export function ScheduleRow({ schedule, priority }: Props): ReactNode {
   const { siteId, format } = useSite();
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const isReachable = useConnection(state => state.isReachable);
+  const isReachable = useIsReachable();
   const { id: scheduleId, mode, days, nextDueAt } = schedule;
   const toggle = useAction(async (enabled: boolean) => {
     await updateSchedule({ siteId, scheduleId, body: { enabled } });

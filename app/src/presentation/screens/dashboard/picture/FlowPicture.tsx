@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Text } from '../../../components';
 import { HERO_FLOWS, SPACE, TYPE } from '../../../constants/theme';
 import { useSite } from '../../../hooks';
-import { flowsOf } from '../live-flows';
+import { liveFlowsOf } from '../live-flows';
 import { Cables } from './Cables';
 import {
   Battery,
@@ -42,7 +42,7 @@ export function FlowPicture({
   isStale: boolean;
 }): ReactNode {
   const { site } = useSite();
-  const flows = flowsOf(live);
+  const flows = liveFlowsOf(live);
   const hasSolar = site.hasSolar || flows.solarW > 0;
   const at = placeParts({
     battery: live.batteryW !== null,
