@@ -9,6 +9,7 @@ import { Clock } from '../clock/clock.ts';
 import { Channels } from '../database/channels.ts';
 import { Database } from '../database/database.ts';
 import * as sql from './commands.queries.ts';
+import { Pacer } from './pacer.ts';
 import type { Poll } from './poll.ts';
 
 type HandedOut = sql.CommandRow & { gatewayId: string };
@@ -24,6 +25,12 @@ export class CommandPolls implements OnModuleInit, OnModuleDestroy {
     maxBatchesAtOnce: 2,
     maxWaiting: 50_000,
   });
+  /** A whole fleet switches when cheap time begins, and each wake brings more calls. */
+  private readonly routineWakes = new Pacer<string>({
+    release: gatewayId => this.wake(gatewayId),
+    itemsATurn: 10,
+    turnMs: 20,
+  });
   private isClosing = false;
 
   constructor(
@@ -33,14 +40,20 @@ export class CommandPolls implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   onModuleInit(): void {
-    this.channels.listen(sql.COMMANDS_CHANNEL, {
-      onMessage: gatewayId => this.byGateway.get(gatewayId)?.wake(),
+    this.channels.listen(sql.CHANNELS.urgent, {
+      onMessage: gatewayId => this.wake(gatewayId),
       onReconnect: () => this.byGateway.forEach(poll => poll.wake()),
+    });
+    this.channels.listen(sql.CHANNELS.routine, {
+      onMessage: gatewayId => {
+        if (this.byGateway.has(gatewayId)) this.routineWakes.add(gatewayId);
+      },
     });
   }
 
   onModuleDestroy(): void {
     this.isClosing = true;
+    this.routineWakes.stop();
     this.byGateway.forEach(poll => poll.end());
   }
 
@@ -61,6 +74,10 @@ export class CommandPolls implements OnModuleInit, OnModuleDestroy {
         this.byGateway.delete(gatewayId);
       }
     }
+  }
+
+  private wake(gatewayId: string): void {
+    this.byGateway.get(gatewayId)?.wake();
   }
 
   /** By gateway. One that has none is left out. */

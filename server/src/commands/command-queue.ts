@@ -59,6 +59,19 @@ export class CommandQueue implements OnModuleInit {
     await this.db.query(sql.QUEUE, [JSON.stringify(rows)], manager);
   }
 
+  /** Wakes the polls of the sites' gateways, in every process, on commit. */
+  async announce(
+    sites: { siteId: string; urgency: sql.Urgency }[],
+    manager: EntityManager,
+  ): Promise<void> {
+    if (sites.length === 0) return;
+    const columns = [
+      sites.map(({ siteId }) => siteId),
+      sites.map(({ urgency }) => sql.CHANNELS[urgency]),
+    ];
+    await this.db.query(sql.ANNOUNCE, columns, manager);
+  }
+
   /** A failure is stored before it is told, so no late answer can undo it. */
   async findAll(ids: string[]): Promise<Map<string, Command>> {
     if (ids.length === 0) return new Map();

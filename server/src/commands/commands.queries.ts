@@ -1,7 +1,9 @@
 import type { Command, Instruction } from '@noonwatt/core/contract';
 import { prepared } from '../database/database.ts';
 
-export const COMMANDS_CHANNEL = 'commands';
+/** Each message on these is the id of a gateway that has commands waiting. */
+export const CHANNELS = { urgent: 'commands', routine: 'routine-commands' };
+export type Urgency = keyof typeof CHANNELS;
 
 export type CommandRow = Instruction &
   Omit<Command, keyof Instruction | 'createdAt' | 'expiresAt'> & {
@@ -34,18 +36,21 @@ export const REPLACE_OPEN = prepared(
      AND ${IS_OPEN}`,
 );
 
-/** Wakes the polls of the sites' gateways, in every process, on commit. */
 export const QUEUE = prepared(
   'queue-commands',
-  `WITH queued AS (
-     INSERT INTO commands (id, site_id, slot, target, payload, origin,
-       created_at, expires_at, fails_at)
-     SELECT *, "expiresAt" FROM json_to_recordset($1) AS (
-       id uuid, "siteId" uuid, slot text, target text, payload jsonb,
-       origin text, "createdAt" timestamptz, "expiresAt" timestamptz)
-     RETURNING site_id)
-   SELECT pg_notify('${COMMANDS_CHANNEL}', id::text) FROM gateways
-   WHERE site_id IN (SELECT site_id FROM queued)`,
+  `INSERT INTO commands (id, site_id, slot, target, payload, origin,
+     created_at, expires_at, fails_at)
+   SELECT *, "expiresAt" FROM json_to_recordset($1) AS (
+     id uuid, "siteId" uuid, slot text, target text, payload jsonb,
+     origin text, "createdAt" timestamptz, "expiresAt" timestamptz)`,
+);
+
+/** Takes sites, and a channel for each. */
+export const ANNOUNCE = prepared(
+  'announce-commands',
+  `SELECT pg_notify(channel, id::text)
+   FROM unnest($1::uuid[], $2::text[]) AS news (site_id, channel)
+   JOIN gateways USING (site_id)`,
 );
 
 /** On a gateway that has replaced another, an old key may name some other device. */

@@ -19,7 +19,9 @@ import {
   withMeter,
 } from '@noonwatt/core/control-loop';
 import type { Instant } from '@noonwatt/core/time';
+import type { Urgency } from '../commands/commands.queries.ts';
 import { catchUp, type Snapshot } from './snapshots.ts';
+import { awaitsSafetyCommand } from './urgency.ts';
 
 /** The sessions from `since` to `until`, counted again from stored samples. */
 interface Recount {
@@ -47,6 +49,8 @@ export interface Effects {
   reportedAt: Instant;
   stays: Stay[];
   commands: PendingCommand[];
+  /** How soon the gateway must hear of its commands, if it has to. */
+  urgency: Urgency | null;
   notices: ChargerNotice[];
   /** A whole fleet can come back at once, and must not delay a plug-in's plan. */
   replan: 'urgent' | 'routine' | null;
@@ -58,6 +62,15 @@ function afterRecount(snapshot: Snapshot, { meter, until }: Recount): Snapshot {
     controlState: withMeter(snapshot.controlState, meter),
     reportedAt: until,
   };
+}
+
+/** Only messages bring a whole fleet's commands at once. */
+function usualUrgency(
+  { messages }: Cycle,
+  commands: PendingCommand[],
+): Urgency | null {
+  if (commands.length === 0) return null;
+  return messages ? 'routine' : 'urgent';
 }
 
 function withControlStep(metered: Effects, report: GatewayMessage): Effects {
@@ -73,10 +86,14 @@ function withControlStep(metered: Effects, report: GatewayMessage): Effects {
     cameBackAt,
     newId: randomUUID,
   });
-  const effects = {
+  const { setup } = controlPlan;
+  const effects: Effects = {
     ...metered,
     controlState: step.controlState,
     commands: step.commands,
+    urgency: awaitsSafetyCommand({ ...step, setup, report })
+      ? 'urgent'
+      : usualUrgency(cycle, step.commands),
   };
   if (outdatesPlan(controlPlan, stored, step.controlState)) {
     return { ...effects, replan: hasPlan ? 'urgent' : 'routine' };
@@ -104,6 +121,7 @@ export function effectsOf(cycle: Cycle, snapshot: Snapshot): Effects {
     reportedAt,
     stays: [...(recount?.stays ?? []), ...stays],
     commands: [],
+    urgency: null,
     notices: [],
     replan: cameBackAt || (!hasPlan && !isPlanStale) ? 'routine' : null,
   };

@@ -17,10 +17,11 @@ function changesAnything({
   cycle,
   snapshot,
   controlState,
+  urgency,
   replan,
 }: Effects): boolean {
   return (
-    Boolean(replan ?? cycle.recount) ||
+    Boolean(urgency ?? replan ?? cycle.recount) ||
     !isSameJson(controlState, snapshot.stored)
   );
 }
@@ -73,11 +74,18 @@ export class EffectsWriter {
     return new Set(rows.map(({ siteId }) => siteId));
   }
 
-  private queueCommands(all: Effects[], manager: EntityManager): Promise<void> {
+  private async queueCommands(
+    all: Effects[],
+    manager: EntityManager,
+  ): Promise<void> {
     const queued = all.flatMap(({ cycle: { siteId }, commands }) =>
       commands.map(command => ({ ...command, siteId })),
     );
-    return this.commands.add(queued, manager);
+    await this.commands.add(queued, manager);
+    const news = all.flatMap(({ cycle: { siteId }, urgency }) =>
+      urgency ? { siteId, urgency } : [],
+    );
+    await this.commands.announce(news, manager);
   }
 
   private async markPlans(

@@ -1,10 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { hasTargets } from '@noonwatt/core/control';
-import { pendingCommands } from '@noonwatt/core/control-loop';
 import type { Instant } from '@noonwatt/core/time';
-import { sum } from 'd3-array';
-import { Clock } from '../clock/clock.ts';
 import { type FreshMessage, SiteEvents } from '../events/site-events.ts';
 import { ControlLoop, SITES_A_BATCH } from './control-loop.ts';
 import type { Cycle } from './cycle.ts';
@@ -12,11 +9,6 @@ import type { Cycle } from './cycle.ts';
 /** The feed rests after each round, so that under load its batches fill up. */
 const REST_A_SITE_MS = 2;
 const LONGEST_REST_MS = 400;
-/**
- * A whole fleet switches when cheap time begins, and each command brings two more
- * calls. So a process sends at most a thousand a second.
- */
-const REST_A_COMMAND_MS = 1;
 const MAX_MESSAGES_A_CYCLE = 20;
 
 /** Hands fresh messages to the loop. Those of one site that pile up share a cycle. */
@@ -32,7 +24,6 @@ export class MessageFeed implements OnModuleInit {
   constructor(
     private readonly events: SiteEvents,
     private readonly loop: ControlLoop,
-    private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
@@ -80,19 +71,12 @@ export class MessageFeed implements OnModuleInit {
           failures[0]?.reason,
         );
       }
-      const commands = sum(results, each =>
-        each.status === 'fulfilled' ? each.value : 0,
-      );
-      if (commands > 0) await setTimeout(commands * REST_A_COMMAND_MS);
     }
   }
 
-  /** Gives the number of commands that the cycle issued. */
-  private async run(cycle: Cycle): Promise<number> {
-    const start = this.clock.now();
+  private async run(cycle: Cycle): Promise<void> {
     try {
-      const pending = pendingCommands(await this.loop.run(cycle));
-      return pending.filter(({ createdAt }) => createdAt >= start).length;
+      await this.loop.run(cycle);
     } catch (error) {
       if (cycle.cameBackAt) this.returned.set(cycle.siteId, cycle.cameBackAt);
       throw error;
