@@ -1,15 +1,17 @@
+import { range } from 'd3-array';
 import { HOUR, SECOND } from '../time/index.ts';
 import {
   addKnown,
   byName,
   type Column,
+  isKnown,
   knownOr,
   sumKnown,
   UNKNOWN,
   unknownColumn,
   valueAt,
 } from './column.ts';
-import { consumptionOf, type MeteredEnergy } from './flows.ts';
+import { consumptionOf, METERED_FLOWS, type MeteredEnergy } from './flows.ts';
 import { QUARTER_SECONDS, type QuarterSeries } from './quarter-series.ts';
 
 /** Where solar energy went, and where consumption came from. */
@@ -102,7 +104,7 @@ function splitEachStep(
 ): void {
   for (let from = 0, to; from < series.length; from = to) {
     to = endOfStep(series, from);
-    const energy = energyBetween(series, from, to);
+    const energy = energyOfStep(series, from, to);
     take(splitSources(energy, valueAt(series.stepSeconds, from)), from, to);
   }
 }
@@ -113,6 +115,28 @@ function endOfStep(series: QuarterSeries, from: number): number {
   let to = from + 1;
   while (to < limit && series.stepSeconds[to] === stepSeconds) to++;
   return to;
+}
+
+/** Flows are only set against each other where they gave a consumption. */
+function energyOfStep(
+  series: QuarterSeries,
+  from: number,
+  to: number,
+): MeteredEnergy {
+  const energy = energyBetween(series, from, to);
+  const hasConsumption = (index: number): boolean =>
+    isKnown(valueAt(series.consumptionWh, index));
+  let firstWithout = from;
+  while (firstWithout < to && hasConsumption(firstWithout)) firstWithout++;
+  // With a flow that is unknown throughout, the split itself leaves out what it must.
+  if (firstWithout === to || !isKnown(consumptionOf(energy))) return energy;
+
+  const indexes = range(from, to).filter(hasConsumption);
+  return byName(METERED_FLOWS, flow =>
+    indexes
+      .map(index => valueAt(series[flow], index))
+      .reduce(addKnown, UNKNOWN),
+  );
 }
 
 function energyBetween(

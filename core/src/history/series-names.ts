@@ -1,17 +1,22 @@
-import { FLOWS } from '../energy/index.ts';
+import { METERED_FLOWS } from '../energy/index.ts';
 
-/** What a block says about its intervals, beside their energy. */
-const METADATA = [
+/** What a stored block can hold of the site as a whole. The rest are loads. */
+export const SITE_SERIES: readonly string[] = [
+  ...METERED_FLOWS,
   'batterySoc',
   'measuredSeconds',
   'stepSeconds',
-  'importStepSeconds',
   // For a file's long rows: how many quarter-hours of the row came before.
   'rowOffset',
-] as const;
+  // For a file's rows whose flows give no consumption: their measured time.
+  'unevenSeconds',
+];
 
-/** The series of the site as a whole. Every other series is a load. */
-export const SITE_SERIES: readonly string[] = [...FLOWS, ...METADATA];
+/** What the merge adds to those. */
+export const DERIVED_SERIES: readonly string[] = [
+  'consumptionWh',
+  'importStepSeconds',
+];
 
 /** The loads that are not devices. A device's series is named by its id. */
 export const CHARGER = 'chargerWh';
@@ -19,7 +24,7 @@ export const EVERYTHING_ELSE = 'otherWh';
 export const MISMATCH = 'mismatchWh';
 
 export function isLoad(name: string): boolean {
-  return !SITE_SERIES.includes(name);
+  return !SITE_SERIES.includes(name) && !DERIVED_SERIES.includes(name);
 }
 
 export function isDevice(name: string): boolean {

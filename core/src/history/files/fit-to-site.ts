@@ -10,7 +10,7 @@ import {
   UNKNOWN,
   valueAt,
 } from '../../energy/index.ts';
-import { HOUR } from '../../time/index.ts';
+import { HOUR, SECOND } from '../../time/index.ts';
 
 export interface Equipment {
   hasSolar: boolean;
@@ -26,6 +26,8 @@ export interface SiteFile extends Omit<FileReadings, 'flows'> {
   absentFlows: MeteredFlow[];
   /** Those of `flows` that were worked out from the file's consumption. */
   derivedFlows: MeteredFlow[];
+  /** The rows whose flows cover different times, and so give no consumption. */
+  unevenRows: Set<number>;
 }
 
 export function absentFlowsOf({
@@ -60,7 +62,24 @@ export function fitToSite(file: FileReadings, site: Equipment): SiteFile {
     flows: { ...flows, ...derived },
     absentFlows,
     derivedFlows: missing.filter(flow => derived[flow]),
+    unevenRows: unevenRowsOf(file),
   };
+}
+
+/** An export shows them as partly measured, with every flow and no consumption. */
+function unevenRowsOf(file: FileReadings): Set<number> {
+  const { starts, ends, flows, measuredSeconds } = file;
+  const rows = new Set<number>();
+  const { consumptionWh } = flows;
+  if (!consumptionWh || !measuredSeconds) return rows;
+  measuredSeconds.forEach((seconds, row) => {
+    const isUneven =
+      seconds * SECOND < valueAt(ends, row) - valueAt(starts, row) &&
+      !isKnown(valueAt(consumptionWh, row)) &&
+      METERED_FLOWS.every(flow => isKnown(flows[flow]?.[row] ?? UNKNOWN));
+    if (isUneven) rows.add(row);
+  });
+  return rows;
 }
 
 /** A file can show equipment that the site's gateway has never reported. */

@@ -6,6 +6,7 @@ import {
   METERED_FLOWS,
   QUARTER_SECONDS,
   sumKnown,
+  UNKNOWN,
   unknownColumn,
   valueAt,
 } from '../../energy/index.ts';
@@ -22,10 +23,9 @@ export function totalsOfFile(file: SiteFile): Record<Flow, number | null> {
       ? undefined
       : (file.flows[flow] ?? unknownColumn(length)),
   );
-  const columns = {
-    ...file.flows,
-    consumptionWh: consumptionColumn(flows, length),
-  };
+  const consumptionWh = consumptionColumn(flows, length);
+  for (const row of file.unevenRows) consumptionWh[row] = UNKNOWN;
+  const columns = { ...file.flows, consumptionWh };
   return byName(FLOWS, flow =>
     columns[flow] ? toFigure(sumKnown(columns[flow])) : null,
   );

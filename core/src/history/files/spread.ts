@@ -103,6 +103,9 @@ function addRowMetadata(block: Block, file: SiteFile, row: number): void {
   const step = Math.max(file.stepSeconds?.[row] || rowSeconds, rowSeconds);
   writableSeries(block, 'measuredSeconds').fill(measured / count, from, to);
   writableSeries(block, 'stepSeconds').fill(step, from, to);
+  if (file.unevenRows.has(row)) {
+    writableSeries(block, 'unevenSeconds').fill(measured / count, from, to);
+  }
 
   if (file.batterySoc && interval.end <= block.end) {
     writableSeries(block, 'batterySoc')[to - 1] = valueAt(file.batterySoc, row);

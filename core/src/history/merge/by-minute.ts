@@ -11,6 +11,7 @@ import { MINUTE, SECOND } from '../../time/index.ts';
 import { type Block, emptyBlock, lengthOf, seriesOf } from '../block.ts';
 import { addConsumption } from '../record-views.ts';
 import { MINUTES_A_QUARTER, quartersFrom } from '../samples.ts';
+import { DERIVED_SERIES } from '../series-names.ts';
 
 interface MinuteFacts {
   /** The gateway's value for the minute. */
@@ -56,7 +57,7 @@ export function recordByMinute(record: Block, minutes: Block): Block {
   const overridden = overriddenQuarters(record, gateway);
   const result = emptyBlock(minutes, MINUTE);
   for (const [name, recordedValues] of record.columns) {
-    if (name === 'consumptionWh' || name === 'importStepSeconds') continue;
+    if (DERIVED_SERIES.includes(name)) continue;
     const rule = METADATA_RULES[name] ?? energyOfMinute;
     const measuredValues = seriesOf(minutes, name);
     const gatewayValues = seriesOf(gateway, name);
@@ -73,6 +74,15 @@ export function recordByMinute(record: Block, minutes: Block): Block {
     result.columns.set(name, column);
   }
   addConsumption(result);
+  seriesOf(record, 'consumptionWh').forEach((wh, quarter) => {
+    if (isKnown(wh)) return;
+    const from = quarter * MINUTES_A_QUARTER;
+    seriesOf(result, 'consumptionWh').fill(
+      UNKNOWN,
+      from,
+      from + MINUTES_A_QUARTER,
+    );
+  });
   return result;
 }
 

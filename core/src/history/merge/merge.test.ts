@@ -1,11 +1,13 @@
 import { cumsum, sum } from 'd3-array';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { FLOWS, isKnown, sumKnown } from '../../energy/index.ts';
+import { describe, expect, test } from 'vitest';
+import { FLOWS, isKnown, sourceTotals, sumKnown } from '../../energy/index.ts';
 import { HOUR, QUARTER_HOUR, SECOND } from '../../time/index.ts';
 import { type Block, seriesOf } from '../block.ts';
 import { fitToSite } from '../files/fit-to-site.ts';
+import { totalsOfFile } from '../files/preview.ts';
 import { spreadFile } from '../files/spread.ts';
+import { toQuarterSeries } from '../record-views.ts';
 import { minutesFrom, quartersFrom } from '../samples.ts';
 import { recordByMinute } from './by-minute.ts';
 import { mergeRecord } from './merge.ts';
@@ -15,7 +17,7 @@ const totalOf = (block: Block, name: string) =>
   sumKnown(seriesOf(block, name)) || 0;
 
 /** A file whose rows share the stretch equally. */
-function blockOf(flows, { hasSolar = true, ...notes } = {}) {
+function fileOf(flows, { hasSolar = true, ...notes } = {}) {
   const columns = Object.entries(flows).map(([flow, wh]) => [
     flow,
     Float64Array.from(wh),
@@ -29,9 +31,11 @@ function blockOf(flows, { hasSolar = true, ...notes } = {}) {
     devices: [],
     ...notes,
   };
-  const file = fitToSite(readings, { hasSolar, hasBattery: false });
-  return spreadFile(file, [], STRETCH);
+  return fitToSite(readings, { hasSolar, hasBattery: false });
 }
+
+const blockOf = (flows, notes?) =>
+  spreadFile(fileOf(flows, notes), [], STRETCH);
 
 const recordOfFiles = (...imports) =>
   mergeRecord({
@@ -216,4 +220,65 @@ test('a blank is zero under a flow that the site cannot have', () => {
     totalOf(recordOfFiles(blockOf(flows, { hasSolar })), 'consumptionWh');
   expect(consumptionWith(false)).toBe(360);
   expect(consumptionWith(true)).toBe(0);
+});
+
+describe("a meter's full row beside a gateway that measured only a part", () => {
+  const QUARTERS = 24;
+
+  /** The house takes 1 kW. The gateway falls silent in the second quarter-hour. */
+  function mixed({ solarW = 4000, seconds = 300, rows = QUARTERS } = {}) {
+    const gridW = 1000 - solarW;
+    const samples = Array.from({ length: (900 + seconds) / 30 }, (_, at) => ({
+      ts: at * 30 * SECOND,
+      gridW,
+      solarW,
+      batteryW: null,
+      soc: null,
+      chargerW: null,
+      devices: [],
+    }));
+    const rowsOf = powerW => Array(rows).fill((Math.max(0, powerW) * 6) / rows);
+    const minutes = minutesFrom(samples, STRETCH);
+    const record = mergeRecord({
+      gateway: quartersFrom(minutes),
+      imports: [blockOf({ importWh: rowsOf(gridW), exportWh: rowsOf(-gridW) })],
+      corrections: [],
+    });
+    return { record, minutes };
+  }
+
+  test.each([QUARTERS, 6, 1])(
+    'leaves consumption unknown and keeps the flows, with %i rows',
+    rows => {
+      const { record, minutes } = mixed({ rows });
+      expect(seriesOf(record, 'consumptionWh')[1]).toBeNaN();
+      expect(totalOf(record, 'solarWh')).toBeCloseTo(4000 / 3);
+      expect(totalOf(record, 'exportWh')).toBeCloseTo(18_000);
+      expect(
+        totalOf(recordByMinute(record, minutes), 'consumptionWh'),
+      ).toBeCloseTo(250);
+      expect(sourceTotals(toQuarterSeries(record))).toMatchObject({
+        fromSolarWh: expect.closeTo(250),
+        solarExportWh: expect.closeTo(750),
+      });
+    },
+  );
+
+  test.each([
+    ['at night', { solarW: 0 }, 250],
+    ['after a short gap', { solarW: 1200, seconds: 870 }, 240],
+  ])('keeps a consumption that can lack little, as %s', (_, facts, wh) => {
+    expect(seriesOf(mixed(facts).record, 'consumptionWh')[1]).toBeCloseTo(wh);
+  });
+
+  test('stays unknown when the record is exported and imported again', () => {
+    const { record } = mixed();
+    const flows = Object.fromEntries(
+      FLOWS.map(flow => [flow, seriesOf(record, flow)]),
+    );
+    const notes = { measuredSeconds: seriesOf(record, 'measuredSeconds') };
+    const copy = recordOfFiles(blockOf(flows, notes));
+    for (const flow of FLOWS) expect(seriesOf(copy, flow)).toEqual(flows[flow]);
+    expect(totalsOfFile(fileOf(flows, notes)).consumptionWh).toBe(250);
+  });
 });

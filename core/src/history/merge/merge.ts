@@ -27,6 +27,7 @@ import {
   markAbsent,
   type SourcedSeries,
 } from './sourced-series.ts';
+import { dropUnevenConsumption } from './uneven-flows.ts';
 
 export const ALL_SERIES = 'all';
 
@@ -72,6 +73,7 @@ export function mergeRecord(sources: RecordSources): Block {
     record.columns.set(flow, flows[flow].values);
   addConsumption(record);
   addCoverage(record, Object.values(flows));
+  dropUnevenConsumption(record, Object.values(flows), sources.imports);
   record.columns.set('importStepSeconds', flows.importWh.stepSeconds);
 
   for (const name of ['batterySoc', ...loadNamesOf(sources)]) {
