@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { HOUR, localTimeAt, MINUTE, QUARTER_HOUR } from '../time/index.ts';
+import {
+  HOUR,
+  localTimeAt,
+  MINUTE,
+  QUARTER_HOUR,
+  SECOND,
+} from '../time/index.ts';
 import { daily, Simulation, ZONE } from './fixtures/simulation.fixture.ts';
 
 /** Seven values in turn never line up with a day, so the past misleads the forecast. */
@@ -136,3 +142,24 @@ it('keeps the battery out of a charger that cannot be turned down', () => {
   site.carDrawW = () => 7400;
   expect(site.plugIn().runFor(HOUR).lowestSoc).toBeGreaterThan(98);
 });
+
+it.each([
+  ['every few minutes', 3 * MINUTE],
+  ['all the time', 30 * SECOND],
+])(
+  'holds it steadily beside that charger when the sun changes %s',
+  (_, stepMs) => {
+    const sunW = [2000, 3000, 2500, 4000, 7000];
+    const site = new Simulation({
+      solarW: at => sunW[Math.floor(at / stepMs) % sunW.length]!,
+      battery: { soc: 100 },
+    });
+    site.carDrawW = () => 7400;
+    const actions = () => site.switches('battery').map(text => text.slice(6));
+    site.plugIn().runFor(HOUR);
+    expect(actions()).toEqual(['auto', 'hold']);
+    site.stay = null;
+    site.runFor(MINUTE);
+    expect(actions()).toEqual(['auto', 'hold', 'auto']);
+  },
+);

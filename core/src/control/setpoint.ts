@@ -1,3 +1,10 @@
+import { MINUTE } from '../time/index.ts';
+
+/** By then a car or a device has answered a command, and shows what it draws. */
+export const SETTLED_AFTER_MS = MINUTE;
+/** A smaller draw of a device is standby, and a smaller change of it is noise. */
+export const NOTABLE_DRAW_W = 100;
+
 const STEP_W = 10;
 /** About one ampere. A smaller change is not worth a command. */
 const DEAD_BAND_W = 200;

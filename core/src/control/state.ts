@@ -1,11 +1,11 @@
 import type { BatteryReason, DeviceAction } from '../contract/index.ts';
-import type { Runtime } from '../planning/index.ts';
+import type { CarRates, Runtime } from '../planning/index.ts';
 import type { Instant } from '../time/index.ts';
 
 /** What has the car charge: the surplus, a block, the lack of time, or a setting. */
 export type ChargeCause = 'surplus' | 'plan' | 'deadline' | 'setting';
 
-export interface ChargerMemory {
+export interface ChargerMemory extends CarRates {
   /** Null while the car is paused. `since` is when it began to answer this power. */
   offer: { cause: ChargeCause; powerW: number; since: Instant } | null;
   /** Since when the surplus has spoken for a start or a stop. */
@@ -14,9 +14,8 @@ export interface ChargerMemory {
   limitPause: { roomSince: Instant | null } | null;
   /** Since when the car has taken nothing of what it is offered. */
   idleSince: Instant | null;
-  /** What the car takes when it is offered more, and the most of that this stay. */
-  rateW: number | null;
-  bestRateW: number | null;
+  /** Set while the charger gives more than it is told to. */
+  overdraw?: { since: Instant; hasLasted: boolean } | null;
 }
 
 export interface BatteryMemory {
@@ -38,7 +37,10 @@ export interface DeviceMemory {
   drawW: number | null;
 }
 
-/** What `decide` remembers. It is plain JSON, and changes only with events. */
+/**
+ * What `decide` remembers. It is plain JSON, and changes only with events. It is
+ * also stored, so a field that is added here must be optional.
+ */
 export interface DecisionState {
   charger: ChargerMemory;
   battery: BatteryMemory | null;
@@ -48,6 +50,8 @@ export interface DecisionState {
   runtimes: Record<string, Runtime>;
   /** By id, the surplus rules that apply, with since when they have had too little. */
   surplusRules: Record<string, { shortSince: Instant | null }>;
+  /** Since when the site has been over its grid limit, with the car left out. */
+  overLimitSince?: Instant | null;
 }
 
 export const INITIAL_DECISION_STATE: DecisionState = {

@@ -13,7 +13,7 @@ export interface DecideInput extends Situation {
   report: Report;
   /** Null before the first plan. Targets are met without one too. */
   dispatch: DispatchSchedule | null;
-  /** What the last decision left, or `INITIAL_CONTROL_STATE`. */
+  /** What the last decision left, or `INITIAL_DECISION_STATE`. */
   state: DecisionState;
 }
 

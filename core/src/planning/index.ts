@@ -1,12 +1,11 @@
 // What the car, the battery and the devices should do over the next 48 hours.
 
+export { isUncapped, surePowerW } from './car/car-power.ts';
 export {
   type ChargeTarget,
-  isUncapped,
   isUnmet,
   keyOfTargets,
   latestStart,
-  surePowerW,
   targetsOfStay,
   TRACE_WH,
 } from './car/targets.ts';
@@ -35,6 +34,7 @@ export { newOverride, overridesOf, replacedBy } from './overrides.ts';
 export { nextPlanAt, plan } from './plan.ts';
 export { planTimeline } from './timeline.ts';
 export {
+  type CarRates,
   type CarStay,
   type ChargerSetup,
   type ChargeSlot,

@@ -88,10 +88,21 @@ export interface Situation {
   stay: CarStay | null;
 }
 
+/** How fast cars have been seen to charge. A stored state may lack the last two. */
+export interface CarRates {
+  /** What the car takes when it is offered more; at first, what the last one took. */
+  rateW: number | null;
+  /** The highest such rate in this stay. Null until the car has shown one. */
+  bestRateW: number | null;
+  /** The most that it has drawn in this stay, held back by the charger or not. */
+  mostDrawnW?: number | null;
+  /** The best rate of each of the last stays, newest first. */
+  earlierRatesW?: (number | null)[];
+}
+
 /** What live control has learned by watching. Its state is one of these. */
 interface Observations {
-  /** The most that this car takes, where that is known. */
-  charger: { rateW: number | null };
+  charger: CarRates;
   /** By device id: what each draws when it is switched on. */
   devices: Record<string, { drawW: number | null }>;
   /** By rule id. */

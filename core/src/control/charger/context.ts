@@ -71,7 +71,7 @@ function goalOf(
     ? dispatch.charger
     : null;
   const powerW = Math.min(
-    surePowerW(setup.charger, state.charger.rateW),
+    surePowerW(setup.charger, state.charger),
     planned?.lastChanceW ?? setup.charger.gridLimitW ?? Infinity,
   );
   return {

@@ -177,6 +177,87 @@ describe('a schedule', () => {
   });
 });
 
+describe('cars that take turns', () => {
+  const FAST_W = 7360;
+  const SLOW_W = 3680;
+
+  function lateBargain(charger = {}) {
+    return new Simulation({
+      charger: { maxPowerW: FAST_W, ...charger },
+      importPrice: daily(0.4, { '04:00-07:00': 0.1 }),
+      stepMs: MINUTE,
+    }).schedule(20, '07:00');
+  }
+
+  /** From 22:00 to 22:00. Gives what the car had at 04:00 and at 07:00. */
+  function night(site: Simulation, mostW: number) {
+    site.carDrawW = offerW => Math.min(offerW, mostW);
+    const dearWh = site.plugIn().runUntil('04:00').chargedWh;
+    const readyWh = site.runUntil('07:00').chargedWh;
+    site.stay = null;
+    site.step();
+    site.now = site.next('22:00');
+    return { dearWh, readyWh };
+  }
+
+  it('has a slow car ready after a fast one, while no power is entered', () => {
+    const site = lateBargain({ powerConfirmed: false });
+    night(site, FAST_W);
+    expect(night(site, SLOW_W).readyWh).toBeGreaterThan(20_000 - 1);
+  });
+
+  it('has a slow car that it has met ready, whatever power is entered', () => {
+    const site = lateBargain();
+    night(site, SLOW_W);
+    night(site, FAST_W);
+    expect(night(site, SLOW_W).readyWh).toBeGreaterThan(20_000 - 1);
+  });
+
+  it.each([null, 7000])(
+    'tries a fast car only briefly before its block, under a limit of %s',
+    gridLimitW => {
+      const site = lateBargain({ gridLimitW });
+      night(site, SLOW_W);
+      night(site, FAST_W);
+      const { dearWh, readyWh } = night(site, FAST_W);
+      expect(dearWh).toBeLessThan(1200);
+      expect(readyWh).toBeGreaterThan(20_000 - 1);
+    },
+  );
+
+  it('stops trying once the slow car no longer comes', () => {
+    const site = lateBargain();
+    night(site, SLOW_W);
+    site.carDrawW = offerW => offerW;
+    for (let stay = 1; stay < 10; stay++) {
+      site.plugIn().holds.charger = 'start';
+      site.runFor(2 * MINUTE).stay = null;
+      site.step();
+    }
+    expect(night(site, FAST_W).dearWh).toBeGreaterThan(0);
+    expect(night(site, FAST_W).dearWh).toBe(0);
+  });
+
+  it('goes on from a state that was stored with one rate only', () => {
+    const site = lateBargain();
+    site.state = {
+      charger: {
+        offer: null,
+        turningSince: null,
+        limitPause: null,
+        idleSince: null,
+        rateW: SLOW_W,
+        bestRateW: null,
+      },
+      battery: null,
+      devices: {},
+      runtimes: {},
+      surplusRules: {},
+    };
+    expect(night(site, SLOW_W).readyWh).toBeGreaterThan(20_000 - 1);
+  });
+});
+
 describe('precedence', () => {
   it('keeps a Stop through blocks and deadlines, with no fallback, until unplugging', () => {
     const site = overnight();

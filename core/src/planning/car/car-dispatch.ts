@@ -2,6 +2,7 @@ import { meanPowerW, valueAt } from '../../energy/index.ts';
 import { type Interval, QUARTER_HOUR } from '../../time/index.ts';
 import { chain, joined } from '../intervals.ts';
 import type { DispatchSchedule, ChargeSlot, PlanInput } from '../types.ts';
+import { fullPowerW } from './car-power.ts';
 import { type ChargeStep, chargeStepsIn, priceAt } from './charge-steps.ts';
 import {
   buysPower,
@@ -11,7 +12,7 @@ import {
   runsUpTo,
   whOf,
 } from './runs.ts';
-import { type ChargeTarget, fullPowerW, keyOfTargets } from './targets.ts';
+import { type ChargeTarget, keyOfTargets } from './targets.ts';
 
 /** A kWh must earn this much more exported before the car passes it up. */
 const LEAST_EXPORT_GAIN = 0.005;
@@ -102,7 +103,7 @@ export function carDispatch(
     slots: slotsOf(input, runs),
     exportTimes: exportTimes(input, next, runs),
     lastChanceW: Math.min(
-      fullPowerW(input.setup.charger, input.observed.charger.rateW),
+      fullPowerW(input.setup.charger, input.observed.charger),
       ...targets.map(target => lastChanceW(input, target)),
     ),
   };

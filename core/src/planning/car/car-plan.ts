@@ -6,11 +6,12 @@ import { chain } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
 import type { DispatchSchedule, PlanInput } from '../types.ts';
 import { carDispatch } from './car-dispatch.ts';
+import { surePowerW } from './car-power.ts';
 import { chargeStepsIn } from './charge-steps.ts';
 import { outlookFor } from './outlook.ts';
 import { type Run, runsFlatOut, runThrough, solarWhOf, whOf } from './runs.ts';
 import { scheduleRuns } from './schedule-runs.ts';
-import { chargeTargets, latestStart, surePowerW, TRACE_WH } from './targets.ts';
+import { chargeTargets, latestStart, TRACE_WH } from './targets.ts';
 
 interface CarPlan {
   /** What the schedules count on. */
@@ -24,7 +25,7 @@ export function planCar(input: PlanInput): CarPlan {
   const runs = scheduleRuns(input, targets);
   const dispatch = carDispatch(input, targets, runs);
   if (!dispatch) return { runs, dispatch, outlook: null };
-  const sureW = surePowerW(input.setup.charger, input.observed.charger.rateW);
+  const sureW = surePowerW(input.setup.charger, input.observed.charger);
   const latestStartAt = latestStart(
     targets,
     Math.min(sureW, dispatch.lastChanceW),

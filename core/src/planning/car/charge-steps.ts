@@ -5,7 +5,7 @@ import { runningAt } from '../intervals.ts';
 import { overridesOf } from '../overrides.ts';
 import { edgesOf, type TimeStep, timeStepsOf } from '../time-steps.ts';
 import type { PlanInput } from '../types.ts';
-import { fullPowerW } from './targets.ts';
+import { fullPowerW } from './car-power.ts';
 
 /** A time step, as the car can use it. */
 export interface ChargeStep extends Omit<TimeStep, 'surplusW'> {
@@ -28,7 +28,7 @@ export function chargeStepsIn(
   loadW = ({ index }: TimeStep): number => valueAt(forecast.houseW, index),
 ): ChargeStep[] {
   const { minPowerW, gridLimitW } = setup.charger;
-  const fullW = fullPowerW(setup.charger, observed.charger.rateW);
+  const fullW = fullPowerW(setup.charger, observed.charger);
   const overrides = overridesOf(setup, 'charger');
   return timeStepsOf(forecast, span, edgesOf(overrides)).map(step => {
     const { start, end, index, hours, surplusW, importPrice, exportPrice } =

@@ -2,12 +2,10 @@ import { departuresIn } from '../../charging/index.ts';
 import type { ScheduleMode } from '../../contract/index.ts';
 import { HORIZON_MS } from '../../forecast/index.ts';
 import { floorTo, HOUR, type Instant, MINUTE } from '../../time/index.ts';
-import type { ChargerSetup, Situation } from '../types.ts';
+import type { Situation } from '../types.ts';
 
 /** Also the time that a gateway waits for the server before it acts alone. */
 const DEFAULT_MARGIN_MS = 15 * MINUTE;
-/** 16 A on one phase: the slowest that a wall charger commonly is. */
-const SLOW_CHARGER_W = 3680;
 /** Less than this is rounding, not energy. */
 export const TRACE_WH = 0.01;
 
@@ -79,32 +77,4 @@ export function latestStart(targets: ChargeTarget[], powerW: number): Instant {
     ({ finishBy, remainingWh }) => finishBy - (remainingWh / powerW) * HOUR,
   );
   return floorTo(Math.round(Math.min(...starts)), MINUTE);
-}
-
-/** The most that the car is expected to take. */
-export function fullPowerW(
-  charger: ChargerSetup,
-  seenW: number | null,
-): number {
-  if (seenW === null) return charger.maxPowerW;
-  return isUncapped(charger) ? seenW : Math.min(seenW, charger.maxPowerW);
-}
-
-/** What a deadline may count on. A power that is only a guess may be too high. */
-export function surePowerW(
-  charger: ChargerSetup,
-  seenW: number | null,
-): number {
-  const isGuess = seenW === null && !charger.powerConfirmed;
-  return isGuess
-    ? Math.max(SLOW_CHARGER_W, charger.minPowerW)
-    : fullPowerW(charger, seenW);
-}
-
-/** Until an owner has entered a limit, a guess must not slow the charger down. */
-export function isUncapped({
-  powerConfirmed,
-  gridLimitW,
-}: ChargerSetup): boolean {
-  return !powerConfirmed && gridLimitW === null;
 }
