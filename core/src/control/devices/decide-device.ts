@@ -1,23 +1,25 @@
 import { ACTIONS_BY_KIND } from '../../contract/index.ts';
-import { type DeviceSetup, drawsPower } from '../../planning/index.ts';
+import { drawsPower } from '../../planning/index.ts';
+import { NOTABLE_DRAW_W } from '../setpoint.ts';
 import type { DeviceMemory } from '../state.ts';
 import type { DeviceDecision } from '../types.ts';
 import { type RuleContext, winningRule } from './triggers.ts';
 import {
+  addedDrawW,
   type DeviceContext,
-  presentAction,
+  intentOfGridLimit,
   intentOfOverride,
   intentOfRules,
   intentOfUser,
+  presentAction,
 } from './intents.ts';
-
-/** A smaller draw is standby, and a smaller change of it is noise. */
-const NOTABLE_DRAW_W = 100;
 
 interface DeviceOutcome {
   decision: DeviceDecision;
   memory: DeviceMemory;
   hasHoldEnded: boolean;
+  /** What this decision takes of the room under the grid limit. */
+  addedW: number;
 }
 
 const UNTOUCHED: DeviceMemory = {
@@ -37,15 +39,15 @@ function drawOf({ memory, reported }: DeviceContext): number | null {
   return isNews ? reported.powerW : memory.drawW;
 }
 
-/** The user's own switch comes first, then an overridden block, then the rules. */
+/** A user's own switch comes first, then the grid limit, an override, and the rules. */
 export function decideDevice(
   rules: RuleContext,
-  device: DeviceSetup,
-  reported: DeviceContext['reported'],
+  facts: Omit<DeviceContext, keyof RuleContext | 'memory'>,
 ): DeviceOutcome {
   const { now, holds, state } = rules.input;
+  const { device, reported, roomW, isShed } = facts;
   const memory = state.devices[device.id] ?? UNTOUCHED;
-  const context = { device, reported, memory, ...rules };
+  const context = { device, reported, roomW, isShed, memory, ...rules };
 
   const rule = winningRule(rules, device);
   const ruled = rule?.action ?? null;
@@ -61,7 +63,9 @@ export function decideDevice(
     ACTIONS_BY_KIND[device.kind].includes(hold.action);
   const { action, undo, ruleId, reason } = isHeld
     ? intentOfUser(context, hold.action, rule)
-    : (intentOfOverride(context) ?? intentOfRules(context, rule));
+    : (intentOfGridLimit(context) ??
+      intentOfOverride(context) ??
+      intentOfRules(context, rule));
 
   const switches = action !== null && action !== presentAction(context);
   const payload = action && {
@@ -81,5 +85,6 @@ export function decideDevice(
       drawW: drawOf(context),
     },
     hasHoldEnded: hold !== undefined && !isHeld,
+    addedW: Math.max(0, addedDrawW(context, action)),
   };
 }

@@ -8,12 +8,13 @@ import { wallClockAt } from '../../time/index.ts';
 import type { DecisionState } from '../state.ts';
 import type { DecideInput, Decision } from '../types.ts';
 import { decideDevice } from './decide-device.ts';
+import { roomForDevicesW, sheddingOf } from './grid-limit.ts';
 import { type RuleContext, shareSurplus } from './triggers.ts';
 
 interface DevicesOutcome {
   decisions: Decision['devices'];
   endedHolds: string[];
-  state: Pick<DecisionState, 'devices' | 'runtimes' | 'surplusRules'>;
+  state: Omit<DecisionState, 'charger' | 'battery'>;
 }
 
 function runtimeOf(
@@ -55,10 +56,21 @@ export function decideDevices(
     surplusW,
   );
   state.surplusRules = context.surplusRules;
+  const shedding = sheddingOf(input);
+  state.overLimitSince = shedding.overLimitSince;
+  let roomW = roomForDevicesW(input);
   for (const device of setup.devices) {
     if (device.kind === 'appliance_meter') continue;
     const reported = reports.get(device.key);
-    const outcome = reported && decideDevice(context, device, reported);
+    const outcome =
+      reported &&
+      decideDevice(context, {
+        device,
+        reported,
+        roomW,
+        isShed: shedding.deviceIds.includes(device.id),
+      });
+    roomW -= outcome?.addedW ?? 0;
     const memory = outcome?.memory ?? input.state.devices[device.id];
     if (memory) state.devices[device.id] = memory;
     if (outcome) decisions[device.id] = outcome.decision;

@@ -1,6 +1,5 @@
 import type { DeviceAction, DeviceReason } from '../../contract/index.ts';
-import type { DeviceKind } from '../../energy/index.ts';
-import { netLoadW, type Report } from '../../forecast/index.ts';
+import type { Report } from '../../forecast/index.ts';
 import {
   type DeviceSetup,
   drawsPower,
@@ -9,21 +8,19 @@ import {
   runningAt,
   type SavedRule,
 } from '../../planning/index.ts';
-import { MINUTE, toIso } from '../../time/index.ts';
+import { toIso } from '../../time/index.ts';
 import type { DeviceMemory } from '../state.ts';
+import { restEndOf } from './rest.ts';
 import { isTriggered, type RuleContext } from './triggers.ts';
-
-/** How long a rule leaves a device as it was switched. Compressors need longer. */
-const REST_MS: Record<DeviceKind, number> = {
-  heat_pump: 15 * MINUTE,
-  socket: 5 * MINUTE,
-  appliance_meter: 0,
-};
 
 export interface DeviceContext extends RuleContext {
   device: DeviceSetup;
   reported: Report['devices'][number];
   memory: DeviceMemory;
+  /** What is left under the grid limit. */
+  roomW: number;
+  /** The grid limit needs it switched back now. */
+  isShed: boolean;
 }
 
 interface Intent extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
@@ -55,7 +52,7 @@ function release(context: DeviceContext): Intent {
     : { kind: 'no_rule' };
   const isUndone =
     reported.isOn === (memory.action !== 'off') &&
-    input.now - (memory.switchedAt ?? 0) >= REST_MS[device.kind];
+    input.now >= restEndOf(device.kind, memory);
   return {
     action: memory.undo ?? (isUndone ? null : memory.action),
     undo: null,
@@ -64,66 +61,100 @@ function release(context: DeviceContext): Intent {
   };
 }
 
-function wouldPassGridLimit(
+/** What the device would draw beyond what it does, going by its last known draw. */
+export function addedDrawW(
+  context: DeviceContext,
+  action: DeviceAction | null,
+): number {
+  const { memory, reported } = context;
+  if (!drawsPower(action) || presentAction(context) === action) return 0;
+  return (memory.drawW ?? 0) - reported.powerW;
+}
+
+function unchanged({ memory }: DeviceContext, reason: DeviceReason): Intent {
+  const { action, undo, ruleId } = memory;
+  return { action, undo, ruleId, reason };
+}
+
+/** Null unless the action would take the site over its grid limit. */
+function waitForRoom(
   context: DeviceContext,
   action: DeviceAction,
-): boolean {
-  const { input, memory, reported } = context;
-  if (!drawsPower(action) || presentAction(context) === action) return false;
-  const extraW = (memory.drawW ?? 0) - reported.powerW;
-  return (
-    netLoadW(input.report) + extraW >
-    (input.setup.charger.gridLimitW ?? Infinity)
-  );
+): Intent | null {
+  const switchesOn = drawsPower(action) && presentAction(context) !== action;
+  return switchesOn && addedDrawW(context, action) > context.roomW
+    ? unchanged(context, { kind: 'grid_limit' })
+    : null;
+}
+
+/** Null unless the action would switch the device again too soon. */
+function waitForRest(
+  context: DeviceContext,
+  action: DeviceAction | null,
+): Intent | null {
+  const until = restEndOf(context.device.kind, context.memory);
+  const switches = action !== null && action !== presentAction(context);
+  return switches && context.input.now < until
+    ? unchanged(context, { kind: 'resting', next: action, until: toIso(until) })
+    : null;
+}
+
+/** Undoes what a rule or an override did. That then waits for room like a new one. */
+export function intentOfGridLimit({
+  memory,
+  isShed,
+}: DeviceContext): Intent | null {
+  if (!isShed) return null;
+  return {
+    action: memory.undo,
+    undo: null,
+    ruleId: null,
+    reason: { kind: 'grid_limit' },
+  };
 }
 
 export function intentOfRules(
   context: DeviceContext,
   rule: SavedRule | undefined,
 ): Intent {
-  const { input, device, memory } = context;
-  const { action, undo, ruleId } = memory;
-  const unchanged = { action, undo, ruleId };
-  if (rule && wouldPassGridLimit(context, rule.action)) {
-    return { ...unchanged, reason: { kind: 'grid_limit' } };
+  if (!rule) {
+    const released = release(context);
+    const isSpent = released.reason.kind === 'runtime_used';
+    return isSpent
+      ? released
+      : (waitForRest(context, released.action) ?? released);
   }
-  const intent: Intent = rule
-    ? {
-        action: rule.action,
-        undo: undoOf(context, rule.action),
-        ruleId: rule.id,
-        reason: { kind: 'rule', ruleId: rule.id },
-      }
-    : release(context);
-  const restsUntil = (memory.switchedAt ?? 0) + REST_MS[device.kind];
-  const mustRest =
-    input.now < restsUntil && intent.reason.kind !== 'runtime_used';
-  return mustRest && intent.action && intent.action !== presentAction(context)
-    ? {
-        ...unchanged,
-        reason: {
-          kind: 'resting',
-          next: intent.action,
-          until: toIso(restsUntil),
-        },
-      }
-    : intent;
+  const { action, id: ruleId } = rule;
+  return (
+    waitForRoom(context, action) ??
+    waitForRest(context, action) ?? {
+      action,
+      undo: undoOf(context, action),
+      ruleId,
+      reason: { kind: 'rule', ruleId },
+    }
+  );
 }
 
 export function intentOfOverride(context: DeviceContext): Intent | null {
-  const { input, device } = context;
+  const { input, device, memory } = context;
   const override = runningAt(
     overridesOf(input.setup, 'device', device.id),
     input.now,
   );
   if (!override) return null;
-  const { action, end } = override;
-  return {
-    action,
-    undo: undoOf(context, action),
-    ruleId: null,
-    reason: { kind: 'override', until: toIso(end) },
-  };
+  const { action, start, end } = override;
+  // It starts at once. Only after the grid limit has cut it short does the device rest.
+  const wasCutShort = (memory.switchedAt ?? 0) > start;
+  return (
+    waitForRoom(context, action) ??
+    (wasCutShort ? waitForRest(context, action) : null) ?? {
+      action,
+      undo: undoOf(context, action),
+      ruleId: null,
+      reason: { kind: 'override', until: toIso(end) },
+    }
+  );
 }
 
 /** A switch to what a rule wants anyway is undone with that rule. */

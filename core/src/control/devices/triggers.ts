@@ -11,14 +11,13 @@ import {
   usedMsOn,
 } from '../../planning/index.ts';
 import { MINUTE, type WallClock } from '../../time/index.ts';
+import { SETTLED_AFTER_MS } from '../setpoint.ts';
 import type { DecisionState } from '../state.ts';
 import { surplusDrawW } from '../surplus.ts';
 import type { DecideInput } from '../types.ts';
 
 /** A surplus rule rides out a kettle or a small cloud. */
 const ENDS_AFTER_SHORT_MS = 2 * MINUTE;
-/** By then a device that was switched on shows what it draws. */
-const SETTLED_AFTER_MS = MINUTE;
 
 export interface RuleContext {
   input: DecideInput;
