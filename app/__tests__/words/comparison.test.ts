@@ -33,7 +33,7 @@ test('a change has a percentage only if its base allows one', () => {
 
 test.each([
   ['2026-03-04', '2026-02-04', 'Wed 4 Mar against Wed 4 Feb'],
-  ['2026-03-04', '2025-03-04', '4 Mar'],
+  ['2026-03-04', '2025-03-04', 'Wed 4 Mar against Tue 4 Mar'],
   ['2026-03-31', null, 'Tue 31 Mar'],
 ])('%s against %s reads "%s"', (period, base, words) => {
   expect(datesInWords({ period, base })).toBe(words);

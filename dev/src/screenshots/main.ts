@@ -35,7 +35,8 @@ async function play(
     takePictures(phone, picture, options);
 
   const faults: unknown[] = [];
-  await scene.play({ phone, stage, site, shoot }).catch(async error => {
+  const props = { phone, stage, site, users: demo.users, shoot };
+  await scene.play(props).catch(async error => {
     const path = join(options.folder, `${name}-failed.png`);
     await phone.page.screenshot({ path });
     faults.push(error, `See ${path}`);

@@ -1,12 +1,13 @@
 import type { Phone } from '../chromium/phone.ts';
 import type { Stage } from '../chromium/stage.ts';
 import type { DemoRole, DemoSiteKey } from '../demo/sample-data.ts';
-import type { DemoSite } from '../demo/demo.ts';
+import type { Demo, DemoSite } from '../demo/demo.ts';
 
 export interface SceneProps {
   phone: Phone;
   stage: Stage;
   site: DemoSite;
+  users: Demo['users'];
   /** Saves the screen as it is now, in each theme. */
   shoot(name: string): Promise<void>;
 }

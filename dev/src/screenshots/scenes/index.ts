@@ -9,6 +9,7 @@ import { moneyScenes } from './money.ts';
 import { optimisationScenes } from './optimisation.ts';
 import { settingsScenes } from './settings.ts';
 import { sitesScenes } from './sites.ts';
+import { tourScenes } from './tours.ts';
 
 export const SCENES: Scenes = {
   ...sitesScenes,
@@ -21,4 +22,5 @@ export const SCENES: Scenes = {
   ...devicesScenes,
   ...optimisationScenes,
   ...importsScenes,
+  ...tourScenes,
 };

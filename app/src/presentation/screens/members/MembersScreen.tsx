@@ -61,7 +61,8 @@ function MemberRow({ member }: { member: Member }): ReactNode {
     <ListRow
       icon={isInvited ? 'email-fast-outline' : 'account-outline'}
       tone={isInvited ? 'warning' : 'primary'}
-      title={member.email}
+      // A long address then breaks at its @, not within a word.
+      title={member.email.replace('@', '\u200b@')}
       detail={isMe ? `${standing} · You` : standing}
       control={isOwner && !isMe && <RemoveButton member={member} />}
     />

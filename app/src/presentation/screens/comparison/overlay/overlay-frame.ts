@@ -41,12 +41,8 @@ function ticksOf({ overlay, period }: Comparison): ChartTick[] {
   );
 }
 
-/** "Tue 4 Mar against Tue 4 Feb". A date that both share is named once. */
+/** "Tue 4 Mar against Tue 4 Feb". The weekdays often explain the difference. */
 export function datesInWords(dates: Both<LocalDate | null>, gap = ' '): string {
-  const { period, base } = dates;
-  if (period && period.slice(5) === base?.slice(5)) {
-    return formatDate(period, 'dayMonth');
-  }
   const names = forBoth(
     side => dates[side] && formatDate(dates[side], 'weekdayDate'),
   );
