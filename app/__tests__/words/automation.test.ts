@@ -42,6 +42,18 @@ describe('the plan', () => {
     );
   });
 
+  test('with nothing planned, advises only on what the site has', () => {
+    const advice = site =>
+      planHeadline(
+        { optimisationMode: 'auto', blocks: [] },
+        { ...wording, site },
+      ).detail;
+    expect(advice({})).not.toMatch(/charging|battery/);
+    expect(advice({ hasCharger: true, hasBattery: true })).toMatch(
+      /charging schedule.*battery/,
+    );
+  });
+
   test.each([
     [{ state: 'idle' }, /plugged in/],
     [{ state: 'fault' }, /fault clears/],

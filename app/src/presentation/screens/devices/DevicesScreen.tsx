@@ -1,5 +1,6 @@
 import type { Device } from '@noonwatt/core/contract';
 import { DEVICE_KINDS } from '@noonwatt/core/energy';
+import { countOf } from '@noonwatt/core/format';
 import type { ReactNode } from 'react';
 import {
   ControlsNotice,
@@ -15,7 +16,10 @@ import {
 } from '../../components';
 import { DEVICE_LOOKS } from '../../constants/device-looks';
 import { useAppNavigation, useControls, useRemote, useSite } from '../../hooks';
-import { devicesStore } from '../../store/devices.store';
+import {
+  devicesStore,
+  discoveredDevicesStore,
+} from '../../store/devices.store';
 import { describeDevice, summariseDevices } from './device-words';
 import { useDeviceSwitch } from './useDeviceSwitch';
 
@@ -82,6 +86,23 @@ function DeviceList({
   );
 }
 
+function NoDevices({ add }: { add: Offer }): ReactNode {
+  const { siteId } = useSite();
+  const found = useRemote(discoveredDevicesStore, { siteId }).data ?? [];
+  const news =
+    found.length > 0
+      ? ` Your gateway has found ${countOf(found.length, 'device')}.`
+      : '';
+  return (
+    <Empty
+      icon="power-plug-outline"
+      title="No devices yet"
+      message={`See what each appliance uses, and run sockets and heat pumps on sun or cheap power.${news}`}
+      action={add}
+    />
+  );
+}
+
 export function DevicesScreen(): ReactNode {
   const { siteId } = useSite();
   const { navigate } = useAppNavigation();
@@ -93,12 +114,7 @@ export function DevicesScreen(): ReactNode {
       <Loaded remote={remote}>
         {devices =>
           devices.length === 0 ? (
-            <Empty
-              icon="power-plug-outline"
-              title="No devices yet"
-              message="See what each appliance uses, and run sockets and heat pumps on sun or cheap power."
-              action={add}
-            />
+            <NoDevices add={add} />
           ) : (
             <DeviceList devices={devices} add={add} />
           )

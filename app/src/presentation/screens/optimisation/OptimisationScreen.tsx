@@ -50,7 +50,7 @@ function PlanView({ plan }: { plan: SitePlan }): ReactNode {
     setOptimisationMode(siteId, isOn ? 'auto' : 'manual'),
   );
 
-  const wording = { format, now, devices, rules, charger };
+  const wording = { format, now, site, devices, rules, charger };
   const tomorrow = addDays(today, 1);
   const midnight = startOfDay(tomorrow, site.timezone);
   const blocks = plan.blocks.filter(({ start, end }) =>

@@ -5,6 +5,7 @@ import {
   type OverrideDraft,
   type PlanBlock,
   type Rule,
+  type Site,
 } from '@noonwatt/core/contract';
 import type { Formats } from '@noonwatt/core/format';
 import { DAY, type Instant } from '@noonwatt/core/time';
@@ -15,6 +16,7 @@ import { DEVICE_LOOKS } from '../../constants/device-looks';
 export interface Wording {
   format: Formats;
   now: Instant;
+  site: Pick<Site, 'hasCharger' | 'hasBattery'>;
   devices: Device[];
   rules: Rule[];
   charger: Pick<Charger, 'state' | 'hold'> | undefined;

@@ -6,6 +6,16 @@ import {
   type Wording,
 } from './block-words';
 
+/** Names only what this site has. */
+function adviceFor({ hasCharger, hasBattery }: Wording['site']): string {
+  const add = hasCharger
+    ? 'Add a charging schedule, or a rule for a device.'
+    : 'Add a rule for a device, to run it at the best times.';
+  return hasBattery
+    ? `${add} The battery is planned once its size is entered.`
+    : add;
+}
+
 function explainNoAction(
   waiting: PlanBlock | undefined,
   wording: Wording,
@@ -15,11 +25,7 @@ function explainNoAction(
         title: "The car's plan is waiting",
         detail: `${explainBlock(waiting, wording)}.`,
       }
-    : {
-        title: 'Nothing is planned',
-        detail:
-          "Add a charging schedule or a rule for a device, or enter a battery's size.",
-      };
+    : { title: 'Nothing is planned', detail: adviceFor(wording.site) };
 }
 
 /** What the site is doing by the plan now, or will do next. */

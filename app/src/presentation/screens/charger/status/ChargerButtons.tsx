@@ -26,6 +26,9 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
   const isCharging = state === 'charging';
   const hasCar = isCharging || state === 'plugged' || state === 'paused';
   const isDisabled = commander.isDisabled || !hasCar;
+  // A solid button that is disabled would still look like the one to press.
+  const opposite = isCharging ? 'stop' : 'start';
+  const likelyAction = hasCar && !whyDisabled ? opposite : undefined;
   const pending = commander.pending?.payload.action;
 
   const send = (action: keyof typeof RESULTS): Promise<boolean> =>
@@ -51,7 +54,7 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
           grow
           label="Start"
           icon="play"
-          variant={isCharging ? 'onHero' : 'onHeroSolid'}
+          variant={likelyAction === 'start' ? 'onHeroSolid' : 'onHero'}
           disabled={isDisabled || (hold === 'start' && isCharging)}
           isPending={pending === 'start'}
           onPress={() => send('start')}
@@ -60,7 +63,7 @@ export function ChargerButtons({ charger, commander }: Props): ReactNode {
           grow
           label="Stop"
           icon="stop"
-          variant={isCharging ? 'onHeroSolid' : 'onHero'}
+          variant={likelyAction === 'stop' ? 'onHeroSolid' : 'onHero'}
           disabled={isDisabled || (hold === 'stop' && !isCharging)}
           isPending={pending === 'stop'}
           onPress={stop}
