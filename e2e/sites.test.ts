@@ -1,8 +1,38 @@
+import { APP_SIGN_IN_LINK } from '@noonwatt/core/contract';
 import { MINUTE } from '@noonwatt/core/time';
 import { seedPostcodes } from '@noonwatt/dev/demo/seeds/postcodes';
 import { seedSupport } from '@noonwatt/dev/demo/seeds/support';
 import { FLAT, HOME } from '@noonwatt/dev/simulator/sites';
+import { tapForBanner } from './support/banners.ts';
 import { expect, test } from './support/test.ts';
+
+test('a magic link signs in, and leads to the Site list', async ({ stage }) => {
+  const { owner } = await stage.addSite(
+    { ...FLAT, pvKwp: 5 },
+    {
+      name: 'Attic',
+      prepare: house => (house.forced = { solarW: 1700, loadW: 500 }),
+    },
+  );
+  const phone = await stage.openPhone();
+  await phone.fill({ 'E-mail': owner.email });
+  await phone.tap('Send me a magic link');
+  await phone.tap('Send link');
+  const { link } = await stage.server.mail.next(owner.email);
+  await phone.receive(
+    'link',
+    `${APP_SIGN_IN_LINK}?${new URL(link!).hash.slice(1)}`,
+  );
+
+  await expect(
+    phone.page.getByRole('button', {
+      name: /Attic.*1\.2 kW.*to the grid.*Online/,
+    }),
+  ).toBeVisible();
+  await expect(phone.page).toBeAccessible();
+  await phone.tap('Attic');
+  await expect(phone.text('Running on solar')).toBeVisible();
+});
 
 test('an owner moves a site by its postcode, and picks its time zone', async ({
   stage,
@@ -21,8 +51,7 @@ test('an owner moves a site by its postcode, and picks its time zone', async ({
   await expect(phone.text('We do not know that postcode')).toBeVisible();
 
   await postcode.fill('4000');
-  await phone.tap('Save');
-  await expect(phone.text('Site details saved')).toBeVisible();
+  await tapForBanner(phone, 'Save', 'Site details saved');
   expect(await owner.api.getSite({ siteId })).toMatchObject({
     lat: 50.63,
     lon: 5.57,

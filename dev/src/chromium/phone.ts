@@ -8,10 +8,16 @@ import type {
   Request,
 } from 'playwright-core';
 import type { PhoneEvents } from '../browser/phone-events.ts';
-import { PREFERENCES_KEY, SESSION_KEY } from '../browser/storage-keys.ts';
+import {
+  CACHE_BUSY_ATTRIBUTE,
+  PREFERENCES_KEY,
+  SESSION_KEY,
+} from '../browser/storage-keys.ts';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 const PATIENCE_MS = 20 * SECOND;
+/** A reply can lead to a render, and that to a further call. */
+const QUIET_FRAMES = 3;
 const API_REQUESTS = '**/v1/**';
 const EXPECTED_NOISE = [
   // Chromium's own note of a refusal or a dead network, which the app handles.
@@ -89,16 +95,37 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
-  /** Taps the topmost control with exactly this label or text. */
-  async tap(name: string | RegExp): Promise<void> {
-    const { page } = this;
-    await page
-      .getByLabel(name, { exact: true })
-      .or(page.getByText(name, { exact: true }))
+  /** The topmost element with exactly this label. */
+  labelled(label: string | RegExp): Locator {
+    return this.page
+      .getByLabel(label, { exact: true })
       .filter({ visible: true })
-      .last()
-      .click();
-    await this.settled();
+      .last();
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Taps, in turn, the topmost control with exactly each label or text. */
+  async tap(...names: (string | RegExp)[]): Promise<void> {
+    const { page } = this;
+    for (const name of names) {
+      await page
+        .getByLabel(name, { exact: true })
+        .or(page.getByText(name, { exact: true }))
+        .filter({ visible: true })
+        .last()
+        .click();
+      await this.settled();
+    }
+  }
+
+  /** Types into fields, by their labels. */
+  async fill(texts: Record<string, string>): Promise<void> {
+    for (const [label, text] of Object.entries(texts)) {
+      await this.labelled(label).fill(text);
+    }
   }
 
   async setAirplaneMode(isOn: boolean): Promise<void> {
@@ -125,16 +152,54 @@ export class Phone {
     );
   }
 
-  /** Resolves once every call has its reply, and the replies are drawn. */
+  /** Resolves once every call has its reply, and the replies are drawn and saved. */
   async settled(): Promise<void> {
     const deadline = Date.now() + PATIENCE_MS;
-    for (let quietFrames = 0; quietFrames < 3; quietFrames++) {
-      await this.page.evaluate(() => new Promise(requestAnimationFrame));
-      const [waiting] = this.requestsUnderWay;
-      if (!waiting) continue;
-      if (Date.now() > deadline) throw new Error(`${waiting.url()} hangs.`);
-      quietFrames = -1;
+    let quietFrames = 0;
+    while (quietFrames < QUIET_FRAMES) {
+      const underWay = await this.nextFrame();
+      if (underWay && Date.now() > deadline) {
+        throw new Error(`${underWay} hangs.`);
+      }
+      quietFrames = underWay ? 0 : quietFrames + 1;
     }
+  }
+
+  /** Holds the page's timers, and waits for the calls that they had started. */
+  async stopClock(): Promise<void> {
+    const { clock } = this.page;
+    await this.settled();
+    const now = await this.page.evaluate(() => Date.now());
+    // A running clock would have passed `now` by the time it is told to pause there.
+    await clock.setFixedTime(now);
+    await clock.pauseAt(now);
+    await clock.setSystemTime(now);
+    await this.settled();
+  }
+
+  /** Moves the stopped clock on, fires each due timer once, and lets it run again. */
+  async restartClockAfter(durationMs: number): Promise<void> {
+    await this.page.clock.fastForward(durationMs);
+    await this.page.clock.resume();
+    await this.settled();
+  }
+
+  /** Says what was still under way after it, if anything was. */
+  private async nextFrame(): Promise<string | undefined> {
+    const isCacheBusy = await this.page.evaluate(async attribute => {
+      const root = document.documentElement;
+      // A real frame: `requestAnimationFrame` runs on the moved clock.
+      await new Promise<void>(resolve => {
+        const observer = new IntersectionObserver(() => {
+          observer.disconnect();
+          resolve();
+        });
+        observer.observe(root);
+      });
+      return root.hasAttribute(attribute);
+    }, CACHE_BUSY_ATTRIBUTE);
+    const [request] = this.requestsUnderWay;
+    return isCacheBusy ? 'The file cache' : request?.url();
   }
 
   private async launched(): Promise<void> {

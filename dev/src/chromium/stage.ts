@@ -55,14 +55,11 @@ export class Stage {
    * end each phone's due timers fire. With 0, only what is waiting is done.
    */
   async pass(durationMs = REPORT_INTERVAL_MS): Promise<void> {
-    for (const phone of this.phones) await phone.settled();
+    const { phones } = this;
+    // A phone that ran on could start a call, which the jump would then time out.
+    await Promise.all(phones.map(phone => phone.stopClock()));
     await passTime(this.server, [...this.gateways], durationMs);
-    for (const phone of this.phones) {
-      // A jump while a call is under way would set off its time-out.
-      await phone.settled();
-      await phone.page.clock.fastForward(durationMs);
-      await phone.settled();
-    }
+    await Promise.all(phones.map(phone => phone.restartClockAfter(durationMs)));
   }
 
   /** Gives the console faults of the phones that it closed. */

@@ -1,4 +1,5 @@
 import type { FileCache, TokenVault } from '@noonwatt/app/src/domain';
+import { CACHE_BUSY_ATTRIBUTE } from '../storage-keys.ts';
 
 const CACHE_NAME = 'noonwatt';
 
@@ -10,20 +11,30 @@ export function storedText(key: string): TokenVault {
   };
 }
 
-const openCache = (): Promise<Cache> => caches.open(CACHE_NAME);
+let workUnderWay = 0;
+
+/** Shows that it is busy, so that a test does not relaunch in mid-write. */
+async function withCache<Result>(
+  work: (cache: Cache) => Promise<Result>,
+): Promise<Result> {
+  const root = document.documentElement;
+  root.toggleAttribute(CACHE_BUSY_ATTRIBUTE, ++workUnderWay > 0);
+  try {
+    return await work(await caches.open(CACHE_NAME));
+  } finally {
+    root.toggleAttribute(CACHE_BUSY_ATTRIBUTE, --workUnderWay > 0);
+  }
+}
 
 export const fileCache: FileCache = {
-  async read(name) {
-    const found = await (await openCache()).match(`/${name}`);
-    return found ? found.text() : null;
-  },
-  async write(name, text) {
-    await (await openCache()).put(`/${name}`, new Response(text));
-  },
+  read: name =>
+    withCache(async cache => (await cache.match(`/${name}`))?.text() ?? null),
+  write: (name, text) =>
+    withCache(cache => cache.put(`/${name}`, new Response(text))),
   async remove(name) {
-    await (await openCache()).delete(`/${name}`);
+    await withCache(cache => cache.delete(`/${name}`));
   },
   async clear() {
-    await caches.delete(CACHE_NAME);
+    await withCache(() => caches.delete(CACHE_NAME));
   },
 };
