@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { preview } from 'vite';
+import { type Plugin, preview } from 'vite';
 import { fingerprintOf } from '../fingerprint.ts';
 import { fromRoot } from '../project-root.ts';
 
@@ -34,6 +34,17 @@ export function buildWebApp(): void {
   writeFileSync(stamp, '');
 }
 
+/** Over loopback, compressing the bundle for each launch only costs time. */
+const uncompressed: Plugin = {
+  name: 'noonwatt-uncompressed',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 export interface WebApp {
   url: string;
   close(): Promise<void>;
@@ -45,6 +56,7 @@ export async function serveWebApp(serverUrl: string): Promise<WebApp> {
   const site = await preview({
     configFile: false,
     logLevel: 'silent',
+    plugins: [uncompressed],
     build: { outDir: OUT_DIR },
     preview: { host: '127.0.0.1', port: 0, proxy: { '/v1': serverUrl } },
   });
