@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { APP_SIGN_IN_LINK } from '@noonwatt/core/contract';
 import { expect, test } from 'vitest';
 import { fromRoot } from '../project-root.ts';
@@ -31,6 +31,20 @@ test("the Xcode project has the app's version", () => {
     version,
     version,
   ]);
+});
+
+test('Xcode compiles every Swift file, the scene delegate among them', () => {
+  const project = read('ios/Noonwatt.xcodeproj/project.pbxproj');
+  const compiled = project.match(/\w+\.swift(?= in Sources \*\/,)/g);
+  const written = readdirSync(fromRoot('app/ios/Noonwatt')).filter(name =>
+    name.endsWith('.swift'),
+  );
+  const sceneDelegate = /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(
+    read('ios/Noonwatt/Info.plist'),
+  )?.[1];
+
+  expect(compiled?.sort()).toEqual(written.sort());
+  expect(compiled).toContain(`${sceneDelegate}.swift`);
 });
 
 test('every library with native code is linked on both platforms', () => {
