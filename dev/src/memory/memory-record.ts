@@ -39,7 +39,7 @@ export const correctionsOf = keptFor<MemorySite, Map<string, KeptCorrection>>(
   () => new Map(),
 );
 
-export function devicesOf(site: MemorySite): RecordedDevice[] {
+export function recordedDevicesOf(site: MemorySite): RecordedDevice[] {
   return site.spec.devices.map(({ key, name, kind }) => ({
     id: site.deviceId(key),
     name,

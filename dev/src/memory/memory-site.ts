@@ -68,6 +68,12 @@ export class MemorySite {
     return id;
   }
 
+  /** The key under which the gateway reports a device, if it does. */
+  reportedKey(deviceId: string): string | undefined {
+    const reported = this.gateway.newest?.devices;
+    return reported?.find(({ id }) => this.deviceId(id) === deviceId)?.id;
+  }
+
   /** The simulated record, which is unknown before `recordedFrom` and from now on. */
   quarters(interval: Interval): QuarterSeriesWithLoads {
     const { soc, ...series } = simulateQuarters(this.spec, interval);

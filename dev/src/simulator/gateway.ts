@@ -17,7 +17,7 @@ import { type Installation, REPORT_INTERVAL_MS } from './installation.ts';
 const FALL_BACK_AFTER_MS = 15 * MINUTE;
 const CLOCK_TOLERANCE_MS = 2 * SECOND;
 
-export interface GatewayOptions<Site extends Installation> {
+interface GatewayOptions<Site extends Installation> {
   serial: string;
   house: Site;
   link: GatewayLink;

@@ -16,7 +16,7 @@ import { type Measurement, REPORT_INTERVAL_MS } from './installation.ts';
 import { routineOf } from './models/routine.ts';
 import type { SiteSpec } from './site-spec.ts';
 
-export interface SimulatedQuarters extends QuarterSeriesWithLoads {
+interface SimulatedQuarters extends QuarterSeriesWithLoads {
   /** The battery's level at the start of each quarter-hour. */
   soc: Column;
 }

@@ -1,6 +1,8 @@
 import { comparisonErrors, tariffErrors } from '@noonwatt/core/contract';
+import { MINUTE } from '@noonwatt/core/time';
 import { expect } from 'vitest';
 import { FIXED_TARIFF, NIGHT_TARIFF } from '../../demo/tariffs.ts';
+import { FLAT, HOME_CHARGER } from '../../simulator/sites.ts';
 import { contractTests } from './subjects.fixture.ts';
 
 const test = contractTests();
@@ -78,4 +80,18 @@ test('empty days share no time, and unequal periods are refused', async subject 
   await expect(
     api.getComparison({ siteId, query: { ...query, to: '2026-05-07' } }),
   ).rejects.toEqual(comparisonErrors.unequalLengths());
+});
+
+test("a year's savings hold those of its charging sessions", async subject => {
+  const { api, siteId } = await subject.addSite(
+    { ...FLAT, charger: HOME_CHARGER },
+    house => house.charger.plugIn(),
+  );
+  await api.addTariff({ siteId, body: FIXED_TARIFF });
+  await subject.pass(16 * MINUTE);
+
+  const [{ saving }] = await api.listChargeSessions({ siteId, query: {} });
+  const { total } = await api.getSavings({ siteId, query: { year: 2026 } });
+  expect(saving).not.toBeNull();
+  expect(total.chargingSavings).toBe(saving);
 });

@@ -26,7 +26,12 @@ import {
 import { wholeDaysAround } from '@noonwatt/core/energy';
 import type { Schedule } from '@noonwatt/core/planning';
 import { pricesBetween } from '@noonwatt/core/tariffs';
-import { contains, type Instant, resolveRange } from '@noonwatt/core/time';
+import {
+  contains,
+  type Instant,
+  type Interval,
+  resolveRange,
+} from '@noonwatt/core/time';
 import { pastSessions } from '../../simulator/past-sessions.ts';
 import { setupOf, sourcesOf, statusOf } from '../control.ts';
 import type { Call, HandlersOf } from '../handler.ts';
@@ -54,19 +59,27 @@ function chargerNow(site: MemorySite, now: Instant): Charger {
   return chargerOf(status, session);
 }
 
+/** Those that began within an interval, newest first. */
+export function sessionsIn(
+  site: MemorySite,
+  interval: Interval,
+  now: Instant,
+): ChargeSession[] {
+  const { controlState, plan } = statusOf(site, now);
+  const past = pastSessions(site.spec, { start: site.recordedFrom, end: now });
+  const stays = [
+    ...past,
+    ...runningStays(controlState, plan.controlPlan),
+  ].filter(stay => stay.energyWh > 0 && contains(interval, stay.pluggedInAt));
+  return priced(site, stays.reverse(), now);
+}
+
 function listSessions({
   site,
   query,
   now,
 }: Call<'listChargeSessions'>): ChargeSession[] {
-  const { controlState, plan } = statusOf(site, now);
-  const range = resolveRange(query, site.details.timezone);
-  const past = pastSessions(site.spec, { start: site.recordedFrom, end: now });
-  const stays = [
-    ...past,
-    ...runningStays(controlState, plan.controlPlan),
-  ].filter(stay => stay.energyWh > 0 && contains(range, stay.pluggedInAt));
-  return priced(site, stays.reverse(), now);
+  return sessionsIn(site, resolveRange(query, site.details.timezone), now);
 }
 
 function describe(

@@ -9,7 +9,7 @@ import { toQuarterSeriesWithLoads } from '@noonwatt/core/history';
 import { daysInterval } from '@noonwatt/core/time';
 import { stringify } from 'csv-stringify/sync';
 import type { Call, HandlersOf } from '../handler.ts';
-import { devicesOf, recordOf } from '../memory-record.ts';
+import { recordedDevicesOf, recordOf } from '../memory-record.ts';
 import { pricingOf } from './tariffs.ts';
 
 function getComparison({
@@ -22,7 +22,7 @@ function getComparison({
   const days = forBoth(side =>
     daysInterval(periods[side].from, periods[side].to, timezone),
   );
-  const added = devicesOf(site).filter(device => device.added);
+  const added = recordedDevicesOf(site).filter(device => device.added);
   return compare({
     site: site.details,
     periods,

@@ -7,7 +7,11 @@ import {
 import { displacedWh, toRecordCorrection } from '@noonwatt/core/history';
 import { toIso } from '@noonwatt/core/time';
 import type { HandlersOf } from '../handler.ts';
-import { correctionsOf, devicesOf, recordOf } from '../memory-record.ts';
+import {
+  correctionsOf,
+  recordedDevicesOf,
+  recordOf,
+} from '../memory-record.ts';
 
 export const correctionHandlers: HandlersOf<typeof correctionRoutes> = {
   listCorrections: ({ site }) =>
@@ -15,7 +19,9 @@ export const correctionHandlers: HandlersOf<typeof correctionRoutes> = {
 
   createCorrection({ site, role, body, now }) {
     const change = toRecordCorrection(body, site.seenAs(role), now);
-    const device = devicesOf(site).find(({ id }) => id === body.deviceId);
+    const device = recordedDevicesOf(site).find(
+      ({ id }) => id === body.deviceId,
+    );
     if (body.deviceId && !device) throw historyErrors.deviceUnknown();
     const listed = {
       id: randomUUID(),

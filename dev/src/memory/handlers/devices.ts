@@ -36,16 +36,11 @@ export function findDevice(site: MemorySite, deviceId: string): MemoryDevice {
   return device;
 }
 
-function reportedKey(site: MemorySite, deviceId: string): string | undefined {
-  const reported = site.gateway.newest?.devices;
-  return reported?.find(({ id }) => site.deviceId(id) === deviceId)?.id;
-}
-
 export function addIfNew(
   site: MemorySite,
   { deviceId: id, action }: RuleDraft,
 ): void {
-  const key = reportedKey(site, id);
+  const key = site.reportedKey(id);
   if (!key || devicesOf(site).some(added => added.id === id)) return;
   devicesOf(site).push({ id, key, ...impliedDetails(key, action), rules: [] });
 }
@@ -103,7 +98,7 @@ export const deviceHandlers: HandlersOf<typeof deviceRoutes> = {
   },
 
   addDevice({ site, now, body }) {
-    const key = reportedKey(site, body.id);
+    const key = site.reportedKey(body.id);
     if (!key) throw deviceErrors.notFound();
     if (devicesOf(site).some(({ id }) => id === body.id))
       throw deviceErrors.alreadyAdded();

@@ -9,7 +9,11 @@ import {
 } from '@noonwatt/core/history';
 import { stringify } from 'csv-stringify/sync';
 import type { HandlersOf } from '../handler.ts';
-import { devicesOf, figuresOf, recordedSpansOf } from '../memory-record.ts';
+import {
+  recordedDevicesOf,
+  figuresOf,
+  recordedSpansOf,
+} from '../memory-record.ts';
 
 export const historyHandlers: HandlersOf<typeof historyRoutes> = {
   getReadings({ site, query, now }) {
@@ -17,14 +21,14 @@ export const historyHandlers: HandlersOf<typeof historyRoutes> = {
     const figures = figuresOf(site, timeline, now);
     return {
       ...toReadings(figures, now),
-      ...toLoadReadings(figures, query, devicesOf(site)),
+      ...toLoadReadings(figures, query, recordedDevicesOf(site)),
     };
   },
 
   listRecordedDays: ({ site, now }) => recordedSpansOf(site, now),
 
   exportReadings({ site, query, now }) {
-    const devices = devicesOf(site);
+    const devices = recordedDevicesOf(site);
     const { timelines } = planExport(
       query,
       recordedSpansOf(site, now),
