@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Batcher } from '../batching/batcher.ts';
 import { isDatabaseAway } from '../database/failures.ts';
 import { type SiteEventPayloads, SiteEvents } from '../events/site-events.ts';
 import { Jobs } from '../jobs/jobs.ts';
@@ -14,12 +15,13 @@ const ENTRY = new URL(`main${extname(import.meta.url)}`, import.meta.url);
 const BACKGROUND_EVENTS = ['messages', 'backlog'] as const;
 type BackgroundEvent = (typeof BACKGROUND_EVENTS)[number];
 
+interface ForwardedEvent {
+  event: BackgroundEvent;
+  payload: SiteEventPayloads[BackgroundEvent];
+}
+
 export type ThreadMessage =
-  | {
-      kind: 'emit';
-      event: BackgroundEvent;
-      payload: SiteEventPayloads[BackgroundEvent];
-    }
+  | { kind: 'emit'; events: ForwardedEvent[] }
   | { kind: 'wake'; job: string }
   | { kind: 'stop' };
 
@@ -31,6 +33,15 @@ export type ThreadMessage =
 @Injectable()
 export class BackgroundThread implements OnApplicationShutdown {
   private worker: Worker | undefined;
+
+  /** Waking the thread for each of ingest's commits would slow ingest down. */
+  private readonly forwarded = new Batcher<ForwardedEvent, void>({
+    run: async events => this.post({ kind: 'emit', events }),
+    gatherMs: 50,
+    maxBatchSize: 100,
+    maxBatchesAtOnce: 1,
+    maxWaiting: Infinity,
+  });
 
   constructor(
     private readonly settings: Settings,
@@ -44,7 +55,7 @@ export class BackgroundThread implements OnApplicationShutdown {
     this.jobs.redirectWakes(job => this.post({ kind: 'wake', job }));
     for (const event of BACKGROUND_EVENTS) {
       this.events.redirect(event, payload =>
-        this.post({ kind: 'emit', event, payload }),
+        this.forwarded.add({ event, payload }),
       );
     }
   }

@@ -22,7 +22,10 @@ jobs.startTimers();
 parentPort?.on('message', async (message: ThreadMessage) => {
   switch (message.kind) {
     case 'emit':
-      return events.emit(message.event, message.payload);
+      for (const { event, payload } of message.events) {
+        void events.emit(event, payload);
+      }
+      return;
     case 'wake':
       return jobs.wake(message.job);
     case 'stop':

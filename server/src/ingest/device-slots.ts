@@ -15,6 +15,11 @@ const MAX_CACHED_SITES = 50_000;
 /** Where each device stands in a sample, by the gateway's key for it. */
 export type Slots = Map<string, number>;
 
+interface SlottedDelivery {
+  delivery: SiteDelivery;
+  slots: Slots;
+}
+
 /**
  * Knows sites' slots without asking the database for each message. Every call
  * brings its gateway's `slotsRevision`, so an outdated entry is never found.
@@ -30,67 +35,70 @@ export class DeviceSlots {
     private readonly clock: Clock,
   ) {}
 
-  /** Call `ensure` first. */
-  of({ gateway }: SiteDelivery): Slots {
-    return this.cache.get(cacheKeyOf(gateway)) ?? new Map();
-  }
-
-  /** Gives a slot to each device that the deliveries name, if its site has room. */
-  async ensure(deliveries: SiteDelivery[]): Promise<void> {
-    const lacksSlots = (delivery: SiteDelivery): boolean =>
-      this.keysWithoutSlot(delivery).length > 0;
-    const uncached = deliveries.filter(lacksSlots);
-    if (uncached.length === 0) return;
-    await this.load(uncached);
+  /** Devices that have no slot yet get one, if their site has room. */
+  async addTo(deliveries: SiteDelivery[]): Promise<SlottedDelivery[]> {
+    const slotted = deliveries.map(delivery => ({
+      delivery,
+      slots: this.cache.get(cacheKeyOf(delivery.gateway)) ?? new Map(),
+    }));
+    const uncached = slotted.filter(lacksSlots);
+    if (uncached.length > 0) await this.load(uncached);
 
     const withNewDevices = uncached.filter(lacksSlots);
-    if (withNewDevices.length === 0) return;
-    await this.register(withNewDevices);
-    await this.load(withNewDevices);
-  }
-
-  private keysWithoutSlot(delivery: SiteDelivery): string[] {
-    const slots = this.of(delivery);
-    const keys = new Set<string>();
-    for (const { message } of delivery.messages) {
-      for (const { id } of message.devices) if (!slots.has(id)) keys.add(id);
+    if (withNewDevices.length > 0) {
+      await this.register(withNewDevices);
+      await this.load(withNewDevices);
     }
-    return [...keys].slice(0, MAX_DEVICES_A_SITE - slots.size);
+    return slotted;
   }
 
-  private async load(deliveries: SiteDelivery[]): Promise<void> {
-    const siteIds = deliveries.map(({ siteId }) => siteId);
+  private async load(slotted: SlottedDelivery[]): Promise<void> {
+    const siteIds = slotted.map(({ delivery }) => delivery.siteId);
     const rows = await this.db.query<SlotsRow>(READ_SLOTS, [siteIds]);
-    deliveries.forEach((delivery, index) => {
-      // Added to what is there, which another batch may have read later.
-      const slots = [...this.of(delivery), ...(rows[index]?.slots ?? [])];
-      this.cache.set(cacheKeyOf(delivery.gateway), new Map(slots));
+    slotted.forEach((each, index) => {
+      each.slots = new Map(rows[index]?.slots);
+      this.cache.set(cacheKeyOf(each.delivery.gateway), each.slots);
     });
   }
 
-  private register(deliveries: SiteDelivery[]): Promise<void> {
+  private register(slotted: SlottedDelivery[]): Promise<void> {
     return this.db.transaction(async manager => {
       // A gateway that has just been replaced must not leave its keys behind.
       const claims = await this.db.query<Pick<CallingGateway, 'id' | 'siteId'>>(
         LOCK_GATEWAYS,
-        [deliveries.map(({ gateway }) => gateway.id)],
+        [slotted.map(({ delivery }) => delivery.gateway.id)],
         manager,
       );
       const siteOf = new Map(claims.map(({ id, siteId }) => [id, siteId]));
-      const devices = deliveries
-        .filter(({ gateway, siteId }) => siteOf.get(gateway.id) === siteId)
-        .flatMap(delivery =>
-          this.keysWithoutSlot(delivery).map(key => ({
-            siteId: delivery.siteId,
-            key,
-          })),
-        );
+      const devices = slotted.flatMap(each => {
+        const { gateway, siteId } = each.delivery;
+        if (siteOf.get(gateway.id) !== siteId) return [];
+        return keysWithoutSlot(each).map(key => ({ siteId, key }));
+      });
       // An import may hold a site's slots. The batch is split until that site is alone.
       if (!(await tryToRegisterDevices(manager, devices, this.clock.now()))) {
         throw serverBusy();
       }
     });
   }
+}
+
+function lacksSlots({ delivery, slots }: SlottedDelivery): boolean {
+  return (
+    slots.size < MAX_DEVICES_A_SITE &&
+    delivery.messages.some(({ message }) =>
+      message.devices.some(({ id }) => !slots.has(id)),
+    )
+  );
+}
+
+function keysWithoutSlot({ delivery, slots }: SlottedDelivery): string[] {
+  const keys = delivery.messages.flatMap(({ message }) =>
+    message.devices.map(({ id }) => id),
+  );
+  return [...new Set(keys)]
+    .filter(key => !slots.has(key))
+    .slice(0, MAX_DEVICES_A_SITE - slots.size);
 }
 
 function cacheKeyOf({ id, siteId, slotsRevision }: CallingGateway): string {

@@ -43,10 +43,12 @@ export interface Stored {
 export const STORE = prepared(
   'store-messages',
   `WITH contacts AS (
-     SELECT * FROM json_to_recordset($2) AS (
-       gateway_id uuid, site_id uuid, received_at timestamptz,
+     SELECT *, to_timestamp(received_ms / 1000) AS received_at,
+       to_timestamp(newest_ms / 1000) AS ts
+     FROM json_to_recordset($2) AS (
+       gateway_id uuid, site_id uuid, received_ms float8,
        solar boolean, battery boolean, charger boolean,
-       ts timestamptz, message jsonb)),
+       newest_ms float8, message jsonb)),
    heard AS (
      UPDATE gateways SET
        last_seen_at = greatest(last_seen_at, received_at),

@@ -32,11 +32,12 @@ export class MessageStore {
       contacts.push(contactRow(delivery, part?.siteId));
     }
 
-    await this.slots.ensure(kept);
-    const samples = kept.flatMap(part => {
-      const slots = this.slots.of(part);
-      return part.messages.map(each => sampleRow(part.siteId, slots, each));
-    });
+    const samples: object[] = [];
+    for (const { delivery, slots } of await this.slots.addTo(kept)) {
+      for (const message of delivery.messages) {
+        samples.push(sampleRow(delivery.siteId, slots, message));
+      }
+    }
     const values = [JSON.stringify(samples), JSON.stringify(contacts)];
     return eventsOf(kept, await this.db.query<Stored>(STORE, values));
   }

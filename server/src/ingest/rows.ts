@@ -42,11 +42,11 @@ export function contactRow(
   return {
     gateway_id: gateway.id,
     site_id: siteId,
-    received_at: toIso(receivedAt),
+    received_ms: receivedAt,
     solar: (message?.solarW ?? 0) > 0,
     battery: (message?.batteryW ?? message?.soc) !== undefined,
     charger: message?.charger !== undefined,
-    ts: newest && toIso(newest.at),
+    newest_ms: newest?.at,
     message: siteId && message,
   };
 }
