@@ -4,12 +4,9 @@ import { expectedSurplusW } from '../forecast/index.ts';
 import { floorTo, HOUR, type Instant, QUARTER_HOUR } from '../time/index.ts';
 import { planBattery } from './battery/battery-plan.ts';
 import { toBlocks } from './blocks.ts';
-import {
-  carBlocks,
-  carWhByQuarter,
-  planCar,
-  priorityRuns,
-} from './car/car-plan.ts';
+import { carBlocks, carWhByQuarter } from './car/car-blocks.ts';
+import { planCar } from './car/car-plan.ts';
+import { priorityRuns } from './car/priority-runs.ts';
 import {
   deviceBlocks,
   lowPriceTimes,

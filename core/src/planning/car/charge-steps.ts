@@ -9,6 +9,7 @@ import { fullPowerW } from './car-power.ts';
 
 /** A time step, as the car can use it. */
 export interface ChargeStep extends Omit<TimeStep, 'surplusW'> {
+  /** The charger gives this much or nothing. */
   minW: number;
   /** Zero when the grid limit or an override leaves no room. */
   maxW: number;
@@ -51,6 +52,7 @@ export function chargeStepsIn(
   });
 }
 
+/** The most that the car can take in the steps. */
 export function capacityWh(steps: ChargeStep[]): number {
   return sum(steps, ({ maxW, hours }) => maxW * hours);
 }

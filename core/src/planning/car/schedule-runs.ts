@@ -1,38 +1,22 @@
-import { max, min } from 'd3-array';
-import type { ScheduleMode } from '../../contract/index.ts';
+import { max } from 'd3-array';
 import { HORIZON_MS } from '../../forecast/index.ts';
 import type { Instant } from '../../time/index.ts';
 import type { PlanInput } from '../types.ts';
-import { book, type Need } from './booking.ts';
-import { bookHedged } from './hedging.ts';
-import { capacityWh, type ChargeStep, chargeStepsIn } from './charge-steps.ts';
-import { type Run, runsFlatOut, runsOf, runsUpTo, whOf } from './runs.ts';
+import { runsInMode } from './booking/modes.ts';
+import type { Need } from './booking/paths.ts';
+import { capacityWh, chargeStepsIn } from './charge-steps.ts';
+import { type Run, runsFlatOut, runsUpTo, whOf } from './runs.ts';
 import { type ChargeTarget, TRACE_WH } from './targets.ts';
 
-const COUNTS_ON_SUN: Record<ScheduleMode, (step: ChargeStep) => boolean> = {
-  cheap: () => false,
-  solar: ({ sunW, minW }) => sunW >= minW,
-  either: () => true,
-};
-
-/** Prices that put what a user insists on ahead of all else in the merit order. */
-function withPreferences(
-  steps: ChargeStep[],
-  mode: ScheduleMode,
-): ChargeStep[] {
-  const lowest =
-    min(steps, each => Math.min(each.importPrice, each.exportPrice)) ?? 0;
-  return steps.map(step => {
-    if (step.isForced) {
-      return { ...step, importPrice: lowest - 2, exportPrice: lowest - 2 };
-    }
-    return mode === 'solar' ? { ...step, exportPrice: lowest - 1 } : step;
-  });
+/** A need, and the earliest that charging for it can begin. */
+interface NeedFrom extends Need {
+  from: Instant;
 }
 
+/** Full power until the energy is in, however late that is. */
 export function runsAtOnce(
   input: PlanInput,
-  { from, wh }: { from: Instant; wh: number },
+  { from, wh }: Pick<NeedFrom, 'from' | 'wh'>,
   reason: Run['reason'],
 ): Run[] {
   const span = { start: from, end: input.now + HORIZON_MS };
@@ -41,53 +25,47 @@ export function runsAtOnce(
   return runsUpTo(runsFlatOut(steps, reason), wh);
 }
 
-function runsFor(
+function runsForTarget(
   input: PlanInput,
   { mode, finishBy }: ChargeTarget,
-  need: Need & { from: Instant },
+  need: NeedFrom,
 ): Run[] {
-  if (input.holds.charger === 'start')
+  if (input.holds.charger === 'start') {
     return runsAtOnce(input, need, 'user_command');
-  const steps = chargeStepsIn(input, { start: need.from, end: finishBy }).map(
-    step => (COUNTS_ON_SUN[mode](step) ? step : { ...step, sunW: 0 }),
-  );
-  if (capacityWh(steps) < need.wh - TRACE_WH) {
-    return runsAtOnce(input, need, 'last_chance');
   }
-  const ranked = withPreferences(steps, mode);
-  const amounts =
-    mode === 'either'
-      ? bookHedged(ranked, need, input.forecast.scenarios)
-      : book(ranked, need);
-  return runsOf(steps, amounts, need.isCharging);
+  const steps = chargeStepsIn(input, { start: need.from, end: finishBy });
+  const isOutOfReach = capacityWh(steps) < need.wh - TRACE_WH;
+  return isOutOfReach
+    ? runsAtOnce(input, need, 'last_chance')
+    : runsInMode(mode, need, steps, input.forecast.scenarios);
 }
 
-/** Its own energy, or more if a later target could not be met otherwise. */
-function neededBy(
+/** What must go in by a time: for each target, all that cannot be charged after it. */
+function neededByWh(
   input: PlanInput,
-  { finishBy }: ChargeTarget,
+  time: Instant,
   targets: ChargeTarget[],
 ): number {
-  const needs = targets.map(other => {
-    const afterwards = { start: finishBy, end: other.finishBy };
-    return other.remainingWh - capacityWh(chargeStepsIn(input, afterwards));
+  const needsWh = targets.map(({ finishBy, remainingWh }) => {
+    const afterwards = chargeStepsIn(input, { start: time, end: finishBy });
+    return remainingWh - capacityWh(afterwards);
   });
-  return max(needs) ?? 0;
+  return max(needsWh) ?? 0;
 }
 
 /** Books the targets one after the other, each from where the last one ends. */
 export function scheduleRuns(input: PlanInput, targets: ChargeTarget[]): Run[] {
+  const { now, report } = input;
   const runs: Run[] = [];
   for (const target of targets) {
-    const finishBy = Math.max(target.finishBy, input.now);
     const last = runs.at(-1);
     const need = {
-      from: last?.end ?? input.now,
-      wh: neededBy(input, { ...target, finishBy }, targets) - whOf(runs),
-      isCharging:
-        last !== undefined || input.report?.charger?.state === 'charging',
+      from: last?.end ?? now,
+      wh:
+        neededByWh(input, Math.max(target.finishBy, now), targets) - whOf(runs),
+      isCharging: last !== undefined || report?.charger?.state === 'charging',
     };
-    runs.push(...runsFor(input, target, need));
+    runs.push(...runsForTarget(input, target, need));
   }
   return runs;
 }

@@ -33,14 +33,12 @@ export function targetsOfStay({
 }: Circumstances): ChargeTarget[] {
   const { schedules, priority, marginMs = DEFAULT_MARGIN_MS } = setup.charger;
   if (priority === 'fastest' || schedules.length === 0) return [];
+  // From plug-in, since a target that is past its time is still to be met.
   const start = Math.max(stay?.pluggedInAt ?? now, now - HORIZON_MS);
   const span = { start, end: now + HORIZON_MS };
+  const departures = departuresIn(schedules, span, setup.timezone);
   const targets: ChargeTarget[] = [];
-  for (const { schedule, dueAt } of departuresIn(
-    schedules,
-    span,
-    setup.timezone,
-  )) {
+  for (const { schedule, dueAt } of departures) {
     const targetWh = schedule.targetKwh * 1000;
     const asksMore = targetWh > (targets.at(-1)?.targetWh ?? 0);
     if (!asksMore || dueAt <= schedule.editedAt) continue;
@@ -61,10 +59,11 @@ export function isUnmet({ remainingWh }: ChargeTarget): boolean {
 }
 
 /** The targets that the car still has to reach, late ones too, soonest first. */
-export function chargeTargets(circumstances: Circumstances): ChargeTarget[] {
+export function unmetTargets(circumstances: Circumstances): ChargeTarget[] {
   return targetsOfStay(circumstances).filter(isUnmet);
 }
 
+/** Changes with any edit that makes a plan for these targets useless. */
 export function keyOfTargets(targets: ChargeTarget[]): string {
   return targets
     .map(({ dueAt, targetWh, mode }) => `${dueAt} ${mode} ${targetWh}`)

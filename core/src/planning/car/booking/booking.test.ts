@@ -4,10 +4,10 @@ import { expect, it } from 'vitest';
 import {
   local,
   Simulation,
-} from '../../control/fixtures/simulation.fixture.ts';
-import { columnOf } from '../../energy/index.ts';
-import { localTimeAt, QUARTER_HOUR } from '../../time/index.ts';
-import { plan } from '../index.ts';
+} from '../../../control/fixtures/simulation.fixture.ts';
+import { columnOf } from '../../../energy/index.ts';
+import { localTimeAt, QUARTER_HOUR } from '../../../time/index.ts';
+import { plan } from '../../index.ts';
 
 const solver = await loadSolver();
 const START = '2026-01-14 08:00';
