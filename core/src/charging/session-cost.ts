@@ -9,7 +9,7 @@ import {
   UNKNOWN,
   valueAt,
 } from '../energy/index.ts';
-import type { PriceSeries } from '../tariffs/index.ts';
+import { costOf, type PriceSeries } from '../tariffs/index.ts';
 import {
   floorTo,
   HOUR,
@@ -17,8 +17,6 @@ import {
   overlapOf,
   QUARTER_HOUR,
 } from '../time/index.ts';
-
-const WH_PER_KWH = 1000;
 
 /** From plug-in to unplugging, or to now. */
 export interface Charge extends Interval {
@@ -111,10 +109,10 @@ function solarPartOf(wh: number, quarter: Quarter): number {
 }
 
 /** Unknown where energy has no price. */
-function costOf(wh: number, quarter: Quarter): number {
+function costIn(quarter: Quarter, wh: number): number {
   const solarWh = solarPartOf(wh, quarter);
   const { importPrice, exportPrice } = quarter;
-  return ((wh - solarWh) * importPrice + solarWh * exportPrice) / WH_PER_KWH;
+  return costOf(wh - solarWh, importPrice) + costOf(solarWh, exportPrice);
 }
 
 function totalsWith(
@@ -125,7 +123,7 @@ function totalsWith(
   for (const quarter of quarters) {
     const wh = timing(quarter);
     if (wh === 0) continue;
-    const cost = costOf(wh, quarter);
+    const cost = costIn(quarter, wh);
     totals.solarWh += solarPartOf(wh, quarter);
     if (isKnown(cost)) totals.cost = knownOr(totals.cost, 0) + cost;
     else totals.unpricedWh += wh;

@@ -6,6 +6,7 @@ import {
   FLOWS,
 } from '../energy/index.ts';
 import { ApiError } from './api-error.ts';
+import { deviceErrors } from './devices.ts';
 import {
   idSchema,
   instantSchema,
@@ -160,8 +161,7 @@ export const historyErrors = {
       'too_many_device_values',
       'This site has too many devices to show them for so long a period. Choose a shorter one.',
     ),
-  deviceUnknown: () =>
-    new ApiError(404, 'device_not_found', 'This site has no such device.'),
+  deviceUnknown: deviceErrors.notFound,
   nothingToKeep: () =>
     new ApiError(
       422,

@@ -18,6 +18,7 @@ export * from './members.ts';
 export * from './notifications.ts';
 export * from './plan.ts';
 export * from './privacy.ts';
+export * from './reasons.ts';
 export * from './request-path.ts';
 export * from './route.ts';
 export * from './routes.ts';

@@ -5,8 +5,6 @@ import { batteryModeSchema, deviceActionSchema } from './gateway-protocol.ts';
 import type { RouteTable } from './route.ts';
 import { optimisationModeSchema } from './sites.ts';
 
-export * from './reasons.ts';
-
 export const PLAN_HOURS = 48;
 export const MAX_OVERRIDES_A_SITE = 100;
 

@@ -10,6 +10,7 @@ import {
   HOUR,
   type Instant,
   QUARTER_HOUR,
+  QUARTERS_A_DAY,
   type WallClock,
   wallClockReader,
   weekdayAt,
@@ -18,7 +19,6 @@ import {
   groupAlike,
   quarterOfDay,
   type Quarters,
-  QUARTERS_A_DAY,
   quarterStart,
 } from './quarters.ts';
 import { replayRecentDays } from './replay.ts';

@@ -1,7 +1,5 @@
 import { type Column, columnOf, isKnown, valueAt } from '../energy/index.ts';
-import { DAY, type Instant, QUARTER_HOUR } from '../time/index.ts';
-
-export const QUARTERS_A_DAY = DAY / QUARTER_HOUR;
+import { type Instant, QUARTER_HOUR, QUARTERS_A_DAY } from '../time/index.ts';
 
 /** A run of quarter-hours. */
 export interface Quarters {

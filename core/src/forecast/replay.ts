@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { type Column, valueAt } from '../energy/index.ts';
-import { QUARTERS_A_DAY } from './quarters.ts';
+import { QUARTERS_A_DAY } from '../time/index.ts';
 import { RECENT_DAYS } from './types.ts';
 
 export interface Present {

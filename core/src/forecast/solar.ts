@@ -1,12 +1,17 @@
 import { range } from 'd3-array';
 import { type Column, columnOf, meanPowerW, valueAt } from '../energy/index.ts';
-import { DAY, HOUR, type Instant, QUARTER_HOUR } from '../time/index.ts';
+import {
+  DAY,
+  HOUR,
+  type Instant,
+  QUARTER_HOUR,
+  QUARTERS_A_DAY,
+} from '../time/index.ts';
 import { clearSkyShare } from './clear-sky.ts';
 import {
   groupAlike,
   quarterOfDay,
   type Quarters,
-  QUARTERS_A_DAY,
   quarterStart,
 } from './quarters.ts';
 import { replayRecentDays } from './replay.ts';

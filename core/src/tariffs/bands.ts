@@ -1,16 +1,16 @@
 import {
   DAY,
+  floorTo,
   type LocalTime,
   MINUTE,
   minutesOf,
   QUARTER_HOUR,
+  QUARTERS_A_DAY,
   type WallClock,
+  weekdayAt,
 } from '../time/index.ts';
 
-const QUARTERS_PER_DAY = DAY / QUARTER_HOUR;
-const QUARTERS_PER_WEEK = 7 * QUARTERS_PER_DAY;
-/** Clocks count from 1 January 1970, a Thursday. */
-const WEEKDAY_OF_EPOCH = 4;
+const QUARTERS_A_WEEK = 7 * QUARTERS_A_DAY;
 
 interface WeeklyBand {
   days: number[];
@@ -26,11 +26,11 @@ function quarterOfDay(time: LocalTime): number {
 function quartersOf(band: WeeklyBand): number[] {
   const first = quarterOfDay(band.startTime);
   const span = quarterOfDay(band.endTime) - first;
-  const length = span > 0 ? span : span + QUARTERS_PER_DAY;
+  const length = span > 0 ? span : span + QUARTERS_A_DAY;
   return band.days.flatMap(day =>
     Array.from(
       { length },
-      (_, step) => (day * QUARTERS_PER_DAY + first + step) % QUARTERS_PER_WEEK,
+      (_, step) => (day * QUARTERS_A_DAY + first + step) % QUARTERS_A_WEEK,
     ),
   );
 }
@@ -54,8 +54,9 @@ export function bandFinder<Band extends WeeklyBand>(
     bands.flatMap(band => quartersOf(band).map(quarter => [quarter, band])),
   );
   return wallClock => {
-    const sinceSunday = wallClock + WEEKDAY_OF_EPOCH * DAY;
-    const quarter = Math.floor(sinceSunday / QUARTER_HOUR);
-    return byQuarterOfWeek.get(quarter % QUARTERS_PER_WEEK);
+    const quarter = Math.floor(
+      (wallClock - floorTo(wallClock, DAY)) / QUARTER_HOUR,
+    );
+    return byQuarterOfWeek.get(weekdayAt(wallClock) * QUARTERS_A_DAY + quarter);
   };
 }

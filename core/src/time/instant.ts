@@ -13,6 +13,7 @@ export const QUARTER_HOUR = 15 * MINUTE;
 export const HOUR = 60 * MINUTE;
 /** Always 24 hours. A local day can be shorter or longer: see `dayInterval`. */
 export const DAY = 24 * HOUR;
+export const QUARTERS_A_DAY = DAY / QUARTER_HOUR;
 
 export function floorTo(instant: Instant, step: number): Instant {
   return Math.floor(instant / step) * step;

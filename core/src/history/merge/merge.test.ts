@@ -271,6 +271,23 @@ describe("a meter's full row beside a gateway that measured only a part", () => 
     expect(seriesOf(mixed(facts).record, 'consumptionWh')[1]).toBeCloseTo(wh);
   });
 
+  test("keeps the gateway's part beside an inverter that gave nothing", () => {
+    const sample = {
+      gridW: 1200,
+      solarW: 0,
+      batteryW: null,
+      soc: null,
+      chargerW: null,
+      devices: [],
+    };
+    const record = mergeRecord({
+      gateway: quartersFrom(minutesFrom([{ ...sample, ts: 0 }], STRETCH)),
+      imports: [blockOf({ solarWh: [0] })],
+      corrections: [],
+    });
+    expect(totalOf(record, 'consumptionWh')).toBeCloseTo(10);
+  });
+
   test('stays unknown when the record is exported and imported again', () => {
     const { record } = mixed();
     const flows = Object.fromEntries(

@@ -19,7 +19,7 @@ const PROGRESS_BUCKETS = 48;
 const LEAST_WIN = 1e-9;
 const NOTHING_MORE = [0];
 
-export interface Search {
+interface Search {
   need: Need;
   /** The merit order's own. A path that reaches this can no longer win. */
   penaltyToBeat: number;
