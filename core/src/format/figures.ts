@@ -16,7 +16,7 @@ export interface FigureFormats {
   number(value: Figure, decimals?: number): string;
   /** From watts: `850 W`, `1.25 kW`. */
   power: Formatter;
-  /** From watt-hours: `0.48 kWh`, `277 kWh`, `12.4 MWh`. */
+  /** From watt-hours: `0.48 kWh`, `12,400 kWh`. Always kWh, so that figures compare at a glance. */
   energy: Formatter;
   /** `€3.10`, or with `decimals` decimals. */
   money(amount: Figure, decimals?: number): string;
@@ -34,9 +34,6 @@ export interface FigureFormats {
 const UNKNOWN_FIGURE = '–';
 const MINUS = '−';
 const KILO = 1e3;
-const MEGA = 1e6;
-/** A home's year reads best in kWh. */
-const LARGEST_IN_KWH = 100 * MEGA;
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -90,10 +87,7 @@ export function figureFormats(settings: FigureSettings): FigureFormats {
     }
     return `${digits(watts / KILO)} kW`;
   };
-  const energy = (wh: number): string =>
-    wh < LARGEST_IN_KWH
-      ? `${digits(wh / KILO)} kWh`
-      : `${digits(wh / MEGA)} MWh`;
+  const energy = (wh: number): string => `${digits(wh / KILO)} kWh`;
 
   return {
     number: (value, decimals) =>

@@ -28,12 +28,12 @@ describe('figures', () => {
     expect(createFormats({ ...SITE, powerUnit }).power(watts)).toBe(text);
   });
 
-  test('energy stays in kWh for all but the largest sites', () => {
+  test('energy is in kWh, for the largest sites too', () => {
     expect([480, 277_300, 4_512_000, 250e6].map(format.energy)).toEqual([
       '0.48 kWh',
       '277 kWh',
       '4,512 kWh',
-      '250 MWh',
+      '250,000 kWh',
     ]);
   });
 

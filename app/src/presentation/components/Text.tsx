@@ -32,7 +32,7 @@ export function colorOf({ colors, tones }: Theme, tone: TextTone): string {
 /** Keeps a figure on one line with its sign and its unit. */
 function unbroken(words: string): string {
   return words
-    .replace(/(\d) (?=[kM]?Wh?\b)/g, '$1\u00a0')
+    .replace(/(\d) (?=k?Wh?\b)/g, '$1\u00a0')
     .replace(/−(?=[^\d\s])/g, '−\u2060');
 }
 

@@ -22,7 +22,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** Set in smaller type, which leaves a narrow tile room for the figure. */
-const UNIT = /([ /][kM]?Wh?)$/;
+const UNIT = /([ /]k?Wh?)$/;
 /** It grows with the text size, until a tile has a row to itself. */
 const LEAST_WIDTH = 120;
 

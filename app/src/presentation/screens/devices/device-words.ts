@@ -91,7 +91,7 @@ export function explainDevice(
         ? 'Switched by hand, until a rule next starts or ends.'
         : 'Switched by hand.';
     case 'grid_limit':
-      return 'A rule is waiting for room under the grid limit.';
+      return 'Waiting for room under the grid limit.';
     case 'rule':
       return `Following ${quoteRule(reason.ruleId, rules, format)}.`;
     case 'runtime_used':

@@ -107,7 +107,7 @@ function SettingsForm({ charger }: { charger: Charger }): ReactNode {
                 name="gridLimitW"
                 label="Grid limit"
                 placeholder="No limit"
-                hint="The most that the whole site may take from the grid. The car and the battery slow down to stay under it."
+                hint="The most that the whole site may take from the grid. The car and the battery slow down to stay under it, and then device rules give way."
                 isNullable
                 {...IN_KILOWATTS}
               />
