@@ -1,4 +1,4 @@
-import type { GatewayMessage } from '@noonwatt/core/contract';
+import type { GatewayMessage, Instruction } from '@noonwatt/core/contract';
 import type { Decision } from '@noonwatt/core/control';
 import {
   type ControlState,
@@ -27,14 +27,23 @@ function isBatteryAtLimit({ decision, setup, report }: Outcome): boolean {
   return isAtReserve || isSlowed || reason.kind === 'grid_limit';
 }
 
+function isAtLimit(
+  { target, payload }: Instruction,
+  outcome: Outcome,
+): boolean {
+  if (target === 'charger') return isChargerAtLimit(outcome);
+  if (target === 'battery') return isBatteryAtLimit(outcome);
+  return (
+    outcome.decision.devices[payload.deviceId]?.reason.kind === 'grid_limit'
+  );
+}
+
 /**
  * Whether the grid limit or the reserve depends on a command that is on its way.
  * That may be an earlier one, which could wait when it was issued.
  */
 export function awaitsSafetyCommand(outcome: Outcome): boolean {
-  return pendingCommands(outcome.controlState).some(
-    ({ instruction: { target } }) =>
-      (target === 'charger' && isChargerAtLimit(outcome)) ||
-      (target === 'battery' && isBatteryAtLimit(outcome)),
+  return pendingCommands(outcome.controlState).some(({ instruction }) =>
+    isAtLimit(instruction, outcome),
   );
 }

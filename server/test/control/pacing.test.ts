@@ -1,4 +1,4 @@
-import { SECOND } from '@noonwatt/core/time';
+import { MINUTE, SECOND } from '@noonwatt/core/time';
 import { createApiClient, startTestServer } from '@noonwatt/dev/harness/index';
 import { range } from 'd3-array';
 import {
@@ -11,7 +11,7 @@ import {
   vi,
 } from 'vitest';
 import { Pacer } from '../../src/commands/pacer.ts';
-import { openGarage } from './garage.fixture.ts';
+import { EVERY_DAY, openGarage } from './garage.fixture.ts';
 
 let server, other;
 beforeAll(async () => {
@@ -116,6 +116,34 @@ test('a routine command stops waiting once the reserve depends on it', async () 
   expect(await queuedFor(garage)).toHaveLength(1);
   await report(10);
   expect(await payloads).toMatchObject([{ action: 'hold' }]);
+});
+
+test('a socket that must go off for the grid limit passes them too', async () => {
+  const garage = await openGarage(server);
+  const { api, siteId } = garage;
+  const report = gridW =>
+    garage.report('paused', 0, {
+      gridW,
+      devices: [{ id: 'boiler', powerW: 2000, isOn: true }],
+    });
+  await limitTo5500W(garage, 'solar_only');
+  await garage.report('paused', 0, {
+    devices: [{ id: 'boiler', powerW: 0, isOn: false }],
+  });
+  const [{ id: deviceId }] = await api.discoverDevices({ siteId });
+  const allDay = { startTime: '00:00', endTime: '23:59', days: EVERY_DAY };
+  await api.addRule({
+    siteId,
+    body: { deviceId, trigger: 'time', action: 'on', ...allDay },
+  });
+  expect(await garage.obey()).toEqual(['on']);
+  await report(7000);
+  await startRush();
+
+  const { payloads } = await listen(garage);
+  server.clock.advance(MINUTE);
+  await report(7000);
+  expect(await payloads).toMatchObject([{ action: 'off' }]);
 });
 
 test('a pacer lets so many go a turn, in order and each once', () => {
