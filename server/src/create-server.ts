@@ -12,7 +12,7 @@ const CONNECTION_BACKLOG = 4096;
 
 export type Server = NestFastifyApplication;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   clock?: Clock;
 }

@@ -31,6 +31,6 @@ import { SessionRecounts } from './session-recounts.ts';
     SchedulesService,
     SessionRecounts,
   ],
-  exports: [ChargeSessions, SchedulesService],
+  exports: [ChargeSessions],
 })
 export class ChargerModule {}

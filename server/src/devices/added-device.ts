@@ -8,7 +8,7 @@ import { type EntityManager, IsNull } from 'typeorm';
 import { DeviceEntity } from './device.entity.ts';
 
 /** One that a user has named, and not removed since. */
-export type AddedDevice = DeviceEntity & DeviceDetails;
+type AddedDevice = DeviceEntity & DeviceDetails;
 
 export function isAdded(device: DeviceEntity): device is AddedDevice {
   return (

@@ -1,3 +1,4 @@
+import type { DeviceKind } from '@noonwatt/core/energy';
 import type { Instant } from '@noonwatt/core/time';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
@@ -18,8 +19,7 @@ export class DeviceEntity {
   @Column('text', { nullable: true }) formerKey!: string | null;
 
   /** Null, like the name, until a user adds the device. */
-  @Column('text', { nullable: true })
-  kind!: 'heat_pump' | 'socket' | 'appliance_meter' | null;
+  @Column('text', { nullable: true }) kind!: DeviceKind | null;
 
   @Column('text', { nullable: true }) name!: string | null;
   @InstantColumn({ nullable: true }) removedAt!: Instant | null;

@@ -18,7 +18,7 @@ interface Bucket {
 
 /**
  * A token bucket for each caller, against runaways. It is kept in memory, so it
- * costs no query and each process counts for itself; for guesses see `Attempts`.
+ * costs no query and each process counts for itself. Guesses have `AttemptLimiter`.
  */
 export class RateLimit {
   private readonly buckets = new LRUCache<string, Bucket, Instant>({

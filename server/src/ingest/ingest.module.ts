@@ -1,6 +1,4 @@
 import { Module } from '@nestjs/common';
-import { TypeOrmModule } from '@nestjs/typeorm';
-import { DeviceEntity } from '../devices/device.entity.ts';
 import { DeviceSlots } from './device-slots.ts';
 import { IngestController } from './ingest.controller.ts';
 import { IngestService } from './ingest.service.ts';
@@ -8,7 +6,6 @@ import { MessageStore } from './message-store.ts';
 import { SamplePartitions } from './sample-partitions.ts';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([DeviceEntity])],
   controllers: [IngestController],
   providers: [DeviceSlots, IngestService, MessageStore, SamplePartitions],
   exports: [SamplePartitions],

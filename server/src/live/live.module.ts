@@ -5,6 +5,5 @@ import { LiveService } from './live.service.ts';
 @Module({
   controllers: [LiveController],
   providers: [LiveService],
-  exports: [LiveService],
 })
 export class LiveModule {}

@@ -1,9 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
-import { BatteryEntity } from '../battery/battery.entity.ts';
 import { ControlLoopModule } from '../control/control-loop.module.ts';
 import { HistoryModule } from '../history/history.module.ts';
-import { RuleEntity } from '../rules/rule.entity.ts';
 import { TariffsModule } from '../tariffs/tariffs.module.ts';
 import { OverrideEntity } from './override.entity.ts';
 import { PlanController } from './plan.controller.ts';
@@ -14,7 +12,7 @@ import { SitePlans } from './site-plans.ts';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([BatteryEntity, OverrideEntity, RuleEntity]),
+    TypeOrmModule.forFeature([OverrideEntity]),
     ControlLoopModule,
     HistoryModule,
     TariffsModule,

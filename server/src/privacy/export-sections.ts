@@ -1,5 +1,5 @@
 /** A titled table of the export. Its SQL takes the id of a user or of a site. */
-export interface Section {
+interface Section {
   title: string;
   sql: string;
 }

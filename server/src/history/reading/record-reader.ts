@@ -10,7 +10,6 @@ import {
   type RecordedDevice,
   toQuarterSeries,
   toQuarterSeriesWithLoads,
-  wholeQuartersAround,
 } from '@noonwatt/core/history';
 import { type Interval, localDateAt, periodAround } from '@noonwatt/core/time';
 import { Repository } from 'typeorm';
@@ -47,19 +46,6 @@ export class RecordReader {
   ): Promise<QuarterSeriesWithLoads> {
     return toQuarterSeriesWithLoads(
       await this.record.ofSite(site.id, interval, { withLoads: true }),
-    );
-  }
-
-  async quartersOfMany(
-    siteIds: string[],
-    interval: Interval,
-  ): Promise<Map<string, QuarterSeriesWithLoads>> {
-    const records = await this.record.ofStretches(
-      siteIds.map(siteId => ({ siteId, ...wholeQuartersAround(interval) })),
-      { withLoads: true },
-    );
-    return new Map(
-      records.map(record => [record.siteId, toQuarterSeriesWithLoads(record)]),
     );
   }
 
