@@ -80,7 +80,7 @@ test("a year's comparison leads down to one device on one day", async ({
   await expect
     .poll(async () => (await phone.labelled('Overlay').boundingBox()).y)
     .toSatisfy(y => y > 50 && y < 100);
-  await phone.tap(/^Tue 10 Feb against Mon 10 Feb, \+48 kWh/);
+  await phone.tap(/^Tue 10 Feb\sagainst Mon 10 Feb, \+48 kWh/);
   await expect(
     phone.labelled('Heat pump, 10 Feb 2026 over 10 Feb 2025, by hour'),
   ).toBeVisible();
