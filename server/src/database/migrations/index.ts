@@ -7,6 +7,7 @@ import { Money1799280000006 } from './1799280000006-money.ts';
 import { Control1799280000007 } from './1799280000007-control.ts';
 import { Rules1799280000008 } from './1799280000008-rules.ts';
 import { Support1799280000009 } from './1799280000009-support.ts';
+import { SumDaysAnew1799280000010 } from './1799280000010-sum-days-anew.ts';
 
 export const MIGRATIONS = [
   Accounts1799280000001,
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   Control1799280000007,
   Rules1799280000008,
   Support1799280000009,
+  SumDaysAnew1799280000010,
 ];

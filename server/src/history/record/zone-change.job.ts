@@ -36,7 +36,8 @@ export class ZoneChangeJob implements OnModuleInit {
         this.follow([site], manager),
       );
     });
-    // Finishes for a process that stopped between the change and its event.
+    // For a process that stopped between the change and its event, and for a
+    // migration that blanks a record's zone to have its days summed anew.
     this.jobs.register({
       name: 'follow-zone-changes',
       everyMs: MINUTE,
