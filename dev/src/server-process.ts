@@ -1,11 +1,14 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fromRoot } from './project-root.ts';
 
 const HOST = '127.0.0.1';
 const HEALTH_POLL_MS = 50;
+/** The system hands out none of these, so one stays free while a server starts. */
+const UNASSIGNED_PORTS = [20_000, 32_000] as const;
 
 /** Node's arguments for each way to run the server. */
 export const BUILT_SERVER = ['server/dist/main.js'];
@@ -23,14 +26,20 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Any free port, or the one asked for. Rejects if that one is taken. */
-export async function freePort(wanted = 0): Promise<number> {
-  const probe = createServer().listen(wanted, HOST);
-  await once(probe, 'listening');
-  // A TCP listener's address is never a pipe's name.
-  const { port } = probe.address() as AddressInfo;
+export async function isPortFree(port: number): Promise<boolean> {
+  const probe = createServer();
+  try {
+    await once(probe.listen(port, HOST), 'listening');
+  } catch {
+    return false;
+  }
   await once(probe.close(), 'close');
-  return port;
+  return true;
+}
+
+export async function freePort(): Promise<number> {
+  const port = randomInt(...UNASSIGNED_PORTS);
+  return (await isPortFree(port)) ? port : freePort();
 }
 
 /** Runs the server as a child that ends with this process, and waits for it. */
@@ -39,7 +48,8 @@ export async function startServerProcess(
   environment: Record<string, string>,
   wantedPort?: number,
 ): Promise<ServerProcess> {
-  const port = await freePort(wantedPort);
+  const port = wantedPort ?? (await freePort());
+  if (!(await isPortFree(port))) throw new Error(`Port ${port} is not free.`);
   const url = `http://${HOST}:${port}`;
   const child = spawn(process.execPath, nodeArguments, {
     cwd: fromRoot(),

@@ -8,7 +8,7 @@ import {
   databaseUrl,
   dropDatabase,
 } from '../harness/databases.ts';
-import { freePort } from '../server-process.ts';
+import { isPortFree } from '../server-process.ts';
 
 // Each check gets what the demo needs, or ends it with one sentence of advice.
 
@@ -18,10 +18,9 @@ function giveUp(advice: string): never {
 }
 
 export async function checkPort(port: number, option: string): Promise<void> {
-  await freePort(port).catch(() =>
-    giveUp(
-      `Port ${port} is not free: stop what uses it, or run \`npm run dev -- ${option} ${port + 1}\`.`,
-    ),
+  if (await isPortFree(port)) return;
+  giveUp(
+    `Port ${port} is not free: stop what uses it, or run \`npm run dev -- ${option} ${port + 1}\`.`,
   );
 }
 
