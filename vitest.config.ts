@@ -6,6 +6,7 @@ export default defineConfig({
     setupFiles: ['dev/src/checks/seed-properties.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 15_000 } },
     // Loading the server anew for each file would take longer than its tests.
     isolate: false,
     projects: ['core', 'server', 'dev', 'e2e'].map(name => ({

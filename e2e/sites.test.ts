@@ -69,7 +69,7 @@ test('a form that cannot be sent scrolls to its first marked field', async ({
   expect(await topOfCode()).toBeLessThan(0);
 
   await phone.tap('Pair');
-  await expect.poll(topOfCode, { timeout: 15_000 }).toBeGreaterThan(60);
+  await expect.poll(topOfCode).toBeGreaterThan(60);
 });
 
 test('a notification about another site opens that site at the screen it concerns', async ({
