@@ -25,6 +25,7 @@ export {
   type ChargeMonth,
   type MeteredStay,
   priceSessions,
+  savingByMonth,
   sessionsByMonth,
   spanOfStays,
   totalOfCharges,

@@ -82,3 +82,15 @@ export function sessionsByMonth(
     totals: totalOfCharges(sessions),
   }));
 }
+
+/** What was saved against charging at once, by month such as `2026-03`. */
+export function savingByMonth(
+  all: readonly ChargeSession[],
+  zone: TimeZone,
+): Map<string, number> {
+  return new Map(
+    sessionsByMonth(all, zone).flatMap(({ month, totals: { saving } }) =>
+      saving === null ? [] : [[month.slice(0, 7), saving]],
+    ),
+  );
+}

@@ -3,7 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import {
   type MeteredStay,
   priceSessions,
-  sessionsByMonth,
+  savingByMonth,
   spanOfStays,
 } from '@noonwatt/core/charging';
 import {
@@ -12,13 +12,8 @@ import {
   runningStays,
 } from '@noonwatt/core/control-loop';
 import type { ChargeSession } from '@noonwatt/core/contract';
-import {
-  contains,
-  DAY,
-  daysInterval,
-  floorTo,
-  type Interval,
-} from '@noonwatt/core/time';
+import { yearInterval } from '@noonwatt/core/tariffs';
+import { contains, DAY, floorTo, type Interval } from '@noonwatt/core/time';
 import { groups } from 'd3-array';
 import { And, LessThan, MoreThan, MoreThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
@@ -84,22 +79,9 @@ export class ChargeSessions {
     return session;
   }
 
-  /** What was saved against charging at once, by month such as `2026-03`. */
   async savingsByMonth(site: Site, year: number): Promise<Map<string, number>> {
-    const interval = daysInterval(
-      `${year}-01-01`,
-      `${year + 1}-01-01`,
-      site.timezone,
-    );
-    const months = sessionsByMonth(
-      await this.list(site, interval),
-      site.timezone,
-    );
-    return new Map(
-      months.flatMap(({ month, totals: { saving } }) =>
-        saving === null ? [] : [[month.slice(0, 7), saving]],
-      ),
-    );
+    const sessions = await this.list(site, yearInterval(year, site.timezone));
+    return savingByMonth(sessions, site.timezone);
   }
 
   private async price(

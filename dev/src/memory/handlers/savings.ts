@@ -1,4 +1,4 @@
-import { sessionsByMonth } from '@noonwatt/core/charging';
+import { savingByMonth } from '@noonwatt/core/charging';
 import type { savingsRoutes } from '@noonwatt/core/contract';
 import { toQuarterSeries } from '@noonwatt/core/history';
 import { savingsOfYear, yearInterval } from '@noonwatt/core/tariffs';
@@ -11,18 +11,13 @@ export const savingsHandlers: HandlersOf<typeof savingsRoutes> = {
   getSavings({ site, query: { year }, now }) {
     const { timezone } = site.details;
     const interval = yearInterval(year, timezone);
-    const months = sessionsByMonth(sessionsIn(site, interval, now), timezone);
     return savingsOfYear({
       year,
       currency: site.details.currency,
       record: toQuarterSeries(recordOf(site, interval, now)),
       recordedDays: recordedSpansOf(site, now),
       pricing: pricingOf(site, interval, now),
-      chargingSavings: new Map(
-        months.flatMap(({ month, totals: { saving } }) =>
-          saving === null ? [] : [[month.slice(0, 7), saving]],
-        ),
-      ),
+      chargingSavings: savingByMonth(sessionsIn(site, interval, now), timezone),
     });
   },
 };
