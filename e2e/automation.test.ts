@@ -54,7 +54,7 @@ test('a battery is set up, overridden, and charged from the grid', async ({
 
   await phone.tap("Enter your battery's size");
   await phone.page.getByLabel('Capacity').fill('10');
-  await phone.page.getByLabel('Most power').fill('5,0');
+  await phone.page.getByLabel('Maximum power').fill('5,0');
   await phone.tap('Save size');
   await expect(phone.text('Optimisation')).toBeVisible();
   await expect(phone.text('Finish setting up')).not.toBeVisible();

@@ -160,7 +160,7 @@ export const chargerErrors = {
     new ApiError(
       400,
       'power_range',
-      'The least power cannot be above the most power.',
+      'The minimum power cannot be above the maximum.',
     ),
   scheduleNotFound: () =>
     new ApiError(404, 'schedule_not_found', 'This schedule no longer exists.'),

@@ -53,7 +53,7 @@ export function BatterySizeScreen(): ReactNode {
           />
           <NumberField
             name="maxPowerW"
-            label="Most power"
+            label="Maximum power"
             unit="kW"
             scale={1000}
             hint="How fast it can charge and discharge"

@@ -57,13 +57,13 @@ function PowerFields(): ReactNode {
       <Card>
         <NumberField
           name="minPowerW"
-          label="Least power"
+          label="Minimum power"
           hint="The surplus that it takes to start on solar."
           {...IN_KILOWATTS}
         />
         <NumberField
           name="maxPowerW"
-          label="Most power"
+          label="Maximum power"
           hint="The charger's or the car's, whichever is lower."
           {...IN_KILOWATTS}
         />
