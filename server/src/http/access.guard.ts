@@ -34,7 +34,7 @@ type GuardedRequest = IdentifiedRequest & { params: Record<string, string> };
 export class AccessGuard implements CanActivate {
   /** Shares queries instead of caching, so a revoked secret stops at once. */
   private readonly gateways = new Batcher<string, Map<string, CallingGateway>>({
-    gatherMs: 4,
+    gatherMs: 2,
     maxBatchSize: 500,
     maxBatchesAtOnce: 1,
     maxWaiting: 20_000,
