@@ -1,6 +1,14 @@
 import { DYNAMIC_TARIFF, FIXED_TARIFF } from '@noonwatt/dev/demo/tariffs';
 import { startTestServer, type TestServer } from '@noonwatt/dev/harness/index';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -152,7 +160,10 @@ describe('imported prices', () => {
   });
 
   it('can come from standard input, and one of the running servers announces them', async () => {
-    const heard = announcementsOf(server, await server.startAnother());
+    const other = await server.startAnother();
+    // Left running, it could claim a later test's mail and still be sending it.
+    onTestFinished(() => other.stop());
+    const heard = announcementsOf(server, other);
     const run = promisify(execFile)(
       'npm',
       'run --silent operator -- prices import --zone AT'.split(' '),

@@ -127,8 +127,9 @@ describe('a silent gateway', () => {
       'Installation back online',
       'Installation offline',
     ]);
-    expect(await subjectsMailedTo(owner)).toHaveLength(2);
+    // Stopping waits for any mail that it is still sending.
     await other.stop();
+    expect(await subjectsMailedTo(owner)).toHaveLength(2);
   });
 
   it('is not blamed for the time that the server was down', async () => {
