@@ -80,6 +80,7 @@ test('a new account with no sites opens at Pair installation after sign-in', asy
 }) => {
   const login = { 'E-mail': 'new@example.com', Password: 'a long password' };
   const phone = await stage.openPhone();
+  await expect(phone.page).toBeAccessible();
   await phone.tap('Create an account');
   await phone.fill(login);
   await phone.tap('Create account');
@@ -185,6 +186,11 @@ test('a day compared with the day before overlays both, with totals and the perc
   const phone = await compareYesterday(stage);
   await expect(
     phone.text('You used 2.4 kWh (25%) more than on Sat 13 Jun.'),
+  ).toBeVisible();
+  await expect(
+    phone.page.getByLabel(
+      'Consumption, Sun 14 Jun 12 kWh, Sat 13 Jun 9.6 kWh, +2.4 kWh, +25%',
+    ),
   ).toBeVisible();
   const overlay = phone.labelled('Overlay');
   await expect(overlay).toContainText(
@@ -298,7 +304,8 @@ test('a battery that the plan would take lower stops discharging at a reserve of
 
   await phone.tap('Back', 'Battery', 'Reserve');
   await phone.tap('20%', 'Raise reserve', 'Raise reserve', 'Save reserve');
-  await phone.tap('Back', 'Optimisation');
+  await phone.relaunch();
+  await phone.tap('Optimisation');
   await expect(phone.text(/to 30%/)).toBeVisible();
   await expect(phone.page).toBeAccessible();
 
@@ -364,6 +371,11 @@ test("a month's savings on the screen match the formula to the cent", async ({
   const exportRevenue = 31 * 18 * (0.04 - 0.01);
   const euros = (amount: number) => `€${amount.toFixed(2)}`;
   const savings = euros(costIfAllImported - importCost + exportRevenue);
+  expect([savings, euros(importCost), euros(exportRevenue)]).toEqual([
+    '€50.67',
+    '€74.55',
+    '€16.74',
+  ]);
 
   await expect(
     phone.text(`You saved ${savings} so far this year`),
