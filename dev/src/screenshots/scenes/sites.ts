@@ -34,6 +34,14 @@ export const sitesScenes: Scenes = {
       await shoot('dashboard-offline');
     },
   },
+  'unsaved-form': {
+    async play({ phone, shoot }) {
+      await phone.tap('Support', 'Open a ticket');
+      await phone.fill({ Subject: 'A question' });
+      await phone.tap('Settings', /switch site/, 'All sites');
+      await shoot('unsaved-form');
+    },
+  },
   'dashboard-flat': {
     site: 'flat',
     play: ({ shoot }) => shoot('dashboard-flat'),

@@ -14,7 +14,7 @@ const STOPS = {
 
 async function tour(name: string, { phone, shoot }: SceneProps): Promise<void> {
   for (const [stop, taps] of Object.entries(STOPS)) {
-    for (const tap of taps) await phone.tap(tap);
+    await phone.tap(...taps);
     await shoot(`${name}-${stop}`);
   }
 }
@@ -24,8 +24,7 @@ export const tourScenes: Scenes = {
     site: 'flat',
     async play(props) {
       await tour('tour-flat', props);
-      await props.phone.tap('History');
-      await props.phone.tap('Compare');
+      await props.phone.tap('History', 'Compare');
       await props.shoot('tour-flat-compare');
     },
   },
