@@ -6,7 +6,6 @@ import {
   FLOWS,
 } from '../energy/index.ts';
 import { ApiError } from './api-error.ts';
-import { deviceErrors } from './devices.ts';
 import {
   idSchema,
   instantSchema,
@@ -161,7 +160,6 @@ export const historyErrors = {
       'too_many_device_values',
       'This site has too many devices to show them for so long a period. Choose a shorter one.',
     ),
-  deviceUnknown: deviceErrors.notFound,
   nothingToKeep: () =>
     new ApiError(
       422,

@@ -10,17 +10,13 @@ import {
   HOUR,
   type Instant,
   QUARTER_HOUR,
+  quarterOfDay,
   QUARTERS_A_DAY,
   type WallClock,
   wallClockReader,
   weekdayAt,
 } from '../time/index.ts';
-import {
-  groupAlike,
-  quarterOfDay,
-  type Quarters,
-  quarterStart,
-} from './quarters.ts';
+import { groupAlike, type Quarters, quarterStart } from './quarters.ts';
 import { replayRecentDays } from './replay.ts';
 import type { ForecastInput, RecentRecord, Report } from './types.ts';
 

@@ -6,11 +6,10 @@ import {
   UNKNOWN,
   valueAt,
 } from '../energy/index.ts';
-import { type Instant, wallClockReader } from '../time/index.ts';
+import { type Instant, quarterOfDay, wallClockReader } from '../time/index.ts';
 import {
   groupAlike,
   quarterIndex,
-  quarterOfDay,
   type Quarters,
   quarterStart,
 } from './quarters.ts';

@@ -1,5 +1,5 @@
 import { type Column, columnOf, isKnown, valueAt } from '../energy/index.ts';
-import { type Instant, QUARTER_HOUR, QUARTERS_A_DAY } from '../time/index.ts';
+import { type Instant, QUARTER_HOUR } from '../time/index.ts';
 
 /** A run of quarter-hours. */
 export interface Quarters {
@@ -19,11 +19,6 @@ export function quarterIndex(
   at: Instant,
 ): number {
   return Math.floor((at - start) / QUARTER_HOUR);
-}
-
-/** From 0 to 95, of an instant in UTC or of a wall clock. */
-export function quarterOfDay(time: number): number {
-  return Math.floor(time / QUARTER_HOUR) % QUARTERS_A_DAY;
 }
 
 /** The known values of quarter-hours that are alike, newest first. */

@@ -5,15 +5,11 @@ import {
   HOUR,
   type Instant,
   QUARTER_HOUR,
+  quarterOfDay,
   QUARTERS_A_DAY,
 } from '../time/index.ts';
 import { clearSkyShare } from './clear-sky.ts';
-import {
-  groupAlike,
-  quarterOfDay,
-  type Quarters,
-  quarterStart,
-} from './quarters.ts';
+import { groupAlike, type Quarters, quarterStart } from './quarters.ts';
 import { replayRecentDays } from './replay.ts';
 import { type ForecastInput, type Panels, RECENT_DAYS } from './types.ts';
 

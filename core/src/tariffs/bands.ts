@@ -1,10 +1,9 @@
 import {
-  DAY,
-  floorTo,
   type LocalTime,
   MINUTE,
   minutesOf,
   QUARTER_HOUR,
+  quarterOfDay,
   QUARTERS_A_DAY,
   type WallClock,
   weekdayAt,
@@ -18,14 +17,14 @@ interface WeeklyBand {
   endTime: LocalTime;
 }
 
-function quarterOfDay(time: LocalTime): number {
+function quarterOfTime(time: LocalTime): number {
   return (minutesOf(time) * MINUTE) / QUARTER_HOUR;
 }
 
 /** The quarter-hours of the week that a band covers, from Sunday 00:00. */
 function quartersOf(band: WeeklyBand): number[] {
-  const first = quarterOfDay(band.startTime);
-  const span = quarterOfDay(band.endTime) - first;
+  const first = quarterOfTime(band.startTime);
+  const span = quarterOfTime(band.endTime) - first;
   const length = span > 0 ? span : span + QUARTERS_A_DAY;
   return band.days.flatMap(day =>
     Array.from(
@@ -53,10 +52,8 @@ export function bandFinder<Band extends WeeklyBand>(
   const byQuarterOfWeek = new Map(
     bands.flatMap(band => quartersOf(band).map(quarter => [quarter, band])),
   );
-  return wallClock => {
-    const quarter = Math.floor(
-      (wallClock - floorTo(wallClock, DAY)) / QUARTER_HOUR,
+  return wallClock =>
+    byQuarterOfWeek.get(
+      weekdayAt(wallClock) * QUARTERS_A_DAY + quarterOfDay(wallClock),
     );
-    return byQuarterOfWeek.get(weekdayAt(wallClock) * QUARTERS_A_DAY + quarter);
-  };
 }

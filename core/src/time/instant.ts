@@ -35,3 +35,8 @@ export function contains(interval: Interval, instant: Instant): boolean {
 export function overlapOf(a: Interval, b: Interval): number {
   return Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 }
+
+/** From 0 to 95, of an instant in UTC or of a wall clock. */
+export function quarterOfDay(time: number): number {
+  return Math.floor((time - floorTo(time, DAY)) / QUARTER_HOUR);
+}

@@ -3,7 +3,6 @@ import { InjectRepository } from '@nestjs/typeorm';
 import {
   type MeteredStay,
   priceSessions,
-  savingByMonth,
   spanOfStays,
 } from '@noonwatt/core/charging';
 import {
@@ -12,7 +11,6 @@ import {
   runningStays,
 } from '@noonwatt/core/control-loop';
 import type { ChargeSession } from '@noonwatt/core/contract';
-import { yearInterval } from '@noonwatt/core/tariffs';
 import { contains, DAY, floorTo, type Interval } from '@noonwatt/core/time';
 import { groups } from 'd3-array';
 import { And, LessThan, MoreThan, MoreThanOrEqual, Repository } from 'typeorm';
@@ -77,11 +75,6 @@ export class ChargeSessions {
       runningStays(controlState, controlPlan),
     );
     return session;
-  }
-
-  async savingsByMonth(site: Site, year: number): Promise<Map<string, number>> {
-    const sessions = await this.list(site, yearInterval(year, site.timezone));
-    return savingByMonth(sessions, site.timezone);
   }
 
   private async price(

@@ -3,7 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import {
   type Correction,
   correctionErrors,
-  historyErrors,
+  deviceErrors,
   MAX_CORRECTIONS_A_SITE,
   type NewCorrection,
 } from '@noonwatt/core/contract';
@@ -50,7 +50,7 @@ export class CorrectionsService {
     const change = toRecordCorrection(request, site, createdAt);
     const devices = await this.reader.devices(siteId);
     if (deviceId && !devices.some(({ id }) => id === deviceId)) {
-      throw historyErrors.deviceUnknown();
+      throw deviceErrors.notFound();
     }
 
     return this.locks.withSite(siteId, async (locked, manager) => {

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { savingByMonth } from '@noonwatt/core/charging';
 import type { YearSavings } from '@noonwatt/core/contract';
 import { savingsOfYear, yearInterval } from '@noonwatt/core/tariffs';
 import { ChargeSessions } from '../charger/charge-sessions.ts';
@@ -18,11 +19,11 @@ export class SavingsService {
 
   async ofYear(site: SiteEntity, year: number): Promise<YearSavings> {
     const interval = yearInterval(year, site.timezone);
-    const [record, recordedDays, pricing, chargingSavings] = await Promise.all([
+    const [record, recordedDays, pricing, sessions] = await Promise.all([
       this.reader.quarters(site, interval),
       this.days.recordedSpans(site.id),
       this.prices.pricing(site, interval),
-      this.sessions.savingsByMonth(site, year),
+      this.sessions.list(site, interval),
     ]);
     const { currency } = site;
     return savingsOfYear({
@@ -31,7 +32,7 @@ export class SavingsService {
       record,
       recordedDays,
       pricing,
-      chargingSavings,
+      chargingSavings: savingByMonth(sessions, site.timezone),
     });
   }
 }

@@ -11,7 +11,7 @@ import {
   intentOfOverride,
   intentOfRules,
   intentOfUser,
-  presentAction,
+  wouldSwitch,
 } from './intents.ts';
 
 interface DeviceOutcome {
@@ -67,7 +67,7 @@ export function decideDevice(
       intentOfOverride(context) ??
       intentOfRules(context, rule));
 
-  const switches = action !== null && action !== presentAction(context);
+  const switches = wouldSwitch(context, action);
   const payload = action && {
     action,
     deviceId: device.id,

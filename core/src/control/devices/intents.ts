@@ -27,11 +27,22 @@ interface Intent extends Pick<DeviceMemory, 'action' | 'undo' | 'ruleId'> {
   reason: DeviceReason;
 }
 
-export function presentAction({
-  memory,
-  reported,
-}: DeviceContext): DeviceAction {
+function presentAction({ memory, reported }: DeviceContext): DeviceAction {
   return memory.action ?? (reported.isOn ? 'on' : 'off');
+}
+
+export function wouldSwitch(
+  context: DeviceContext,
+  action: DeviceAction | null,
+): action is DeviceAction {
+  return action !== null && action !== presentAction(context);
+}
+
+function wouldSwitchOn(
+  context: DeviceContext,
+  action: DeviceAction | null,
+): boolean {
+  return drawsPower(action) && wouldSwitch(context, action);
 }
 
 /** "On" always ends in "off". Nothing else ends in a device going on that was off. */
@@ -67,7 +78,7 @@ export function addedDrawW(
   action: DeviceAction | null,
 ): number {
   const { memory, reported } = context;
-  if (!drawsPower(action) || presentAction(context) === action) return 0;
+  if (!wouldSwitchOn(context, action)) return 0;
   return (memory.drawW ?? 0) - reported.powerW;
 }
 
@@ -81,8 +92,8 @@ function waitForRoom(
   context: DeviceContext,
   action: DeviceAction,
 ): Intent | null {
-  const switchesOn = drawsPower(action) && presentAction(context) !== action;
-  return switchesOn && addedDrawW(context, action) > context.roomW
+  return wouldSwitchOn(context, action) &&
+    addedDrawW(context, action) > context.roomW
     ? unchanged(context, { kind: 'grid_limit' })
     : null;
 }
@@ -93,8 +104,7 @@ function waitForRest(
   action: DeviceAction | null,
 ): Intent | null {
   const until = restEndOf(context.device.kind, context.memory);
-  const switches = action !== null && action !== presentAction(context);
-  return switches && context.input.now < until
+  return wouldSwitch(context, action) && context.input.now < until
     ? unchanged(context, { kind: 'resting', next: action, until: toIso(until) })
     : null;
 }

@@ -1,5 +1,6 @@
 import { sort } from 'd3-array';
 import {
+  deviceErrors,
   historyErrors,
   type LoadReadings,
   MAX_DEVICE_VALUES,
@@ -83,7 +84,7 @@ export function toLoadReadings(
   if (!query.deviceId) return loads;
 
   const device = devices.find(({ id }) => id === query.deviceId);
-  if (!device) throw historyErrors.deviceUnknown();
+  if (!device) throw deviceErrors.notFound();
   const seconds = table.loads.get(device.id)?.measuredSeconds ?? blankIn(table);
   const coverage = coverageOf(seconds, timeline);
   return { ...loads, device: { ...deviceLoad(table, device), coverage } };

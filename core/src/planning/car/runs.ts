@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import type { PlanBlock } from '../../contract/index.ts';
+import { costOf } from '../../tariffs/index.ts';
 import { HOUR, type Interval } from '../../time/index.ts';
 import { type ChargeStep, priceAt } from './charge-steps.ts';
 import { TRACE_WH } from './targets.ts';
@@ -57,7 +58,7 @@ export function solarWhOf(runs: Run[]): number {
 }
 
 export function costOfRuns(runs: Run[]): number {
-  return sum(runs, ({ step, powerW, wh }) => priceAt(step, powerW) * wh) / 1000;
+  return sum(runs, ({ step, powerW, wh }) => costOf(wh, priceAt(step, powerW)));
 }
 
 /** Whether the run takes more than the sun gives. */

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { correctionErrors, historyErrors } from '@noonwatt/core/contract';
+import {
+  correctionErrors,
+  deviceErrors,
+  historyErrors,
+} from '@noonwatt/core/contract';
 import { expect } from 'vitest';
 import { contractTests } from './subjects.fixture.ts';
 
@@ -32,7 +36,7 @@ test('old minutes and unknown devices are refused', async subject => {
   ).rejects.toEqual(historyErrors.minutesGone());
   await expect(
     api.getReadings({ siteId, query: { ...JANUARY, deviceId: randomUUID() } }),
-  ).rejects.toEqual(historyErrors.deviceUnknown());
+  ).rejects.toEqual(deviceErrors.notFound());
 });
 
 test('a correction shows in the readings and the list until it is undone', async subject => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   correctionErrors,
   type correctionRoutes,
-  historyErrors,
+  deviceErrors,
 } from '@noonwatt/core/contract';
 import { displacedWh, toRecordCorrection } from '@noonwatt/core/history';
 import { toIso } from '@noonwatt/core/time';
@@ -22,7 +22,7 @@ export const correctionHandlers: HandlersOf<typeof correctionRoutes> = {
     const device = recordedDevicesOf(site).find(
       ({ id }) => id === body.deviceId,
     );
-    if (body.deviceId && !device) throw historyErrors.deviceUnknown();
+    if (body.deviceId && !device) throw deviceErrors.notFound();
     const listed = {
       id: randomUUID(),
       from: toIso(change.start),
